@@ -1,0 +1,20 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./scripts/programs');
+
+const PORT = 8090;
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 360, height: 640 },
+    hasTouch: true,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: { command: `node scripts/serve.js dist ${PORT}`, port: PORT },
+});
