@@ -1,0 +1,1 @@
+export { ModuleScreen as default } from '@/components/screens/module-screen';

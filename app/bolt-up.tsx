@@ -1,0 +1,1 @@
+export { BoltUpScreen as default } from '@/components/screens/bolt-up-screen';

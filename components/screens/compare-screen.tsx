@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { Controls } from '@/components/catalog/controls';
+import { Beside } from '@/components/ui/beside';
+import { Button, ButtonRow, IconButton } from '@/components/ui/button';
+import { Notes } from '@/components/ui/group';
+import { Column, Screen } from '@/components/ui/screen';
+import { Table } from '@/components/ui/table';
+import { Text } from '@/components/ui/text';
+import { useComparison } from '@/hooks/use-comparison';
+import { useNotation, useSizeLabel } from '@/hooks/use-display';
+import { scheduleText } from '@/lib/catalog/axes';
+import { controlsFor } from '@/lib/catalog/select';
+import { pipe } from '@/lib/modules/pipe/catalog';
+import { comparisonTable, FEWEST_COMPARED, MOST_COMPARED, schedulesAt } from '@/lib/modules/pipe/comparison';
+import { sizeText } from '@/lib/units/size';
+import { NoSuchItem } from './dead-ends';
+
+export function CompareScreen() {
+  const { comparison, setSize, add, remove } = useComparison();
+  const notation = useNotation();
+  const sizeLabel = useSizeLabel();
+  if (!comparison) return <NoSuchItem catalog={pipe} />;
+  const { nps, schedules } = comparison;
+  const { rows, notes } = comparisonTable(comparison, notation);
+  const isFull = schedules.length >= MOST_COMPARED;
+  const heads = schedules.map((schedule) => (
+    <View key={schedule} style={{ alignItems: 'center' }}>
+      <Text variant="figure">{schedule}</Text>
+      <IconButton
+        icon="remove-circle-outline"
+        label={`Remove ${scheduleText(schedule)}`}
+        disabled={schedules.length <= FEWEST_COMPARED}
+        onPress={() => remove(schedule)}
+      />
+    </View>
+  ));
+  return (
+    <Screen title="Compare schedules" subtitle={`${sizeText([nps], sizeLabel)} pipe`}>
+      <Column>
+        <Table label="Schedules side by side" corner="Schedule" heads={heads} rows={rows} />
+        <Beside
+          wheel={<Controls controls={controlsFor(pipe, { nps })} onTurn={(_, size) => setSize(size)} />}
+        >
+          <Notes
+            notes={[isFull ? 'Four is the most. Remove a schedule to add another.' : 'Add a schedule']}
+          />
+          <ButtonRow>
+            {schedulesAt(nps)
+              .filter((schedule) => !schedules.includes(schedule))
+              .map((schedule) => (
+                <Button
+                  key={schedule}
+                  label={schedule}
+                  aria-label={`Add ${scheduleText(schedule)}`}
+                  disabled={isFull}
+                  onPress={() => add(schedule)}
+                />
+              ))}
+          </ButtonRow>
+        </Beside>
+        <Notes notes={notes} />
+      </Column>
+    </Screen>
+  );
+}

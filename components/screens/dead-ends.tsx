@@ -1,0 +1,63 @@
+import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Message } from '@/components/ui/group';
+import { Column, Screen } from '@/components/ui/screen';
+import type { Catalog } from '@/lib/catalog/types';
+import { TableError } from '@/lib/data/table';
+
+type Props = { title: string; heading: string; text: string; catalog?: Catalog; onLeave?(): void };
+
+function DeadEnd({ title, heading, text, catalog, onLeave }: Props) {
+  const router = useRouter();
+  function goHome() {
+    router.dismissTo('/');
+    onLeave?.();
+  }
+  return (
+    <Screen title={title}>
+      <Column>
+        <Message title={heading} text={text}>
+          <ButtonRow>
+            {catalog && (
+              <Button
+                isMain
+                label={`Open ${catalog.title}`}
+                onPress={() => router.replace(`/${catalog.id}`)}
+              />
+            )}
+            <Button isMain={!catalog} label="Go to Home" onPress={goHome} />
+          </ButtonRow>
+        </Message>
+      </Column>
+    </Screen>
+  );
+}
+
+export const NoSuchItem = ({ catalog }: { catalog: Catalog }) => (
+  <DeadEnd
+    title={catalog.title}
+    heading="No such item"
+    text="This link names a combination that is not offered, or is not in this app's data."
+    catalog={catalog}
+  />
+);
+
+export const NoSuchPage = () => (
+  <DeadEnd title="Not found" heading="No such page" text="This link does not lead anywhere in the app." />
+);
+
+export const FaultScreen = ({ error, retry }: ErrorBoundaryProps) =>
+  error instanceof TableError ? (
+    <DeadEnd
+      title="No data"
+      heading="These tables could not be read"
+      text="No figures are shown, since they might be wrong. The other modules still work. Reinstall the app to repair it."
+    />
+  ) : (
+    <DeadEnd
+      title="Fault"
+      heading="This screen could not be shown"
+      text="Your settings and lists are safe."
+      onLeave={retry}
+    />
+  );

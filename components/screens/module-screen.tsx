@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { ItemView } from '@/components/catalog/item-view';
+import { Screen } from '@/components/ui/screen';
+import { useAssumptions, useSizeLabel } from '@/hooks/use-display';
+import { useSelection } from '@/hooks/use-selection';
+import { findCatalog } from '@/lib/catalog/registry';
+import { capitalized, sizeAndRating } from '@/lib/catalog/title';
+import type { Catalog } from '@/lib/catalog/types';
+import { NoSuchItem, NoSuchPage } from './dead-ends';
+
+function CatalogScreen({ catalog }: { catalog: Catalog }) {
+  const selection = useSelection(catalog);
+  const { item } = selection;
+  const sizeLabel = useSizeLabel();
+  const assumptions = useAssumptions();
+  const detail = useMemo(() => item?.detail(assumptions), [item, assumptions]);
+  if (!item || !detail) return <NoSuchItem catalog={catalog} />;
+  return (
+    <Screen title={sizeAndRating(item.choice, sizeLabel)} subtitle={capitalized(catalog.name(item.choice))}>
+      <ItemView catalog={catalog} choice={item.choice} detail={detail} selection={selection} />
+    </Screen>
+  );
+}
+
+export function ModuleScreen() {
+  const catalog = findCatalog(useLocalSearchParams().module);
+  return catalog ? <CatalogScreen key={catalog.id} catalog={catalog} /> : <NoSuchPage />;
+}

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Confidence } from '@/components/catalog/confidence';
+import { Beside } from '@/components/ui/beside';
+import { Group, Message, Notes, useRowStyles } from '@/components/ui/group';
+import { Column, Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { Wheel } from '@/components/ui/wheel';
+import { useUnit } from '@/hooks/use-display';
+import {
+  noRatingsReason,
+  RATED_MATERIALS,
+  ratedClasses,
+  ratingNotes,
+  ratingValues,
+} from '@/lib/bolt-up/ratings';
+import { STANDARDS } from '@/lib/data/standards';
+import { formatReading } from '@/lib/units/reading';
+
+export function RatingsScreen() {
+  const styles = useRowStyles();
+  const unit = useUnit();
+  const linkedClass = String(useLocalSearchParams().class ?? '150');
+  const [pressureClass, setClass] = useState(linkedClass);
+  const values = ratingValues(pressureClass, unit);
+  const classes = [...new Set([...ratedClasses(), linkedClass])].map((id) => ({ id, label: id }));
+  return (
+    <Screen title="Pressure–temperature" subtitle={STANDARDS.ratings.cite}>
+      <Column>
+        <Beside wheel={<Wheel label="Class" options={classes} value={pressureClass} onChange={setClass} />}>
+          <Notes notes={[RATED_MATERIALS]} />
+        </Beside>
+        {values.length === 0 ? (
+          <Message title="No rating for this class" text={noRatingsReason(pressureClass)} />
+        ) : (
+          <>
+            <Group title={`Class ${pressureClass}: greatest working pressure`}>
+              {values.map(({ id, label, note, reading }) => (
+                <View key={id} style={styles.row}>
+                  <View style={styles.words}>
+                    <Text>{label}</Text>
+                    {note && (
+                      <Text variant="label" tone="accent">
+                        {note}
+                      </Text>
+                    )}
+                  </View>
+                  <Text testID={`value-${id}`} variant="figure">
+                    {formatReading(reading, 'decimal')}
+                  </Text>
+                </View>
+              ))}
+            </Group>
+            <Confidence values={values} />
+            <Notes notes={ratingNotes(unit)} />
+          </>
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BoltRing } from '@/components/catalog/bolt-ring';
+import { Column, Screen } from '@/components/ui/screen';
+import { Wheel } from '@/components/ui/wheel';
+import { boltCounts, tighteningSequence } from '@/lib/bolt-up/sequence';
+import { NoSuchPage } from './dead-ends';
+
+export function SequenceScreen() {
+  const { bolts = '8' } = useLocalSearchParams();
+  const [count, setCount] = useState(String(bolts));
+  const sequence = tighteningSequence(count);
+  if (!sequence) return <NoSuchPage />;
+  return (
+    <Screen title="Tightening order">
+      <Column>
+        <View style={{ flexDirection: 'row' }}>
+          <Wheel
+            label="Bolts"
+            options={boltCounts().map((id) => ({ id, label: id }))}
+            value={count}
+            onChange={setCount}
+          />
+        </View>
+        <BoltRing sequence={sequence} />
+      </Column>
+    </Screen>
+  );
+}

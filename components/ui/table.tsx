@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Text } from './text';
+import { GUTTER, themedStyles, useTheme } from './theme';
+
+type Props = {
+  label: string;
+  corner: string;
+  heads: ReactNode[];
+  rows: { label: string; cells: ReactNode[] }[];
+};
+
+const LABEL_WIDTH = 78;
+const CELL_WIDTH = 60;
+
+/** Rows and columns of figures. At large text sizes it scrolls sideways. */
+export function Table({ label, corner, heads, rows }: Props) {
+  const styles = useStyles();
+  const minWidth = (LABEL_WIDTH + CELL_WIDTH * heads.length) * useTheme().textScale;
+  const row = (name: string, cells: ReactNode[], isHead: boolean) => (
+    <View key={name} role="row" style={styles.row}>
+      <View role={isHead ? 'columnheader' : 'rowheader'} style={styles.name}>
+        <Text variant="label" tone={isHead ? 'muted' : 'ink'}>
+          {name}
+        </Text>
+      </View>
+      {cells.map((cell, index) => (
+        <View key={index} role={isHead ? 'columnheader' : 'cell'} style={styles.cell}>
+          {typeof cell === 'string' ? (
+            <Text variant={isHead ? 'label' : 'strong'} tone={isHead ? 'muted' : 'ink'} style={styles.text}>
+              {cell}
+            </Text>
+          ) : (
+            cell
+          )}
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <ScrollView horizontal contentContainerStyle={[styles.track, { minWidth }]}>
+      <View role="table" aria-label={label} style={styles.table}>
+        {row(corner, heads, true)}
+        {rows.map((each) => row(each.label, each.cells, false))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ colors, textScale }) => ({
+  track: { width: '100%' },
+  table: { flex: 1, backgroundColor: colors.sheet },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
+  name: { width: LABEL_WIDTH * textScale, justifyContent: 'center', paddingLeft: GUTTER, paddingVertical: 4 },
+  cell: { flex: 1, justifyContent: 'center', borderLeftWidth: 1, borderColor: colors.rule },
+  text: { textAlign: 'center', paddingVertical: 5, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,48 @@
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { FONTS, themedStyles } from './theme';
+
+export const typeStyle = (size: number, fontFamily: string): TextStyle => ({
+  fontFamily,
+  fontSize: size,
+  lineHeight: Math.round(size * 1.25),
+});
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+const useVariants = themedStyles(({ textScale }) => ({
+  display: { ...typeStyle(28 * Math.min(textScale, 1.5), FONTS.strong), ...TABULAR },
+  figure: { ...typeStyle(18 * textScale, FONTS.strong), ...TABULAR },
+  title: typeStyle(18 * Math.min(textScale, 1.5), FONTS.strong),
+  subtitle: typeStyle(14 * Math.min(textScale, 1.5), FONTS.regular),
+  strong: typeStyle(16 * textScale, FONTS.strong),
+  body: typeStyle(16 * textScale, FONTS.regular),
+  label: typeStyle(13 * textScale, FONTS.strong),
+  small: typeStyle(13 * textScale, FONTS.regular),
+}));
+
+const useTones = themedStyles(({ colors }) => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  onAccent: { color: colors.onAccent },
+  sheet: { color: colors.sheet },
+  onBar: { color: colors.onBar },
+  onBarMuted: { color: colors.onBarMuted },
+}));
+
+export type Tone = keyof ReturnType<typeof useTones>;
+type Props = TextProps & { variant?: keyof ReturnType<typeof useVariants>; tone?: Tone };
+
+export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props) {
+  return (
+    <NativeText
+      allowFontScaling={false}
+      style={[useVariants()[variant], useTones()[tone], style]}
+      {...props}
+    />
+  );
+}
+
+export function Heading({ level, ...props }: Props & { level: 1 | 2 }) {
+  return <Text role="heading" {...{ 'aria-level': level }} {...props} />;
+}

@@ -1,0 +1,78 @@
+import { npsValue, sizeNumber, type SizeLabel } from '@/lib/units/size';
+import type { Axis, Option } from './types';
+
+export const optionsOf = (labels: Record<string, string>): Option[] =>
+  Object.entries(labels).map(([id, label]) => ({ id, label }));
+
+export const isIronClass = (pressureClass: string | undefined) =>
+  pressureClass === '125' || pressureClass === '250';
+
+// The everyday steel classes stand together, so that 150 to 300 is one step and passes no iron class.
+const CLASSES = '150 300 400 600 900 1500 2500 75 125 250 2000 3000 6000 9000'.split(' ');
+const SCHEDULES = '5 10 20 30 STD 40 60 XS 80 100 120 140 160 XXS 5S 10S 40S 80S'.split(' ');
+
+const axis = (base: Pick<Axis, 'id' | 'label' | 'kind'> & Partial<Axis>): Axis => ({
+  control: 'wheel',
+  options: [],
+  defaults: [],
+  within: [],
+  ...base,
+});
+
+export const sizeAxis = (own?: Partial<Axis>) => axis({ id: 'nps', label: 'Size', kind: 'size', ...own });
+
+export const classAxis = (own?: Partial<Axis>) =>
+  axis({
+    id: 'class',
+    label: 'Class',
+    kind: 'class',
+    options: CLASSES.map((id) => ({ id, label: isIronClass(id) ? `${id} iron` : id })),
+    ...own,
+  });
+
+export const scheduleAxis = (own?: Partial<Axis>) =>
+  axis({
+    id: 'schedule',
+    label: 'Schedule',
+    kind: 'schedule',
+    options: SCHEDULES.map((id) => ({ id, label: id })),
+    defaults: ['STD'],
+    within: ['nps'],
+    ...own,
+  });
+
+export const wordAxis = (id: string, label: string, labels: Record<string, string>, own?: Partial<Axis>) =>
+  axis({ id, label, kind: 'word', options: optionsOf(labels), ...own });
+
+export const seriesAxis = () =>
+  wordAxis(
+    'series',
+    'Series',
+    { A: 'Series A', B: 'Series B' },
+    { control: 'segments', defaults: ['A'], within: ['nps', 'class'] },
+  );
+
+export const displayRank = (of: Axis, value: string) =>
+  of.kind === 'size' ? npsValue(value) : of.options.findIndex((option) => option.id === value);
+
+/** Lower is taken first when nothing else decides. */
+export function preference(of: Axis, value: string | undefined): number {
+  if (value === undefined) return -100;
+  const place = of.defaults.indexOf(value);
+  return place >= 0 ? place - 100 : displayRank(of, value);
+}
+
+export const optionLabel = (of: Axis, value: string, sizeLabel: SizeLabel) =>
+  of.kind === 'size'
+    ? sizeNumber(value, sizeLabel)
+    : (of.options.find((option) => option.id === value)?.label ?? value);
+
+export const scheduleText = (schedule: string) => (/^\d/.test(schedule) ? `Schedule ${schedule}` : schedule);
+
+/** A value as a sentence names it: "NPS 6", "Class 300", "Weld neck". */
+export function optionPhrase(of: Axis, value: string, sizeLabel: SizeLabel): string {
+  if (of.kind === 'class') return `Class ${value}`;
+  if (of.kind === 'schedule') return scheduleText(value);
+  const label = optionLabel(of, value, sizeLabel);
+  return of.kind === 'size' ? `${sizeLabel} ${label}` : label;
+}

@@ -1,0 +1,97 @@
+import * as fc from 'fast-check';
+import { itemAt } from '@/test/items';
+import { findItem, itemLink, splitLink } from './links';
+import { CATALOGS, findCatalog } from './registry';
+import { controlsFor, fallbackMessage, turn } from './select';
+import { itemTitle } from './title';
+
+function turned(link, axisId, value) {
+  const catalog = findCatalog(splitLink(link).path);
+  const axis = catalog.axes.find(({ id }) => id === axisId);
+  const { item, fallbacks } = turn(catalog, itemAt(link).choice, axis, value);
+  return [itemLink(catalog, item.choice), ...fallbacks.map((fallback) => fallbackMessage(fallback, 'NPS'))];
+}
+
+test.each(
+  [
+    [
+      '/flanges?nps=2&class=150&type=SW',
+      'class',
+      '2500',
+      '/flanges?nps=2&class=2500&type=WN&ends=RF',
+      'Type Socket weld not offered at this size/class — showing Weld neck',
+    ],
+    [
+      '/flanges?nps=12&class=2500',
+      'nps',
+      '14',
+      '/flanges?nps=14&class=1500&type=WN&ends=RF',
+      'Class 2500 not offered at NPS 14 — showing Class 1500',
+    ],
+    [
+      '/flanges?nps=24&class=150',
+      'class',
+      '2500',
+      '/flanges?nps=12&class=2500&type=WN&ends=RF',
+      'NPS 24 not offered with Class 2500 — showing NPS 12',
+    ],
+    ['/flanges?nps=24&class=150', 'nps', '26', '/flanges?nps=26&class=150&type=WN&series=A&ends=RF'],
+    [
+      '/pipe?nps=20&schedule=40',
+      'nps',
+      '22',
+      '/pipe?nps=22&schedule=STD',
+      'Schedule 40 not offered at NPS 22 — showing STD',
+    ],
+    // more turns
+  ].map((row) => [row]),
+)('turning %j', ([link, axis, value, ...expected]) => expect(turned(link, axis, value)).toEqual(expected));
+
+test.each([
+  ['/pipe?nps=1-1%2F2', '/pipe?nps=1-1%2F2&schedule=STD'],
+  ['/pipe?nps=1.5&schedule=10s', '/pipe?nps=1-1%2F2&schedule=10S'],
+  ['/flanges?nps=6&class=300', '/flanges?nps=6&class=300&type=WN&ends=RF'],
+  ['/flanges?nps=6&class=300&series=A&type=wn', '/flanges?nps=6&class=300&type=WN&ends=RF'],
+  ['/flanges?nps=6&class=125', '/flanges?nps=6&class=125&type=BL&ends=FF'],
+  ['/flanges?nps=30&class=75', '/flanges?nps=30&class=75&type=WN&series=B&ends=RF'],
+  // more links
+])('%s is %s', (link, key) =>
+  expect(itemLink(findCatalog(splitLink(link).path), itemAt(link).choice)).toBe(key),
+);
+
+test.each([
+  '/pipe?nps=7',
+  '/pipe?nps=1%2F0',
+  '/pipe?nps=2&schedule=120',
+  '/flanges?nps=6&series=B',
+  '/flanges?nps=6&type=constructor',
+])('%s names no item', (link) => expect(itemAt(link)).toBeUndefined());
+
+describe.each(CATALOGS.map((catalog) => [catalog.id, catalog]))('%s', (_, catalog) => {
+  test('every item has its own title, and its link leads back to it', () => {
+    const items = catalog.items();
+    for (const label of ['NPS', 'DN'])
+      expect(new Set(items.map(({ choice }) => itemTitle(catalog, choice, label))).size).toBe(items.length);
+    expect(items.filter((item) => itemAt(itemLink(catalog, item.choice)) !== item)).toEqual([]);
+  });
+
+  test('any turn lands on the value turned to, and announces each change of size or class', () =>
+    fc.assert(
+      fc.property(fc.array(fc.tuple(fc.nat(), fc.nat()), { minLength: 20, maxLength: 20 }), (turns) => {
+        let { choice } = findItem(catalog, catalog.start);
+        for (const [control, row] of turns) {
+          const controls = controlsFor(catalog, choice);
+          expect(controls.filter(({ value, values }) => !values.includes(value))).toEqual([]);
+          const { axis, values } = controls[control % controls.length];
+          const { item, fallbacks } = turn(catalog, choice, axis, values[row % values.length]);
+          expect(item.choice[axis.id]).toBe(values[row % values.length]);
+          const moved = ['nps', 'nps2', 'class'].filter(
+            (id) => id !== axis.id && choice[id] && item.choice[id] && choice[id] !== item.choice[id],
+          );
+          expect(fallbacks.map((fallback) => fallback.axis.id)).toEqual(expect.arrayContaining(moved));
+          choice = item.choice;
+        }
+      }),
+      { seed: 2, numRuns: 50 },
+    ));
+});

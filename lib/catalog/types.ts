@@ -1,0 +1,97 @@
+import type { Status } from '@/lib/data/schemas';
+import type { Drawing } from '@/lib/drawing/types';
+import type { Reading } from '@/lib/units/reading';
+
+export type ModuleId = 'pipe' | 'flanges' | 'valves' | 'fittings' | 'olets' | 'blanks' | 'gaskets';
+
+/** Link parameter → value. It names one item. */
+export type Choice = Readonly<Record<string, string>>;
+
+export type Option = { id: string; label: string };
+
+export type Axis = {
+  /** The link parameter. */
+  id: string;
+  label: string;
+  kind: 'size' | 'class' | 'schedule' | 'word';
+  control: 'wheel' | 'segments';
+  /** In display order. Sizes have none: they come from the items, smallest first. */
+  options: Option[];
+  /** Taken, in this order, when a link or a fallback leaves the axis open. */
+  defaults: string[];
+  /** The axes whose current values narrow this one's list. */
+  within: string[];
+  /** An axis whose every change resets this one without a toast, as a valve's type does its pattern. */
+  ownedBy?: string;
+  /** The least width of the wheel, in points. */
+  width?: number;
+};
+
+/** Settings that change a sum but not the item, such as gasket thickness. */
+export type Assumptions = Readonly<Record<string, string>>;
+
+export type Item = {
+  choice: Choice;
+  /** The standard lists it, but this app has no published figure for it. */
+  isGap?: boolean;
+  detail(assumptions: Assumptions): Detail;
+};
+
+export type Catalog = {
+  id: ModuleId;
+  title: string;
+  standards: string;
+  /** When a combination is not offered, earlier axes are kept and later ones give way. */
+  axes: Axis[];
+  /** Shown the first time the module opens. */
+  start: Choice;
+  /** The part of a title after size and rating, such as "weld neck flange, RF". */
+  name(choice: Choice): string;
+  /** Every offered combination. Built on the first call. */
+  items(): Item[];
+};
+
+/** What a figure rests on. */
+export type Basis = { cite: string; status: Status; sources: string; rule?: string };
+
+export type Term = { label: string; reading: Reading; times: number; basis: Basis };
+
+export type Value = {
+  id: string;
+  label: string;
+  /** A shorter label for the drawing. */
+  caption?: string;
+  /** What it is measured from, or what it leaves out. */
+  note?: string;
+  reading: Reading;
+  basis: Basis;
+  terms?: Term[];
+};
+
+export type Action = { label: string } & ({ href: string } | { sheet: 'pipe-length' });
+
+/** Neighboring items side by side. A tap on a cell switches to its item. */
+export type Grid = {
+  columns: string[];
+  rows: { label: string; cells: ({ choice: Choice; value: Value } | undefined)[] }[];
+};
+
+export type Section = {
+  title: string;
+  values: Value[];
+  notes?: string[];
+  drawing?: Drawing;
+  grid?: Grid;
+  assumption?: { id: string; label: string; options: Option[]; value: string };
+  actions?: Action[];
+};
+
+export type Detail = {
+  /** The figure that the item is looked up for. Its basis is the item's confidence line. */
+  main: Value;
+  /** Absent when there is nothing to draw. */
+  drawing?: Drawing;
+  notes: string[];
+  actions: Action[];
+  sections: Section[];
+};

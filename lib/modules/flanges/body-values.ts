@@ -1,0 +1,165 @@
+import type { Value } from '@/lib/catalog/types';
+import { sum, term, value } from '@/lib/catalog/value';
+import type { Row } from '@/lib/data/schemas';
+import {
+  faceHeight,
+  faceName,
+  flangeBasis,
+  isIron,
+  isLarge,
+  outsideDiameter,
+  weldNeckLength,
+  type Facing,
+  type Flange,
+  type FlangeType,
+  type IronFlange,
+  type SteelFlange,
+} from '@/lib/flange-joint/flange';
+import { inches, inchesOrGap, NOT_IN_APP, NOT_TABULATED } from '@/lib/units/reading';
+
+type Body = { main: Value; values: Value[] };
+
+const NOT_A_TAKE_OFF = 'not a take-off';
+const THICKNESS = 'Thickness';
+
+function raisedFace(flange: Flange, facing: Facing): Value[] {
+  if (facing !== 'RF') return [];
+  const basis = flangeBasis(flange);
+  return [
+    value('rf_dia', 'Raised face diameter', inchesOrGap(flange.rf_dia), basis, { caption: 'Raised face' }),
+    value('rf_height', 'Raised face height', inchesOrGap(flange.rf_height), basis),
+  ];
+}
+
+const hubBase = (flange: SteelFlange) =>
+  value('hub_base_dia', 'Hub diameter', inches(flange.hub_base_dia), flangeBasis(flange), {
+    caption: 'Hub',
+    note: 'At its base',
+  });
+
+const withoutFace = (facing: Facing) => `without the ${facing === 'RTJ' ? 'land' : 'raised face'}`;
+
+const ringThickness = (flange: SteelFlange, facing: Facing, id = 'thickness', figure = flange.thickness) =>
+  value(id, THICKNESS, inches(figure), flangeBasis(flange), { note: `Minimum, ${withoutFace(facing)}` });
+
+const hubLength = (flange: SteelFlange, facing: Facing, id: string, figure: number | undefined) =>
+  value(id, 'Length through hub', inchesOrGap(figure), flangeBasis(flange), {
+    note: `The standard’s figure, ${withoutFace(facing)}`,
+  });
+
+const overallOf = (flange: SteelFlange, facing: Facing, body: Value, name: string, end: string) =>
+  sum('overall_length', 'Overall length', [term(name, body), faceHeight(flange, facing)], {
+    caption: 'Overall',
+    note: `${faceName(facing)} to ${end}; ${NOT_A_TAKE_OFF}`,
+  });
+
+function weldNeck(flange: SteelFlange, facing: Facing): Body {
+  const basis = flangeBasis(flange);
+  return {
+    main: weldNeckLength(flange, facing),
+    values: [
+      ringThickness(flange, facing),
+      hubLength(flange, facing, 'wn_length', flange.wn_length),
+      hubBase(flange),
+      value('hub_bevel_dia', 'Neck diameter', inches(flange.hub_bevel_dia), basis, {
+        caption: 'Neck',
+        note: 'At the weld bevel',
+      }),
+      value('bore', 'Bore', NOT_TABULATED, basis, { note: 'Set by the pipe schedule ordered' }),
+    ],
+  };
+}
+
+function blind(flange: SteelFlange, facing: Facing): Body {
+  const thickness = isLarge(flange)
+    ? ringThickness(flange, facing, 'blind_thickness', flange.blind_thickness)
+    : ringThickness(flange, facing);
+  return { main: overallOf(flange, facing, thickness, 'thickness', 'back'), values: [thickness] };
+}
+
+function lapJoint(flange: Row<'flanges-b16-5'>): Body {
+  const basis = flangeBasis(flange, flange, flange.detail_status);
+  return {
+    main: value('overall_length', 'Overall length', inches(flange.lj_length), basis, {
+      caption: 'Overall',
+      note: `Flat front to hub end; ${NOT_A_TAKE_OFF}`,
+    }),
+    values: [
+      value('lj_thickness', THICKNESS, inches(flange.lj_thickness), basis, {
+        note: 'Minimum, from the flat front',
+      }),
+      value('lj_length', 'Length through hub', inches(flange.lj_length), basis, {
+        note: 'From the flat front',
+      }),
+      hubBase(flange),
+      value('lj_bore', 'Bore', inches(flange.lj_bore), basis, { note: 'Minimum' }),
+      value('lj_corner_radius', 'Corner radius', inches(flange.lj_corner_radius), basis, {
+        note: 'Where the bore meets the front',
+      }),
+    ],
+  };
+}
+
+/** Slip-on, socket weld and threaded flanges share one outline. */
+function shortHub(flange: Row<'flanges-b16-5'>, type: FlangeType, facing: Facing): Body {
+  const basis = flangeBasis(flange, flange, flange.detail_status);
+  const length = hubLength(flange, facing, 'so_th_sw_length', flange.so_th_sw_length);
+  const main = overallOf(flange, facing, length, 'hub length', 'hub end');
+  const values = [ringThickness(flange, facing), length, hubBase(flange)];
+  if (type === 'TH') {
+    const note = flange.th_counterbore ? 'Minimum, below the counterbore' : 'Minimum, raised face included';
+    values.push(value('thread_length', 'Thread length', inchesOrGap(flange.thread_length), basis, { note }));
+    if (flange.th_counterbore)
+      values.push(
+        value('th_counterbore', 'Counterbore', inches(flange.th_counterbore), basis, { note: 'Diameter' }),
+      );
+  } else {
+    const label = type === 'SW' ? 'Socket bore' : 'Bore';
+    values.push(value('so_sw_bore', label, inchesOrGap(flange.so_sw_bore), basis, { note: 'Minimum' }));
+  }
+  if (type === 'SW') {
+    const depth = value('socket_depth', 'Socket depth', inchesOrGap(flange.socket_depth), basis, {
+      note: 'From the hub end',
+    });
+    const terms = [term('overall length', main), term('socket depth', depth, -1)];
+    const note = 'The pipe stops about 1/16 in short of it';
+    values.push(depth, sum('face_to_socket_bottom', 'Face to socket bottom', terms, { note }));
+  }
+  return { main, values };
+}
+
+function iron(flange: IronFlange, type: FlangeType): Body {
+  const basis = flangeBasis(flange);
+  const from = flange.rf_dia ? 'Raised face included' : 'From the flat face';
+  const overall = type === 'BL' ? flange.thickness_incl_rf : flange.hub_length_incl_rf;
+  const hub = [
+    value('hub_length_incl_rf', 'Length through hub', inchesOrGap(flange.hub_length_incl_rf), basis, {
+      note: from,
+    }),
+    value('hub_dia', 'Hub diameter', inchesOrGap(flange.hub_dia), basis, { caption: 'Hub' }),
+    value('thread_length', 'Thread length', NOT_IN_APP, basis),
+  ];
+  return {
+    main: value('overall_length', 'Overall length', inchesOrGap(overall), basis, {
+      caption: 'Overall',
+      note: `${from}; ${NOT_A_TAKE_OFF}`,
+    }),
+    values: [
+      value('thickness_incl_rf', THICKNESS, inches(flange.thickness_incl_rf), basis, { note: from }),
+      ...(type === 'BL' ? [] : hub),
+    ],
+  };
+}
+
+function bodyOf(flange: Flange, type: FlangeType, facing: Facing): Body {
+  if (isIron(flange)) return iron(flange, type);
+  if (type === 'BL') return blind(flange, facing);
+  if (type === 'WN' || isLarge(flange)) return weldNeck(flange, facing);
+  return type === 'LJ' ? lapJoint(flange) : shortHub(flange, type, facing);
+}
+
+export function bodyValues(flange: Flange, type: FlangeType, facing: Facing): Body {
+  const { main, values } = bodyOf(flange, type, facing);
+  const face = type === 'LJ' ? [] : raisedFace(flange, facing);
+  return { main, values: [outsideDiameter(flange, 'Outside diameter'), ...values, ...face] };
+}

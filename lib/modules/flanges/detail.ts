@@ -1,0 +1,49 @@
+import { href } from '@/lib/catalog/links';
+import type { Choice, Detail, Section } from '@/lib/catalog/types';
+import { boltingValues } from '@/lib/flange-joint/bolting';
+import {
+  borrowedDimensions,
+  drillingValues,
+  ironWarnings,
+  isIron,
+  isLarge,
+  type Facing,
+  type Flange,
+  type FlangeType,
+} from '@/lib/flange-joint/flange';
+import { grooveValues } from '@/lib/flange-joint/ring-joint';
+import { bodyValues } from './body-values';
+import { flangeFace, flangeSection } from './drawing';
+import { flangeWeight } from './weight';
+
+function notesFor(flange: Flange, type: FlangeType): string[] {
+  if (isIron(flange)) return [...ironWarnings(flange), `Drilled to match ASME ${flange.bolts_up_to}.`];
+  const borrowed = borrowedDimensions(flange);
+  return [
+    borrowed && `At this size, ${isLarge(flange) ? 'Series B' : `Class ${flange.class}`} ${borrowed}.`,
+    isLarge(flange) && !borrowed && 'Series A and Series B do not bolt together at this size and class.',
+    borrowed && type === 'SW' && 'Unconfirmed: not every maker lists a socket weld flange in this class.',
+    type === 'LJ' && 'The stub end carries the gasket face and sets the pipe length.',
+  ].filter((note) => typeof note === 'string');
+}
+
+export function flangeDetail(flange: Flange, type: FlangeType, facing: Facing, choice: Choice): Detail {
+  const { main, values } = bodyValues(flange, type, facing);
+  const sections: Section[] = [
+    { title: 'Dimensions', values },
+    ...(facing === 'RTJ' ? [{ title: 'Ring joint', values: grooveValues(flange) }] : []),
+    { title: 'Drilling', drawing: flangeFace(flange, type, facing), values: drillingValues(flange) },
+    { title: 'Bolting', values: boltingValues(flange, facing, type) },
+    { title: 'Weight', values: [flangeWeight(flange, type, facing)] },
+  ];
+  return {
+    main,
+    drawing: flangeSection(flange, type, facing),
+    notes: notesFor(flange, type),
+    actions: [
+      { label: 'Bolt-up', href: href('bolt-up', choice) },
+      ...(isIron(flange) ? [] : [{ label: 'Ratings', href: href('ratings', { class: flange.class }) }]),
+    ],
+    sections,
+  };
+}

@@ -1,0 +1,124 @@
+import { pipeSize } from '@/lib/data/pipe';
+import { table } from '@/lib/data/table';
+import { findFlange } from '@/lib/flange-joint/flange';
+import { figuresAt, itemAt, valuesAt } from '@/test/items';
+import { breaking, falling, near } from '@/test/rows';
+import { flanges } from './catalog';
+
+const b165 = table('flanges-b16-5');
+const b1647 = table('flanges-b16-47');
+const b161 = table('flanges-b16-1');
+const all = [...b165, ...b1647, ...b161];
+
+describe('every row', () => {
+  test('is drilled in fours, 1/8 over the bolt', () => {
+    expect(breaking(all, (row) => row.bolt_count % 4 === 0)).toEqual([]);
+    expect(breaking(all, (row) => row.hole_dia === row.bolt_dia + 0.125)).toEqual(['250 30']);
+  });
+
+  test('has holes inside the rim and clear of the hub and the face', () => {
+    const clear = (row, diameter = 0) => row.bolt_circle - row.hole_dia >= diameter - 0.0111;
+    expect(breaking(all, (row) => row.bolt_circle + row.hole_dia < row.od)).toEqual([]);
+    expect(
+      breaking(all, (row) => clear(row, row.hub_base_dia ?? row.hub_dia) && clear(row, row.rf_dia)),
+    ).toEqual([]);
+    expect(breaking(table('flange-rtj'), (ring) => clear(findFlange(ring), ring.rtj_face_dia))).toEqual([]);
+  });
+
+  test('grows with size, except where the standards step back', () => {
+    const steps = ['od', 'thickness', 'wn_length', 'bolt_circle', 'thickness_incl_rf'].flatMap((column) =>
+      falling(all, column, (row) => `${row.series} ${row.class}`),
+    );
+    expect([...new Set(steps)].sort()).toEqual([
+      '900 3',
+      'A 150 38',
+      'A 300 38',
+      'A 400 38',
+      'A 600 38',
+      'A 900 38',
+    ]);
+  });
+
+  test('of B16.5 fits its pipe, and has the columns of the types it offers', () => {
+    const lapExtra = (row) => (Number(row.class) <= 300 ? 0.065 : 0);
+    expect(
+      breaking(b165, (row) => {
+        const { od } = pipeSize(row.nps);
+        const offers = (...types) => types.some((type) => row.types.includes(type));
+        return (
+          near(row.hub_bevel_dia, od) &&
+          row.lj_bore >= (row.so_sw_bore ?? od) &&
+          (row.so_sw_bore ?? Infinity) > od &&
+          near(row.lj_thickness, row.thickness + lapExtra(row), 0.005) &&
+          (row.stud_rtj ?? Infinity) >= row.stud_rf &&
+          'socket_depth' in row === offers('SW') &&
+          'thread_length' in row === offers('TH') &&
+          'so_sw_bore' in row === offers('SO', 'SW') &&
+          'so_th_sw_length' in row === offers('SO', 'SW', 'TH')
+        );
+      }),
+    ).toEqual([]);
+  });
+
+  test('of B16.1 matches the steel flange that it bolts up to', () => {
+    expect(
+      breaking(b161, (row) => {
+        const steel = findFlange({ nps: row.nps, class: row.bolts_up_to.split(' ')[1] });
+        return ['od', 'bolt_circle', 'bolt_count', 'bolt_dia'].every((column) =>
+          near(row[column], steel[column]),
+        );
+      }),
+    ).toEqual([]);
+  });
+
+  test('is an item in each of its types', () => {
+    expect(flanges.items().filter(({ choice }) => choice.ends !== 'RTJ')).toHaveLength(1014);
+  });
+});
+
+test.each([
+  ['nps=4&class=150', { rf_dia: '6.19 in' }],
+  [
+    'nps=6&class=150',
+    { overall_length: '3.50 in', wn_length: '3.44 in', thickness: '0.94 in', stud_rf: '4.00 in' },
+  ],
+  ['nps=6&class=600', { overall_length: '4.88 in', wn_length: '4.62 in' }],
+  ['nps=26&class=150', { overall_length: '4.75 in', thickness: '2.63 in', stud_rf: '8.75 in' }],
+  ['nps=6&class=300&ends=RTJ', { overall_length: '4.12 in', ring_number: 'R45', stud_rtj: '5.50 in' }],
+  ['nps=6&class=150&type=BL', { overall_length: '1.00 in' }],
+  ['nps=2&class=300&type=SW', { overall_length: '1.31 in', face_to_socket_bottom: '0.62 in' }],
+  ['nps=4&class=150&type=LJ', { overall_length: '1.31 in', stud_rf: '—' }],
+  ['nps=6&class=250&type=TH', { overall_length: '1.94 in', machine_bolt_length: '4.00 in', stud_rf: '—' }],
+  ['nps=26&class=900&type=BL', { blind_thickness: '6.31 in', stud_rf: '19.25 in' }],
+  ['nps=30&class=600&ends=RTJ', { overall_length: '—', ring_number: '—' }],
+  ['nps=22&class=300&ends=RTJ', { gap: '—', ring_number: 'R81' }],
+])('%s', (query, figures) => expect(figuresAt(`/flanges?${query}`)).toMatchObject(figures));
+
+test('studs and wrenches stay in inches in millimeters', () => {
+  expect(figuresAt('/flanges?nps=6&class=300', 'mm')).toMatchObject({
+    od: '317.5 mm',
+    bolt_dia: '3/4 in',
+    stud_rf: '4.75 in',
+    wrench_size: '1-1/4 in',
+  });
+});
+
+test('what a standard does not print is not cited to it', () => {
+  const large = valuesAt('/flanges?nps=26&class=150');
+  for (const id of ['stud_rf', 'catalogue_lb', 'overall_length'])
+    expect(large[id].basis.cite).not.toMatch(/ASME/);
+  expect(large.od.basis.cite).toBe('ASME B16.47-2020 Series A');
+  expect(valuesAt('/flanges?nps=26&class=900&type=BL').stud_rf.basis.cite).toBe('Calculated');
+});
+
+test('a sum takes the status of its weakest term', () => {
+  expect(valuesAt('/flanges?nps=5&class=1500&ends=RTJ').overall_length.basis.status).toBe('recalled');
+  expect(valuesAt('/flanges?nps=5&class=1500').overall_length.basis.status).toBe('agreed');
+});
+
+test.each([
+  'nps=14&class=2500',
+  'nps=4&class=150&type=SW',
+  'nps=3/4&class=150&ends=RTJ',
+  'nps=6&class=125&type=WN',
+])('%s is not offered', (query) => expect(itemAt(`/flanges?${query}`)).toBeUndefined());

@@ -1,0 +1,32 @@
+import type { Basis, Value } from '@/lib/catalog/types';
+import { value } from '@/lib/catalog/value';
+import { lookup, required } from '@/lib/data/table';
+import { isLarge, standardOf, type Facing, type Flange, type FlangeType } from '@/lib/flange-joint/flange';
+import { quantity } from '@/lib/units/reading';
+
+const findWeight = lookup('flange-weights', (row) => [row.standard, row.class, row.nps, row.type]);
+
+const FROM_VOLUME: Basis = {
+  cite: 'Approximate, calculated',
+  status: 'derived',
+  sources: 'calc',
+  rule: 'density × the volume of the tabulated outline',
+};
+
+/** No standard prints a weight, and no catalog in the data weighs a ring-joint flange. */
+export function flangeWeight(flange: Flange, type: FlangeType, facing: Facing): Value {
+  const standard = standardOf(flange) + (isLarge(flange) ? flange.series : '');
+  const row = required(findWeight(standard, flange.class, flange.nps, type));
+  if (row.catalogue_lb !== undefined && facing !== 'RTJ') {
+    const basis = { cite: 'Approximate, maker’s figure', status: row.status, sources: row.sources };
+    return value(
+      'catalogue_lb',
+      'Weight',
+      quantity('weight', row.catalogue_lb, row.catalogue_lb < 10 ? 1 : 0),
+      basis,
+    );
+  }
+  const weight = quantity('weight', row.calculated_lb, row.calculated_lb < 100 ? 1 : 0);
+  const note = facing === 'RTJ' ? 'Of the raised-face flange' : undefined;
+  return value('calculated_lb', 'Weight', weight, FROM_VOLUME, { note });
+}

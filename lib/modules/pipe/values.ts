@@ -1,0 +1,39 @@
+import { calculated, cited, value } from '@/lib/catalog/value';
+import { pipeSize } from '@/lib/data/pipe';
+import type { Row } from '@/lib/data/schemas';
+import { inches, quantity } from '@/lib/units/reading';
+import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from './weights';
+
+export type PipeWall = Row<'pipe-walls'>;
+
+export const sectionOf = (row: PipeWall) => ({ od: pipeSize(row.nps).od, wall: row.wall });
+
+export const steelNote = (row: PipeWall) =>
+  row.standard === 'B36.19M' ? 'As carbon steel; stainless weighs a little more' : 'Carbon steel, plain ends';
+
+export function pipeValues(row: PipeWall) {
+  const section = sectionOf(row);
+  const basis = cited(row.standard, row);
+  const perFoot = (id: string, label: string, pounds: number, rule: string, note?: string) =>
+    value(id, label, quantity('weightPerLength', pounds, 2), calculated(rule, basis), { note });
+  const steel = steelWeight(section);
+  const water = waterWeight(section);
+  return {
+    wall: value('wall', 'Wall', inches(row.wall, 3), basis, { note: 'Nominal thickness' }),
+    od: value('od', 'Outside diameter', inches(section.od, 3), cited(row.standard, pipeSize(row.nps)), {
+      caption: 'OD',
+    }),
+    id: value(
+      'id',
+      'Inside diameter',
+      inches(insideDiameter(section), 3),
+      calculated('OD − 2 × wall', basis),
+      {
+        caption: 'ID',
+      },
+    ),
+    steel: perFoot('weight', 'Empty weight', steel, STEEL_RULE, steelNote(row)),
+    water: perFoot('water_weight', 'Water', water, WATER_RULE),
+    filled: perFoot('filled_weight', 'Water-filled weight', steel + water, 'steel + water'),
+  };
+}

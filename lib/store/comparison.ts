@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { MOST_COMPARED, type Comparison } from '@/lib/modules/pipe/comparison';
+import { salvagedList, salvagedObject } from './stored-file';
+
+export const storedComparison = salvagedObject({
+  nps: v.fallback(v.string(), '2'),
+  schedules: salvagedList(v.string(), (schedule) => schedule, MOST_COMPARED),
+});
+
+export const comparisonSlice = createSlice({
+  name: 'comparison',
+  initialState: v.parse(storedComparison, undefined),
+  reducers: {
+    comparisonChanged: (_, { payload }: PayloadAction<Comparison>) => payload,
+  },
+});
+export const { comparisonChanged } = comparisonSlice.actions;

@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { ModuleId } from '@/lib/catalog/types';
+
+/** Module → the link of the item that its wheels were left on. */
+export const storedSelections = v.fallback(v.record(v.string(), v.fallback(v.string(), '')), {});
+
+export const selectionsSlice = createSlice({
+  name: 'selections',
+  initialState: v.parse(storedSelections, undefined),
+  reducers: {
+    itemSelected(selections, { payload }: PayloadAction<{ module: ModuleId; link: string }>) {
+      selections[payload.module] = payload.link;
+    },
+  },
+});
+export const { itemSelected } = selectionsSlice.actions;

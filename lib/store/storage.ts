@@ -1,0 +1,8 @@
+/** Named pieces of text that outlive the app. Any call may throw. */
+export interface Storage {
+  read(name: string): string | undefined;
+  /** Replaces the text whole or not at all. */
+  write(name: string, text: string): void;
+  /** Moves the text to a new name, so that it is never overwritten. */
+  rename(name: string, newName: string): void;
+}

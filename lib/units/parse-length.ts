@@ -1,0 +1,56 @@
+import { MM_PER_INCH } from './numbers';
+import { NUMBER, numberValue, plainText } from './typed-text';
+
+const INCHES_PER = { ft: 12, in: 1, m: 1000 / MM_PER_INCH, cm: 10 / MM_PER_INCH, mm: 1 / MM_PER_INCH };
+export type LengthUnit = keyof typeof INCHES_PER;
+
+const MAX_LENGTH_TEXT = 40;
+const ABOVE_ZERO = 'Enter a length above 0';
+
+const FEET_INCHES = new RegExp(
+  String.raw`^(?:(${NUMBER})\s*(?:'|ft\.?|feet|foot)[\s,-]*)?(?:(${NUMBER})\s*("|in\.?|inch|inches)?)?$`,
+);
+const METRIC = new RegExp(String.raw`^(${NUMBER})\s*(mm|cm|m|millimet|centimet|met)(?:ers?|res?)?\.?$`);
+const METRIC_WORDS: Record<string, LengthUnit> = { millimet: 'mm', centimet: 'cm', met: 'm' };
+
+export type ParsedLength = { inches: number } | { error: string };
+
+const THOUSANDS = /(^|[^\d.])([1-9]\d{0,2}),(\d{3})(?!\d)/;
+const UNIT_AFTER_THOUSANDS = /,\d{3}\s*([a-z'"]*)/;
+
+/** "1,5" is a decimal. "1,250" is thousands of feet or millimeters; of inches or meters it could be either. */
+function withoutCommas(text: string, bareUnit: LengthUnit): string | undefined {
+  const unit = UNIT_AFTER_THOUSANDS.exec(text)?.[1] || bareUnit;
+  if (THOUSANDS.test(text) && !/\.\d/.test(text) && !/^('|f|mm|milli)/.test(unit)) return undefined;
+  return text.replace(THOUSANDS, '$1$2$3').replace(/(\d),(\d)/g, '$1.$2');
+}
+
+function readInches(text: string, bareUnit: LengthUnit): ParsedLength | undefined {
+  const [, amount, unit] = METRIC.exec(text) ?? [];
+  if (amount && unit)
+    return { inches: numberValue(amount) * INCHES_PER[METRIC_WORDS[unit] ?? (unit as LengthUnit)] };
+
+  const [, feet, rest, inchMark] = FEET_INCHES.exec(text) ?? [];
+  if (!feet && !rest) return undefined;
+  const [, numerator, denominator] = /(\d+)\s*\/\s*(\d+)/.exec(text) ?? [];
+  if (Number(denominator) === 0) return { error: 'A fraction cannot have 0 below the line' };
+  if (Number(numerator) >= Number(denominator))
+    return {
+      error: `${numerator}/${denominator} is not a tape fraction. Put a space after the whole number: 15 7/8`,
+    };
+  const restUnit = feet || inchMark ? 'in' : bareUnit;
+  return { inches: numberValue(feet ?? '0') * 12 + numberValue(rest ?? '0') * INCHES_PER[restUnit] };
+}
+
+/** Reads a length as people write it. A number with no unit is in `bareUnit`. */
+export function parseLength(typed: string, bareUnit: LengthUnit): ParsedLength {
+  if (typed.length > MAX_LENGTH_TEXT) return { error: `Too long: use up to ${MAX_LENGTH_TEXT} characters` };
+  const cleaned = plainText(typed).trim();
+  if (cleaned === '' || cleaned.startsWith('-')) return { error: ABOVE_ZERO };
+  const text = withoutCommas(cleaned, bareUnit);
+  if (text === undefined)
+    return { error: 'That comma could mean thousands or decimals. Drop it, or use a point' };
+  const length = readInches(text, bareUnit);
+  if (!length) return { error: `${ABOVE_ZERO}. “${typed.trim()}” is not a number with ', ", mm or m` };
+  return 'inches' in length && length.inches <= 0 ? { error: ABOVE_ZERO } : length;
+}

@@ -1,0 +1,82 @@
+import * as fc from 'fast-check';
+import { feetInchesText, roundHalfAway } from './numbers';
+import { parseLength } from './parse-length';
+import { formatReading, inches, quantity } from './reading';
+
+test.each([
+  [0.75, 2, 'mm', '19.1 mm'],
+  [0.25, 2, 'mm', '6.4 mm'],
+  [9.5, 2, 'decimal', '9.50 in'],
+  [22.125, 2, 'decimal', '22.12 in'],
+  [4.875, 2, 'decimal', '4.88 in'],
+  [9.5, 2, 'fraction', '9-1/2 in'],
+  [0.06, 2, 'fraction', '1/16 in'],
+  [2.63, 2, 'fraction', '2-5/8 in'],
+  [11.99, 2, 'fraction', '12 in'],
+  [0.154, 3, 'fraction', '1/8 in (0.154)'],
+  [0.03, 2, 'fraction', '0.03 in'],
+])('%s in with %s places as %s is %s', (figure, decimals, notation, text) =>
+  expect(formatReading(inches(figure, decimals), notation)).toBe(text),
+);
+
+test('millimeters agree with integer arithmetic for every thousandth to 80 in', () => {
+  const wrong = [];
+  for (let mils = 1; mils <= 80_000; mils++) {
+    const tenths = Math.floor((mils * 254 + 500) / 1000);
+    if (formatReading(inches(mils / 1000, 3), 'mm') !== `${Math.floor(tenths / 10)}.${tenths % 10} mm`)
+      wrong.push(mils);
+  }
+  expect(wrong).toEqual([]);
+});
+
+test('quantities group thousands and never read as zero', () => {
+  expect(formatReading(quantity('torque', 38566.7, 0), 'decimal')).toBe('38,567 ft-lb');
+  expect(formatReading(quantity('torque', 188.7, 0), 'mm')).toBe('256 N·m');
+  expect(formatReading(quantity('volume', 0.00042, 2), 'decimal')).toBe('0.00042 US gal');
+});
+
+test('rounding carries, and there is no negative zero', () => {
+  expect(feetInchesText(roundHalfAway(35.99 * 16))).toBe(`3' 0"`);
+  expect(feetInchesText(roundHalfAway(-0.2))).toBe('0"');
+  expect(formatReading(inches(-0.001), 'decimal')).toBe('0.00 in');
+});
+
+describe('a typed length', () => {
+  test.each([
+    '15 7/8',
+    '15-7/8"',
+    '15.875',
+    '15⅞',
+    '15 ⅞”',
+    "15 7/8''",
+    ' 15.7/8 IN ',
+    `1' 3-7/8"`,
+    '1′3 7/8″',
+    `1'-3 7/8`,
+    '1 ft 3 7/8 in',
+    '403.225 mm',
+    '40,3225cm',
+    '0.403225 M',
+  ])('%s is 15.875 in', (typed) => expect(parseLength(typed, 'in').inches).toBeCloseTo(15.875, 9));
+
+  test.each([
+    ['', /above 0/],
+    ['0', /above 0/],
+    ['-3', /above 0/],
+    ['abc', /“abc” is not a number/],
+    ['1/0', /0 below the line/],
+    ['157/8', /space after the whole number/],
+    ['15 7', /not a number/],
+    ['1,250 m', /thousands or decimals/],
+    ['15,875', /thousands or decimals/],
+    ['9'.repeat(41), /Too long/],
+  ])('%s names its fault', (typed, message) => expect(parseLength(typed, 'in').error).toMatch(message));
+
+  test('reads back whatever the app writes', () =>
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 2_000_000 }), (sixteenths) => {
+        expect(parseLength(feetInchesText(sixteenths), 'ft')).toEqual({ inches: sixteenths / 16 });
+      }),
+      { seed: 16 },
+    ));
+});

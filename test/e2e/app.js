@@ -1,0 +1,69 @@
+const { test: base, expect } = require('@playwright/test');
+
+/** Every test fails on a console error, and on any request beyond the app's own files. */
+const test = base.extend({
+  expectedErrors: [undefined, { option: true }],
+  page: async ({ page, context, baseURL, expectedErrors }, runTest) => {
+    const problems = [];
+    await context.route(
+      (url) => url.origin !== baseURL,
+      (route) => (problems.push(`request to ${route.request().url()}`), route.abort()),
+    );
+    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on('pageerror', (error) => problems.push(error.message));
+    await runTest(page);
+    expect(problems.filter((problem) => !expectedErrors?.test(problem))).toEqual([]);
+  },
+});
+
+// Screens further down the stack stay in the page, hidden.
+const byId = (page, id) => page.getByTestId(id).filter({ visible: true });
+const figure = (page, id) => byId(page, `value-${id}`);
+const title = (page) => page.getByRole('heading', { level: 1 });
+const group = (page, name) => page.getByRole('radiogroup', { name });
+const choose = (page, name, option) =>
+  group(page, name).getByRole('radio', { name: option, exact: true }).click();
+const chosen = (page, name) => group(page, name).getByRole('radio', { checked: true });
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const follow = (page, name) => page.getByRole('link', { name }).first().click();
+
+async function drag(page, target, dx, dy) {
+  const box = await target.boundingBox();
+  const cdp = await page.context().newCDPSession(page);
+  const touch = (type, part) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints:
+        type === 'touchEnd'
+          ? []
+          : [{ x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part }],
+    });
+  await touch('touchStart', 0);
+  for (let step = 1; step <= 12; step++) await touch('touchMove', step / 12);
+  // A finger that rests before it lifts gives no fling.
+  await page.waitForTimeout(300);
+  await touch('touchEnd');
+}
+
+/** Serves the app with one piece of its script replaced, to stand in for a damaged build. */
+const patchScript = (page, from, to) =>
+  page.route('**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    expect(script).toMatch(from);
+    await route.fulfill({ contentType: 'text/javascript', body: script.replace(from, to) });
+  });
+
+module.exports = {
+  test,
+  expect,
+  byId,
+  figure,
+  title,
+  group,
+  choose,
+  chosen,
+  press,
+  follow,
+  drag,
+  patchScript,
+};

@@ -1,0 +1,181 @@
+const {
+  test,
+  expect,
+  byId,
+  figure,
+  title,
+  group,
+  choose,
+  chosen,
+  press,
+  follow,
+  drag,
+  patchScript,
+} = require('./app');
+
+test('check 1: with no signal, Flanges shows its drawing and table', async ({ page, context }) => {
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await context.setOffline(true);
+  await follow(page, /Flanges/);
+  await expect(figure(page, 'overall_length')).toHaveText('3.50 in');
+  await expect(byId(page, 'drawing').locator('canvas')).toBeVisible();
+  // A blank canvas compresses to almost nothing.
+  await expect.poll(async () => (await byId(page, 'drawing').screenshot()).length).toBeGreaterThan(8000);
+});
+
+test('check 4: 10 ft of 2" STD weighs 51.1 lb full of water', async ({ page }) => {
+  await page.goto('/pipe?nps=2');
+  await press(page, 'Length calculator');
+  const length = page.getByRole('textbox', { name: 'Length' });
+  await length.fill('10');
+  await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
+  for (const bad of ['0', '−3', 'abc', '10,001 ft']) {
+    await length.fill(bad);
+    await expect(page.getByText('Enter a length above 0')).toBeVisible();
+    await expect(figure(page, 'total_filled')).toHaveCount(0);
+  }
+});
+
+test('check 5: a tap switches the drawing and the table to fractions and back', async ({ page }) => {
+  await page.goto('/flanges?nps=6&class=300');
+  const drawing = byId(page, 'drawing');
+  await drawing.click();
+  await expect(drawing).toHaveAccessibleName(/Bolt circle 10-5\/8 in/);
+  await expect(figure(page, 'bolt_circle')).toHaveText('10-5/8 in');
+  await drawing.click();
+  await expect(drawing).toHaveAccessibleName(/Bolt circle 10.62 in/);
+  await expect(figure(page, 'bolt_circle')).toHaveText('10.62 in');
+});
+
+test('check 6: mm and DN apply everywhere and survive a restart', async ({ page }) => {
+  await page.goto('/settings');
+  await choose(page, 'Unit', 'mm');
+  await choose(page, 'Size label', 'DN');
+  await page.goto('/flanges?nps=6&class=300');
+  await expect(title(page)).toContainText('DN 150 Class 300');
+  await expect(chosen(page, 'Size')).toHaveText('150');
+  await byId(page, 'drawing').click();
+  await expect(byId(page, 'drawing')).toHaveAccessibleName(/OD 317.5 mm/);
+  await expect(byId(page, 'drawing')).not.toHaveAccessibleName(/\d in\b/);
+});
+
+test('check 7: bolt-up gives the count, the order and the torque', async ({ page }) => {
+  await page.goto('/flanges?nps=6&class=150');
+  await press(page, 'Bolt-up');
+  await expect(figure(page, 'bolt_count')).toHaveText('8');
+  await expect(byId(page, 'bolt-order')).toHaveText('1-5-3-7, 2-6-4-8');
+  await expect(byId(page, 'bolt-ring')).toHaveAccessibleName(/1, 5, 3, 7, 2, 6, 4, 8$/);
+  await expect(byId(page, 'torque-50')).toHaveText('189 ft-lb');
+  await choose(page, 'Stud grade', 'B7M');
+  await expect(byId(page, 'torque-60')).toHaveText('—');
+  await press(page, 'Ratings');
+  await expect(figure(page, 'rating_100')).toHaveText('285 psig');
+});
+
+test('check 8: a class without the type moves the wheel and says so', async ({ page }) => {
+  await page.goto('/flanges?nps=2&class=1500&type=SW');
+  await choose(page, 'Class', '2500');
+  await expect(byId(page, 'toast')).toHaveText(
+    'Type Socket weld not offered at this size/class — showing Weld neck',
+  );
+  await expect(chosen(page, 'Type')).toHaveText('Weld neck');
+  await expect(chosen(page, 'Type')).toBeInViewport({ ratio: 1 });
+});
+
+test('check 12: a fifth schedule cannot be added, and the comparison is kept', async ({ page }) => {
+  await page.goto('/pipe?nps=8');
+  await press(page, 'Compare');
+  await press(page, 'Add Schedule 120');
+  await press(page, 'Add Schedule 160');
+  await expect(page.getByRole('button', { name: 'Add Schedule 40', exact: true })).toBeDisabled();
+  await page.goto('/compare');
+  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText(/0.322\sin0.500\sin0.719\sin0.906\sin/);
+  await choose(page, 'Size', '3');
+  await expect(byId(page, 'toast')).toContainText('Schedule 120 not offered at NPS 3');
+});
+
+test('wheels turn by drag, mouse wheel and keys; the link and the stored selection follow', async ({
+  page,
+}) => {
+  await page.goto('/flanges?nps=6&class=300');
+  await drag(page, group(page, 'Size'), 0, -62);
+  await expect(title(page)).toContainText('8" Class 300');
+  await group(page, 'Class').hover();
+  await page.mouse.wheel(0, 96);
+  await expect(title(page)).toContainText('8" Class 600');
+  await chosen(page, 'Type').press('ArrowDown');
+  await expect(page).toHaveURL('/flanges?nps=8&class=600&type=SO&ends=RF');
+  await page.waitForTimeout(400);
+  await page.goto('/flanges');
+  await expect(title(page)).toHaveText(/8" Class 600\sSlip-on/);
+});
+
+test('passing a size that lacks the class does not lose the class', async ({ page }) => {
+  await page.goto('/flanges?nps=20&class=900');
+  await chosen(page, 'Size').press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
+  await expect(title(page)).toContainText('24" Class 900');
+});
+
+test('going back returns to the item and the scroll position', async ({ page }) => {
+  await page.goto('/flanges?nps=6&class=150');
+  await choose(page, 'Class', '300');
+  await press(page, 'Bolt-up');
+  await expect(byId(page, 'bolt-order')).toHaveText('1-7-4-10, 2-8-5-11, 3-9-6-12');
+  await page.goBack();
+  await page.waitForTimeout(400);
+  await expect(title(page)).toContainText('6" Class 300');
+  await expect(chosen(page, 'Size')).toBeInViewport({ ratio: 1 });
+});
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 640, height: 360 },
+])
+  test(`drawing, wheels and main figure fit ${viewport.width} × ${viewport.height}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await page.goto('/flanges?nps=30&class=300');
+    for (const part of [
+      byId(page, 'drawing'),
+      figure(page, 'overall_length'),
+      group(page, 'Size'),
+      group(page, 'Type'),
+      group(page, 'Series'),
+    ])
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+  });
+
+for (const link of [
+  '/flanges?nps=14&class=2500',
+  '/bolt-up?nps=7&class=150',
+  '/pipe?nps=2&schedule=120',
+  '/nowhere',
+])
+  test(`${link} says so and shows no figures`, async ({ page }) => {
+    await page.goto(link);
+    await expect(page.getByText(/^No such/)).toBeVisible();
+    await expect(page.getByTestId(/^value-/)).toHaveCount(0);
+    await press(page, 'Go to Home');
+    await expect(title(page)).toHaveText('Pipe Fitting Reference');
+  });
+
+test('corrupt stored files give the defaults', async ({ page }) => {
+  await page.addInitScript(() => {
+    for (const name of ['settings', 'selections', 'comparison'])
+      localStorage.setItem(`pipe-fitting-reference/${name}`, '{"vers');
+  });
+  await page.goto('/pipe');
+  await expect(figure(page, 'wall')).toHaveText('0.154 in');
+});
+
+test.describe('a damaged table', () => {
+  test.use({ expectedErrors: /shape check/ });
+  test('empties its own module and no other', async ({ page }) => {
+    await patchScript(page, /lj_thickness"?:0?\.44/, 'lj_thickness:null');
+    await page.goto('/flanges');
+    await expect(page.getByText('These tables could not be read')).toBeVisible();
+    await press(page, 'Go to Home');
+    await follow(page, /^Pipe/);
+    await expect(figure(page, 'wall')).toHaveText('0.154 in');
+  });
+});
