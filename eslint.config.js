@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -13,7 +14,10 @@ const platform = {
   regex: '^(react($|-)|expo($|-)|@expo|@shopify|@/lib/device)',
   message: 'Outside lib/device, lib runs in plain Node.',
 };
-const otherModules = { regex: '^@/lib/modules/', message: 'Modules never import each other.' };
+const otherModules = (own) => ({
+  regex: `^@/lib/modules/(?!${own}/)`,
+  message: 'Modules never import each other.',
+});
 const aboveLib = layers('app', 'components', 'hooks');
 
 const restrict = (folder, ...patterns) => ({
@@ -36,7 +40,9 @@ module.exports = defineConfig([
   restrict('components', layers('app')),
   restrict('hooks', layers('app', 'components')),
   restrict('lib', aboveLib, platform),
-  restrict('lib/modules', aboveLib, platform, otherModules),
+  ...fs
+    .readdirSync(`${__dirname}/lib/modules`)
+    .map((name) => restrict(`lib/modules/${name}`, aboveLib, platform, otherModules(name))),
   restrict('lib/device', aboveLib),
   {
     files: [...TESTS, 'scripts/**', '*.js'],

@@ -78,6 +78,7 @@ export function ItemView({ catalog, choice, detail, selection }: Props) {
       <Column>
         {!isLandscape && figure}
         <Controls controls={controlsFor(catalog, choice)} onTurn={selection.onTurn} />
+        {detail.description && <Notes notes={[detail.description]} />}
         <Actions actions={detail.actions} onAction={onAction} leads />
         <Confidence values={values} />
         <Notes notes={notation === 'mm' ? [...detail.notes, CONVERTED_NOTE] : detail.notes} />
@@ -85,6 +86,7 @@ export function ItemView({ catalog, choice, detail, selection }: Props) {
           <SectionView
             key={section.title}
             section={section}
+            allValues={values}
             width={tableWidth}
             onAction={onAction}
             onChoose={selection.onChoose}

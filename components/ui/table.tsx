@@ -53,5 +53,5 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
   name: { width: LABEL_WIDTH * textScale, justifyContent: 'center', paddingLeft: GUTTER, paddingVertical: 4 },
   cell: { flex: 1, justifyContent: 'center', borderLeftWidth: 1, borderColor: colors.rule },
-  text: { textAlign: 'center', paddingVertical: 5, fontVariant: ['tabular-nums'] },
+  text: { textAlign: 'center', paddingVertical: 10, fontVariant: ['tabular-nums'] },
 }));

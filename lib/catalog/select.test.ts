@@ -43,6 +43,33 @@ test.each(
       '/pipe?nps=22&schedule=STD',
       'Schedule 40 not offered at NPS 22 — showing STD',
     ],
+    [
+      '/valves?nps=1&class=150&type=gate&ends=RTJ',
+      'nps',
+      '3/4',
+      '/valves?nps=3%2F4&class=150&type=gate&ends=RF&pattern=wedge',
+      'Type RTJ not offered at this size/class — showing RF',
+    ],
+    [
+      '/valves?nps=2&class=150&type=ball&ends=BW',
+      'nps',
+      '1',
+      '/valves?nps=1&class=150&type=ball&ends=BW&pattern=short',
+      'Type Long not offered at this size/class — showing Short',
+    ],
+    [
+      '/valves?nps=6&class=150&type=ball&pattern=short',
+      'type',
+      'gate',
+      '/valves?nps=6&class=150&type=gate&ends=RF&pattern=wedge',
+    ],
+    [
+      '/valves?nps=12&class=300&type=globe',
+      'nps',
+      '14',
+      '/valves?nps=14&class=300&type=gate&ends=RF&pattern=wedge',
+      'Type Globe not offered at this size/class — showing Gate',
+    ],
     // more turns
   ].map((row) => [row]),
 )('turning %j', ([link, axis, value, ...expected]) => expect(turned(link, axis, value)).toEqual(expected));
@@ -54,6 +81,8 @@ test.each([
   ['/flanges?nps=6&class=300&series=A&type=wn', '/flanges?nps=6&class=300&type=WN&ends=RF'],
   ['/flanges?nps=6&class=125', '/flanges?nps=6&class=125&type=BL&ends=FF'],
   ['/flanges?nps=30&class=75', '/flanges?nps=30&class=75&type=WN&series=B&ends=RF'],
+  ['/valves?nps=6&class=300&type=check', '/valves?nps=6&class=300&type=check&ends=RF&pattern=swing'],
+  ['/valves?nps=6&class=125&type=gate', '/valves?nps=6&class=125&type=gate&ends=FF&pattern=wedge'],
   // more links
 ])('%s is %s', (link, key) =>
   expect(itemLink(findCatalog(splitLink(link).path), itemAt(link).choice)).toBe(key),

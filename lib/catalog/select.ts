@@ -1,18 +1,11 @@
+import { groupBy } from '@/lib/group-by';
 import { memoize } from '@/lib/memoize';
 import { npsValue, type SizeLabel } from '@/lib/units/size';
 import { displayRank, optionPhrase, preference } from './axes';
 import type { Axis, Catalog, Choice, Item } from './types';
 
 const groupsOf = memoize((catalog: Catalog) =>
-  memoize((axisId: string) => {
-    const groups = new Map<string | undefined, Item[]>();
-    for (const item of catalog.items()) {
-      const group = groups.get(item.choice[axisId]);
-      if (group) group.push(item);
-      else groups.set(item.choice[axisId], [item]);
-    }
-    return groups;
-  }),
+  memoize((axisId: string) => groupBy(catalog.items(), (item) => item.choice[axisId])),
 );
 
 /** The items that agree with `choice` on the given axes. */

@@ -72,8 +72,9 @@ export type Action = { label: string } & ({ href: string } | { sheet: 'pipe-leng
 
 /** Neighboring items side by side. A tap on a cell switches to its item. */
 export type Grid = {
+  corner: string;
   columns: string[];
-  rows: { label: string; cells: ({ choice: Choice; value: Value } | undefined)[] }[];
+  rows: { label: string; cells: ({ choice: Choice; value: Value; isCurrent: boolean } | undefined)[] }[];
 };
 
 export type Section = {
@@ -82,13 +83,16 @@ export type Section = {
   notes?: string[];
   drawing?: Drawing;
   grid?: Grid;
-  assumption?: { id: string; label: string; options: Option[]; value: string };
+  /** A thickness that the user picks, as fractions of an inch. */
+  assumption?: { id: string; label: string; fractions: string[]; value: string };
   actions?: Action[];
 };
 
 export type Detail = {
   /** The figure that the item is looked up for. Its basis is the item's confidence line. */
   main: Value;
+  /** One line on what the part is. */
+  description?: string;
   /** Absent when there is nothing to draw. */
   drawing?: Drawing;
   notes: string[];

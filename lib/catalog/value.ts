@@ -82,8 +82,11 @@ export function confidenceLine({ status, rule }: Basis): string {
   return status === 'derived' ? `Calculated: ${rule}` : `${STATUS_LINES[status]}. Calculated: ${rule}`;
 }
 
-export const confidenceOf = ({ reading, basis }: Pick<Value, 'reading' | 'basis'>) =>
-  reading.kind === 'missing' ? `This figure is ${MISSING_NOTES[reading.reason]}` : confidenceLine(basis);
+/** The one-line form. A sum of firm figures leaves its rule to the list of sources. */
+export function confidenceOf({ reading, basis }: Pick<Value, 'reading' | 'basis'>): string {
+  if (reading.kind === 'missing') return `This figure is ${MISSING_NOTES[reading.reason]}`;
+  return basis.status === 'derived' ? confidenceLine(basis) : STATUS_LINES[basis.status];
+}
 
 /** The small print under a label: the datum, then the citation or the reason for a blank. */
 export const smallPrint = ({ note, reading, basis }: Value) =>

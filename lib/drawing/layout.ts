@@ -11,7 +11,7 @@ const ROW_GAP = 5;
 const LANE = 11;
 const LEADER_GAP = 12;
 const COLUMN_PITCH_GAP = 8;
-const COLUMN_WRAP_EMS = 6.5;
+const COLUMN_WRAP_EMS = 7.2;
 const LEAST_PART = { width: 110, height: 60 };
 
 export type Frame = { width: number; height: number; textScale: number; measure: MeasureText; hint?: string };

@@ -80,7 +80,7 @@ export function faceHeight(flange: SteelFlange, facing: Facing) {
   });
 }
 
-export const faceName = (facing: Facing) => (facing === 'RTJ' ? 'Top of the ring-joint land' : 'Gasket face');
+export const faceName = (facing: Facing) => (facing === 'RTJ' ? 'Top of land' : 'Gasket face');
 
 export const weldNeckLength = (flange: SteelFlange, facing: Facing) =>
   sum(
@@ -90,7 +90,7 @@ export const weldNeckLength = (flange: SteelFlange, facing: Facing) =>
       term('hub length', { reading: inches(flange.wn_length), basis: flangeBasis(flange) }),
       faceHeight(flange, facing),
     ],
-    { caption: 'Overall', note: `${faceName(facing)} to weld end: the take-off` },
+    { caption: 'Overall', note: `${faceName(facing)} to weld end: take-off` },
   );
 
 export const IRON_WARNING =

@@ -6,6 +6,7 @@ import {
   sixteenthsText,
   withThousands,
 } from './numbers';
+import { numberValue } from './typed-text';
 
 export type Unit = 'in' | 'mm';
 export type Notation = 'decimal' | 'fraction' | 'mm';
@@ -89,4 +90,10 @@ export function formatReading(reading: Reading, notation: Notation): string {
       return `${digits} ${notation === 'mm' ? metric : us}`;
     }
   }
+}
+
+/** A gasket or gap that is known by its inch fraction. */
+export function thicknessLabel(fraction: string, unit: Unit): string {
+  if (fraction === '0') return 'None';
+  return unit === 'mm' ? formatLength(inches(numberValue(fraction)), 'mm') : `${fraction} in`;
 }

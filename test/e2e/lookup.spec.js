@@ -89,7 +89,7 @@ test('check 12: a fifth schedule cannot be added, and the comparison is kept', a
   await press(page, 'Add Schedule 160');
   await expect(page.getByRole('button', { name: 'Add Schedule 40', exact: true })).toBeDisabled();
   await page.goto('/compare');
-  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText(/0.322\sin0.500\sin0.719\sin0.906\sin/);
+  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText('Wall, in0.3220.5000.7190.906');
   await choose(page, 'Size', '3');
   await expect(byId(page, 'toast')).toContainText('Schedule 120 not offered at NPS 3');
 });

@@ -40,11 +40,14 @@ export function comparisonTable({ nps, schedules }: Comparison, notation: Notati
     (cite) => `${cite} for ${schedules.filter((_, index) => citeOf(index) === cite).join(', ')}`,
   );
   return {
-    rows: COMPARED.map(([key, label]) => ({
-      label,
-      // The unit goes under its figure, so that four columns fit a small phone.
-      cells: columns.map((column) => formatReading(column[key].reading, notation).replace(' ', '\n')),
-    })),
+    rows: COMPARED.map(([key, label]) => {
+      // The unit stands once, beside the label, so that four columns fit a small phone.
+      const words = columns.map((column) => formatReading(column[key].reading, notation).split(' '));
+      return {
+        label: `${label}, ${words[0]?.[1]}`,
+        cells: words.map(([figure, , decimal]) => (decimal ? `${figure} ${decimal}` : figure)),
+      };
+    }),
     notes: [
       `Walls: ${cites.join('; ')}.`,
       'ID and weights are calculated. Weights are for carbon steel, on the stainless schedules too.',

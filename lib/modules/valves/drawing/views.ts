@@ -1,0 +1,106 @@
+import { required } from '@/lib/data/table';
+import { line, rect, shape, span } from '@/lib/drawing/shapes';
+import type { Dimension, Drawing, Point, Shape } from '@/lib/drawing/types';
+import type { Flange } from '@/lib/flange-joint/flange';
+import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
+import { ballValve } from './ball';
+import { swingCheck, waferCheck } from './check';
+import { ends, flowArrow, neighborLengths, neighbors } from './ends';
+import { frameOf, type Body, type Frame } from './frame';
+import { conduitGate, wedgeGate } from './gate';
+import { angleGlobe, angleLiftCheck, straightGlobe, straightLiftCheck } from './globe';
+
+const BODIES: Record<string, (frame: Frame) => Body> = {
+  'gate wedge': wedgeGate,
+  'gate conduit': conduitGate,
+  'globe straight': straightGlobe,
+  'globe angle': angleGlobe,
+  'check swing': swingCheck,
+  'check lift': straightLiftCheck,
+  'check angle_lift': angleLiftCheck,
+  'ball long': (frame) => ballValve(frame, false),
+  'ball short': (frame) => ballValve(frame, true),
+};
+
+function throughStuds(frame: Frame): Shape[] {
+  const { flange, half, endLength } = frame;
+  if (!flange) return [];
+  const nut = half + neighborLengths(frame).gap + endLength;
+  const { bolt_dia: stud } = flange;
+  return [-1, 1].flatMap((side) => {
+    const y = (side * flange.bolt_circle) / 2;
+    const nuts = [-1, 1].map((end) => rect(end * nut, y - stud * 0.85, end * (nut + stud), y + stud * 0.85));
+    return [
+      shape('body', rect(-nut - stud * 1.3, y - stud * 0.4, nut + stud * 1.3, y + stud * 0.4)),
+      shape('body', ...nuts),
+    ];
+  });
+}
+
+function valveShapes(valve: SourcedValve, frame: Frame): Shape[] {
+  if (isWafer(valve)) return [...throughStuds(frame), ...waferCheck(frame, valve.pattern === 'wafer_long')];
+  const body = required(BODIES[`${valve.valve_type} ${valve.pattern}`])(frame);
+  const { metal, passages } = ends(frame, body.reach);
+  return [
+    shape('metal', ...metal, ...body.metal),
+    shape('void', ...passages, ...body.passages),
+    ...body.parts,
+  ];
+}
+
+function drawn(valve: SourcedValve, frame: Frame, withNeighbors: boolean, dimensions: Dimension[]): Drawing {
+  const beyond = withNeighbors ? neighborLengths(frame).end : 0;
+  const end = frame.half + beyond + frame.least;
+  const centerlines = isAngle(valve)
+    ? [line([-frame.bore * 1.8, 0], [end, 0]), line([0, 0], [0, -end])]
+    : [line([-end, 0], [end, 0])];
+  // Beside an angle valve's inlet, where it costs no height.
+  const arrowTip: Point = isAngle(valve) ? [-frame.rim - frame.size * 0.3, frame.size * 0.6] : [0, -beyond];
+  const isOneWay = valve.valve_type === 'globe' || valve.valve_type === 'check';
+  return {
+    shapes: [
+      ...(withNeighbors ? neighbors(frame) : []),
+      ...valveShapes(valve, frame),
+      shape('center', ...centerlines),
+      ...(isOneWay ? flowArrow(frame, arrowTip) : []),
+    ],
+    dimensions,
+    toScale: false,
+  };
+}
+
+/** Along the run, to `beyond` past each face; on an angle valve, from the center along the level leg. */
+function alongRun(valueId: string, valve: SourcedValve, { half }: Frame, beyond: number, radius: number) {
+  const end = half + beyond;
+  return span(valueId, 'below', isAngle(valve) ? [0, -end] : [-end, -radius], [end, -radius]);
+}
+
+/** An angle valve's upright leg, from the center to `beyond` past its face. */
+const downLeg = (valueId: string, _: SourcedValve, { half }: Frame, beyond: number, radius: number) =>
+  span(valueId, 'right', [radius, -half - beyond], [half + beyond, 0]);
+
+const faceRadius = ({ face, port }: Frame) => (face ? face.diameter / 2 : port);
+
+export function valveDrawing(valve: SourcedValve, flange: Flange | undefined): Drawing {
+  const frame = frameOf(valve, flange);
+  const plateFront = frame.room + frame.plate;
+  const dimensions = [alongRun('length', valve, frame, 0, faceRadius(frame))];
+  if (isAngle(valve)) dimensions.push(downLeg('length', valve, frame, 0, faceRadius(frame)));
+  else if (frame.flange && !isWafer(valve))
+    dimensions.push(span('od', 'right', [plateFront, -frame.rim], [plateFront, frame.rim]));
+  return drawn(valve, frame, isWafer(valve), dimensions);
+}
+
+/** The valve between its mating flanges or pipes. */
+export function fitUpDrawing(
+  valve: SourcedValve,
+  flange: Flange | undefined,
+  hasWeldNecks: boolean,
+): Drawing {
+  const frame = frameOf(valve, flange);
+  const { gap, weld } = neighborLengths(frame);
+  const measure = isAngle(valve) ? downLeg : alongRun;
+  const dimensions = [measure('opening', valve, frame, gap, faceRadius(frame))];
+  if (hasWeldNecks) dimensions.push(measure('weld_to_weld', valve, frame, weld, frame.port + frame.wall));
+  return drawn(valve, frame, true, dimensions);
+}

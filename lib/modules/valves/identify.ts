@@ -1,0 +1,93 @@
+import { pipeSize } from '@/lib/data/pipe';
+import { table } from '@/lib/data/table';
+import { findFlange, type Flange } from '@/lib/flange-joint/flange';
+import { groupBy } from '@/lib/group-by';
+import { once } from '@/lib/memoize';
+import { trueFraction } from '@/lib/units/numbers';
+import { formatReading, inches, type Notation } from '@/lib/units/reading';
+import { toleranceOf } from './length';
+import { DEFAULT_PATTERNS, isSourced, kindName, type SourcedValve } from './patterns';
+
+const TAPE_ERROR = 1 / 16;
+/** Covers the tape, and flanges made to the older metric figures, which are rounded to 5 mm. */
+const OD_ERROR = 1 / 8;
+const WIDEST_TOLERANCE = 1 / 8;
+const SLACK = 1e-6;
+
+/** In inches. Anything left out may be anything. */
+export type Clues = { length: number; type?: string; ends?: string; boltCount?: number; flangeOd?: number };
+export type Match = { valve: SourcedValve; flange?: Flange; off: number };
+
+const valvesByLength = once(() => [
+  ...groupBy(table('valves').filter(isSourced), ({ length }) => trueFraction(length)),
+]);
+
+function fits({ valve, flange, off }: Match, { type, ends, boltCount, flangeOd }: Clues): boolean {
+  return (
+    off <= toleranceOf(valve) + TAPE_ERROR + SLACK &&
+    (!type || valve.valve_type === type) &&
+    (!ends || valve.ends === ends) &&
+    (!boltCount || flange?.bolt_count === boltCount) &&
+    (!flangeOd || (flange !== undefined && Math.abs(trueFraction(flange.od) - flangeOd) <= OD_ERROR + SLACK))
+  );
+}
+
+const rarity = ({ valve }: Match) =>
+  (DEFAULT_PATTERNS.includes(valve.pattern) ? 0 : 2) + Number(valve.ends !== 'RF');
+
+/** The valves that fit, closest first, and among equals the everyday ones first. */
+export function identify(clues: Clues): Match[] {
+  return valvesByLength()
+    .filter(([length]) => Math.abs(length - clues.length) <= WIDEST_TOLERANCE + TAPE_ERROR + SLACK)
+    .flatMap(([length, valves]) =>
+      valves.map((valve) => ({
+        valve,
+        flange: valve.ends === 'BW' ? undefined : findFlange({ nps: valve.nps, class: valve.class }),
+        off: Math.abs(length - clues.length),
+      })),
+    )
+    .filter((match) => fits(match, clues))
+    .sort((a, b) => a.off - b.off || rarity(a) - rarity(b));
+}
+
+type Check = { ask: string; finding(match: Match, notation: Notation): string };
+
+const measured = (figure: number | undefined, notation: Notation) =>
+  figure === undefined ? 'no flange' : formatReading(inches(figure), notation);
+
+/** What a tape or a look can settle, in the order that wins a tie. */
+const CHECKS: Check[] = [
+  {
+    ask: 'Count the bolts in one flange',
+    finding: ({ flange }) => String(flange?.bolt_count ?? 'no flange'),
+  },
+  { ask: 'Measure the flange OD', finding: ({ flange }, notation) => measured(flange?.od, notation) },
+  {
+    ask: 'Measure the pipe OD',
+    finding: ({ valve }, notation) => measured(pipeSize(valve.nps).od, notation),
+  },
+  { ask: 'Look at the ends', finding: ({ valve }) => valve.ends },
+  { ask: 'Look at the body', finding: ({ valve }) => kindName(valve.valve_type, valve.pattern) },
+  { ask: 'Read the class marked on the body', finding: ({ valve }) => valve.class },
+];
+
+/** Up to two checks that tell the matches apart, each the one that splits what is left most finely. */
+export function furtherChecks(matches: Match[], notation: Notation): string[] {
+  const advice: string[] = [];
+  let labels = matches.map(() => '');
+  while (advice.length < 2) {
+    const tried = CHECKS.map(({ ask, finding }) => {
+      const findings = matches.map((match) => finding(match, notation));
+      const next = findings.map((found, index) => `${labels[index]}|${found}`);
+      return { ask, findings, next, groups: new Set(next).size };
+    });
+    // A measurement comes first while one still helps.
+    const helpful = tried.filter(({ groups }) => groups > new Set(labels).size);
+    const measurements = advice.length === 0 ? helpful.filter((check) => tried.indexOf(check) < 3) : [];
+    const [best] = (measurements.length > 0 ? measurements : helpful).sort((a, b) => b.groups - a.groups);
+    if (!best) break;
+    advice.push(`${best.ask}: ${[...new Set(best.findings)].join(', ')}.`);
+    labels = best.next;
+  }
+  return advice;
+}

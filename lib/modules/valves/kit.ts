@@ -1,0 +1,39 @@
+import type { Section, Value } from '@/lib/catalog/types';
+import { calculated, value } from '@/lib/catalog/value';
+import { boltDiameter, fastenerName, studLength, wrenchSize } from '@/lib/flange-joint/bolting';
+import { flangeBasis, isIron, type Facing, type Flange } from '@/lib/flange-joint/flange';
+import { ringNumber } from '@/lib/flange-joint/ring-joint';
+import { NOT_IN_APP, plain } from '@/lib/units/reading';
+import { isWafer, type Valve } from './patterns';
+
+function fastenerLength(valve: Valve, flange: Flange, facing: Facing): Value {
+  const ofFlange = studLength(flange, facing, 'WN');
+  if (isIron(flange)) return { ...ofFlange, label: 'Bolt length', note: 'Depends on the mating flange' };
+  if (!isWafer(valve)) return ofFlange;
+  return value('through_stud', 'Through-stud length', NOT_IN_APP, ofFlange.basis, {
+    note: 'Longer than the flange’s own studs: take the valve maker’s figure',
+  });
+}
+
+/** What to take to the job for both joints of a flanged or wafer valve. */
+export function kitFor(valve: Valve, flange: Flange, facing: Facing): Section {
+  const count = (id: string, label: string, total: number, rule: string) =>
+    value(id, label, plain(total), calculated(rule, flangeBasis(flange)), { note: rule });
+  const studs = flange.bolt_count * (isWafer(valve) ? 1 : 2);
+  const studRule = isWafer(valve) ? 'One set, through both flanges' : `2 joints × ${flange.bolt_count}`;
+  return {
+    title: 'What to take',
+    values: [
+      count('stud_count', `${fastenerName(flange)}s`, studs, studRule),
+      boltDiameter(flange),
+      fastenerLength(valve, flange, facing),
+      isIron(flange)
+        ? count('nut_count', 'Nuts', studs, '1 for each bolt')
+        : count('nut_count', 'Nuts', 2 * studs, '2 for each stud'),
+      wrenchSize(flange),
+      ...(facing === 'RTJ'
+        ? [count('ring_count', 'Rings', 2, '1 for each joint'), ringNumber(flange)]
+        : [count('gasket_count', 'Gaskets', 2, '1 for each joint')]),
+    ],
+  };
+}

@@ -1,0 +1,83 @@
+import type { Basis, Grid, Value } from '@/lib/catalog/types';
+import { cited, value } from '@/lib/catalog/value';
+import { table } from '@/lib/data/table';
+import { groupBy } from '@/lib/group-by';
+import { once } from '@/lib/memoize';
+import { inches, inchesOrGap } from '@/lib/units/reading';
+import { npsValue } from '@/lib/units/size';
+import { choiceOf, isAngle, isSourced, isWafer, PATTERN_LABELS, type Valve } from './patterns';
+
+export const DIMENSION_LABELS = {
+  face_to_face: 'Face to face',
+  end_to_end: 'End to end',
+  center_to_face: 'Center to face',
+  center_to_end: 'Center to end',
+};
+
+const STRAIGHT_DATUMS = {
+  RF: 'Raised faces included',
+  FF: 'Between the flat faces',
+  BW: 'Bevel to bevel, no root gaps',
+  RTJ: 'Land to land, not groove bottoms',
+};
+const ANGLE_DATUMS = {
+  RF: 'Each leg, raised face included',
+  FF: 'Each leg, to the flat face',
+  BW: 'Each leg, no root gap',
+  RTJ: 'Each leg, to the top of the land',
+};
+
+function derivation(valve: Valve): string {
+  if (isAngle(valve))
+    return `half the straight globe’s ${valve.ends === 'RTJ' ? 'RF length and ring-joint allowance' : 'length'}`;
+  if (valve.ends === 'RTJ') return 'RF length + the ring-joint allowance';
+  const twins =
+    valve.pattern === 'conduit' ? 'conduit and wedge' : valve.ends === 'BW' ? 'BW and RF' : 'check and globe';
+  return `the standard prints one column for ${twins}`;
+}
+
+function lengthBasis(valve: Valve): Basis {
+  const basis = cited('B16.10', valve, valve.status, derivation(valve));
+  return isWafer(valve) ? { ...basis, cite: 'Maker’s figure to API 594, not B16.10' } : basis;
+}
+
+export function lengthValue(valve: Valve): Value {
+  const datum = isWafer(valve)
+    ? 'Its own faces'
+    : (isAngle(valve) ? ANGLE_DATUMS : STRAIGHT_DATUMS)[valve.ends];
+  return value('length', DIMENSION_LABELS[valve.dimension], inchesOrGap(valve.length), lengthBasis(valve), {
+    note: datum,
+  });
+}
+
+/** Plus or minus, in inches. */
+export const toleranceOf = (valve: Valve) =>
+  (npsValue(valve.nps) <= 10 ? 1 / 16 : 1 / 8) / (isAngle(valve) ? 2 : 1);
+
+export const toleranceValue = (valve: Valve) =>
+  value(
+    'tolerance',
+    'Tolerance',
+    { ...inches(toleranceOf(valve)), prefix: '±' },
+    cited('B16.10', { status: 'recalled', sources: 'memory' }),
+    { note: 'On the length; recalled' },
+  );
+
+const familyKey = (valve: Valve) => `${valve.valve_type} ${valve.class} ${valve.nps}`;
+const families = once(() => groupBy(table('valves'), familyKey));
+
+/** The same type, size and class in each end and pattern. Patterns with no published length are left out. */
+export function otherLengths(valve: Valve): Grid {
+  const family = families().get(familyKey(valve)) ?? [];
+  const columns = ['RF', 'FF', 'BW', 'RTJ'].filter((ends) => family.some((other) => other.ends === ends));
+  const rows = Object.entries(PATTERN_LABELS).flatMap(([pattern, label]) => {
+    const members = family.filter((other) => other.pattern === pattern);
+    if (pattern !== valve.pattern && !members.some(isSourced)) return [];
+    const cells = columns.map((ends) => {
+      const other = members.find((member) => member.ends === ends);
+      return other && { choice: choiceOf(other), value: lengthValue(other), isCurrent: other === valve };
+    });
+    return { label: members.some(isAngle) ? `${label}, each leg` : label, cells };
+  });
+  return { corner: 'Pattern', columns, rows };
+}

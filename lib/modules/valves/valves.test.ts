@@ -1,0 +1,171 @@
+import { isUnconfirmed, termsText } from '@/lib/catalog/value';
+import { lookup, table } from '@/lib/data/table';
+import { findFlange, ringOf } from '@/lib/flange-joint/flange';
+import { npsValue } from '@/lib/units/size';
+import { figuresAt, itemAt, valuesAt } from '@/test/items';
+import { breaking, byClass, falling, nameOf, near } from '@/test/rows';
+import { valves } from './catalog';
+import { kindDescription } from './patterns';
+
+const sourced = table('valves').filter((row) => row.length);
+const steel = sourced.filter((row) => !['125', '250'].includes(row.class));
+const find = lookup('valves', (row) => [row.valve_type, row.pattern, row.class, row.nps, row.ends]);
+const twin = (row, change) => {
+  const { valve_type, pattern, class: pressureClass, nps, ends } = { ...row, ...change };
+  return find(valve_type, pattern, pressureClass, nps, ends)?.length;
+};
+const sixteenths = (length) => Math.round(length * 32) / 32;
+
+describe('the table', () => {
+  test('has a number in exactly the 2,425 rows with a published source', () => {
+    expect(sourced).toHaveLength(2425);
+    expect(breaking(table('valves'), (row) => 'length' in row !== (row.sources === 'memory'))).toEqual([]);
+    expect(breaking(table('valves'), kindDescription)).toEqual([]);
+  });
+
+  test('grows with size, except at Class 900 NPS 3 and the Class 150 NPS 36 gate', () => {
+    const steps = falling(sourced, 'length', (row) => nameOf({ ...row, nps: '' }));
+    expect(steps.filter((name) => !/ 900 \w+ 3$/.test(name))).toEqual(['gate wedge 150 RF 36']);
+  });
+
+  test('grows with class in steel, except on some RTJ swing checks', () => {
+    expect(falling(steel, 'length', (row) => nameOf({ ...row, class: '' }), byClass)).toEqual(
+      ['1', '1-1/2', '1-1/4'].map((nps) => `check swing 600 RTJ ${nps}`),
+    );
+  });
+
+  test('has BW equal to RF, except on Class 150 gates and on balls to Class 300', () => {
+    const differs = (row) =>
+      (row.valve_type === 'gate' && row.class === '150') ||
+      (row.valve_type === 'ball' && byClass(row) <= 300);
+    const welded = sourced.filter((row) => row.ends === 'BW' && !differs(row));
+    expect(breaking(welded, (row) => (twin(row, { ends: 'RF' }) ?? row.length) === row.length)).toEqual([]);
+  });
+
+  test('has one length for every straight valve from Class 600, but one', () => {
+    const heavy = sourced.filter((row) => byClass(row) >= 600 && row.dimension === 'face_to_face');
+    const gate = (row) => twin(row, { valve_type: 'gate', pattern: 'wedge' }) ?? row.length;
+    expect(breaking(heavy, (row) => gate(row) === row.length)).toEqual(['check swing 600 RF 28']);
+  });
+
+  test('has no short ball longer than its long one, and each angle half its globe', () => {
+    const short = sourced.filter((row) => row.pattern === 'short');
+    expect(breaking(short, (row) => row.length <= (twin(row, { pattern: 'long' }) ?? Infinity))).toEqual([]);
+    const angles = sourced.filter((row) => row.dimension.startsWith('center'));
+    expect(
+      breaking(angles, (row) =>
+        near(row.length, twin(row, { valve_type: 'globe', pattern: 'straight' }) / 2),
+      ),
+    ).toEqual([]);
+  });
+
+  test('makes RTJ the RF length plus its allowance, added as true fractions', () => {
+    const adder = lookup('valve-rtj', (row) => [row.class, row.nps]);
+    const rings = sourced.filter(
+      (row) => row.ends === 'RTJ' && row.dimension === 'end_to_end' && twin(row, { ends: 'RF' }),
+    );
+    const sum = (row) => sixteenths(twin(row, { ends: 'RF' })) + sixteenths(adder(row.class, row.nps).adder);
+    expect(breaking(rings, (row) => sixteenths(row.length) === sum(row))).toEqual([]);
+  });
+
+  test('takes its allowances and gaps from the flange grooves', () => {
+    const grooved = table('valve-rtj').filter((row) => npsValue(row.nps) <= 24);
+    const agrees = (row) => {
+      const ring = ringOf(findFlange(row));
+      return (
+        near(row.adder, 2 * ring.groove_depth - (byClass(row) >= 600 ? 0.5 : 0)) &&
+        (ring.gap ?? row.gap) === row.gap
+      );
+    };
+    expect(breaking(grooved, agrees)).toEqual([]);
+  });
+
+  test('leaves room for two end flanges', () => {
+    const flanged = steel.filter(
+      (row) => row.dimension === 'face_to_face' && !row.pattern.startsWith('wafer'),
+    );
+    expect(breaking(flanged, (row) => row.length > 2 * findFlange(row).thickness)).toEqual([]);
+  });
+});
+
+test.each([
+  [
+    'nps=6&class=300&type=gate&ends=RTJ',
+    {
+      length: '16.50 in',
+      ring_number: 'R45',
+      stud_count: '24',
+      nut_count: '48',
+      bolt_dia: '3/4 in',
+      stud_rtj: '5.50 in',
+      opening: '16.94 in',
+      weld_to_weld: '25.19 in',
+    },
+  ],
+  [
+    'nps=6&class=300&type=gate',
+    {
+      length: '15.88 in',
+      opening: '16.12 in',
+      weld_to_weld: '23.88 in',
+      gasket_count: '2',
+      tolerance: '±0.06 in',
+    },
+  ],
+  ['nps=6&class=600&type=gate&ends=RTJ', { length: '22.12 in', opening: '22.50 in' }],
+  ['nps=3&class=300&type=gate&ends=RTJ', { length: '11.75 in' }],
+  ['nps=6&class=150&type=gate&ends=BW', { length: '15.88 in', opening: '16.12 in' }],
+  ['nps=6&class=150&type=ball', { length: '15.50 in' }],
+  ['nps=6&class=150&type=ball&pattern=short', { length: '10.50 in' }],
+  [
+    'nps=6&class=300&type=globe&pattern=angle',
+    { length: '8.75 in', opening: '8.88 in', weld_to_weld: '12.75 in', tolerance: '±0.03 in' },
+  ],
+  ['nps=6&class=150&type=check&pattern=wafer_long', { stud_count: '8', nut_count: '16', through_stud: '—' }],
+  ['nps=32&class=300&type=gate&ends=RTJ', { opening: '—', weld_to_weld: '—', ring_number: '—' }],
+  ['nps=6&class=125&type=gate', { opening: '10.75 in', bolt_count: '8', stud_rf: '—' }],
+])('%s', (query, figures) => expect(figuresAt(`/valves?${query}`)).toMatchObject(figures));
+
+test('the gasket and the root gap are the user’s to choose', () => {
+  const opening = (ends, assumptions) =>
+    figuresAt(`/valves?nps=6&class=300&type=gate&ends=${ends}`, 'fraction', assumptions).opening;
+  expect(opening('RF', { gasket: '1/16' })).toBe('16 in');
+  expect(opening('BW', { rootGap: '3/32' })).toBe('16-1/16 in');
+  expect(opening('BW', { rootGap: '0' })).toBe('15-7/8 in');
+});
+
+test('a sum shows its terms, takes their weakest status, and names a missing one', () => {
+  const opening = (nps) => valuesAt(`/valves?nps=${nps}&class=600&type=gate&ends=RTJ`).opening;
+  expect(termsText(opening('6'), 'decimal')).toBe('valve 22.12 in + 2 × ring gap 0.19 in');
+  expect([isUnconfirmed(opening('6')), isUnconfirmed(opening('22'))]).toEqual([false, true]);
+  expect(opening('32').note).toBe('Needs the ring gap');
+});
+
+test('a wafer check has no flange stud length and is not cited to B16.10; iron has no weld to weld', () => {
+  const wafer = valuesAt('/valves?nps=6&class=150&type=check&pattern=wafer_long');
+  expect(wafer.stud_rf).toBeUndefined();
+  expect(wafer.length.basis.cite).toMatch('API 594');
+  expect(valuesAt('/valves?nps=6&class=250&type=gate').weld_to_weld).toBeUndefined();
+});
+
+test('a row from memory shows no number of its own', () => {
+  const gaps = valves.items().filter((item) => item.isGap);
+  expect(gaps).toHaveLength(539);
+  for (const gap of gaps) {
+    const { main, drawing, sections } = gap.detail({});
+    expect([main.reading, drawing, sections.flatMap(({ values }) => values)]).toEqual([
+      { kind: 'missing', reason: 'not-in-app' },
+      undefined,
+      [],
+    ]);
+  }
+});
+
+test('every link from a valve opens a flange', () => {
+  const links = valves
+    .items()
+    .flatMap((item) => item.detail({}).sections.flatMap(({ actions = [] }) => actions.slice(0, 1)));
+  const distinct = [...new Set(links.map(({ href }) => href))];
+  expect(distinct.length).toBeGreaterThan(200);
+  expect(distinct.filter((link) => !itemAt(link))).toEqual([]);
+});

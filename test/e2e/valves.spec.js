@@ -1,0 +1,69 @@
+const { test, expect, byId, figure, title, group, choose, chosen, press } = require('./app');
+
+test('replacing a 6 in Class 300 RTJ gate', async ({ page }) => {
+  await page.goto('/valves?nps=6&class=300&type=gate');
+  await expect(figure(page, 'length')).toHaveText('15.88 in');
+  for (const part of [byId(page, 'drawing'), group(page, 'Pattern'), group(page, 'Ends')])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  await choose(page, 'Ends', 'RTJ');
+  await expect(figure(page, 'length')).toHaveText('16.50 in');
+  await expect(figure(page, 'ring_number')).toHaveText('R45');
+  await expect(figure(page, 'stud_count')).toHaveText('24');
+  await expect(figure(page, 'bolt_dia')).toHaveText('3/4 in');
+  await press(page, 'Bolt-up');
+  await expect(figure(page, 'stud_rtj')).toHaveText('5.50 in');
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Open flange' })).toBeInViewport();
+  await press(page, 'Open flange');
+  await expect(title(page)).toHaveText(/6" Class 300\sWeld neck flange, RTJ/);
+});
+
+test('a 6 in Class 600 RTJ gate needs a 22.50 opening', async ({ page }) => {
+  await page.goto('/valves?nps=6&class=600&type=gate&ends=RTJ');
+  await expect(figure(page, 'length')).toHaveText('22.12 in');
+  await expect(figure(page, 'opening')).toHaveText('22.50 in');
+  await expect(page.getByText('valve 22.12 in + 2 × ring gap 0.19 in', { exact: true })).toBeVisible();
+});
+
+test('the grid switches pattern, and the gasket changes the opening', async ({ page }) => {
+  await page.goto('/valves?nps=8&class=300&type=check');
+  await expect(figure(page, 'length')).toHaveText('21.00 in');
+  await page.getByRole('button', { name: /^Lift, RF/ }).click();
+  await expect(figure(page, 'length')).toHaveText('22.00 in');
+  await expect(chosen(page, 'Pattern')).toHaveText('Lift');
+  await expect(figure(page, 'opening')).toHaveText('22.25 in');
+  await choose(page, 'Gasket thickness', '1/16 in');
+  await expect(figure(page, 'opening')).toHaveText('22.12 in');
+});
+
+test('turning a 1 in RTJ gate to 3/4 falls back to RF', async ({ page }) => {
+  await page.goto('/valves?nps=1&class=150&type=gate&ends=RTJ');
+  await expect(figure(page, 'length')).toHaveText('5.50 in');
+  await choose(page, 'Size', '3/4');
+  await expect(byId(page, 'toast')).toHaveText('Type RTJ not offered at this size/class — showing RF');
+  await expect(chosen(page, 'Ends')).toHaveText('RF');
+});
+
+test('an unsourced row says that it is not in the data', async ({ page }) => {
+  await page.goto('/valves?nps=6&class=150&type=globe&pattern=y');
+  await expect(figure(page, 'length')).toHaveText('—');
+  await expect(page.getByText("not in this app's data").first()).toBeInViewport();
+});
+
+test('15 7/8 with 12 bolts on raised faces offers the 6 in Class 300 gate and ball', async ({ page }) => {
+  await page.goto('/valves');
+  await press(page, 'Identify a valve with a tape');
+  const length = page.getByRole('textbox', { name: 'Measured length' });
+  await length.fill('abc');
+  await expect(page.getByText(/is not a number/)).toBeVisible();
+  await length.fill('403');
+  await expect(page.getByText('No valve matches')).toBeVisible();
+  await length.fill('15 7/8');
+  await page.getByRole('textbox', { name: 'Bolts in one flange' }).fill('12');
+  await choose(page, 'Ends', 'RF');
+  await expect(page.getByRole('link', { name: '6" Class 300 long-pattern ball valve, RF' })).toBeVisible();
+  await page.getByRole('link', { name: '6" Class 300 wedge gate valve, RF' }).click();
+  await expect(figure(page, 'length')).toHaveText('15.88 in');
+  await press(page, 'Back');
+  await expect(length).toHaveValue('15 7/8');
+});
