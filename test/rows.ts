@@ -40,3 +40,7 @@ export function falling(rows, column, groupOf, rank = (row) => npsValue(row.nps 
 }
 
 export const byClass = (row) => Number(row.class);
+
+export const figureColumns = (rows) => [
+  ...new Set(rows.flatMap((row) => Object.keys(row).filter((key) => typeof row[key] === 'number'))),
+];

@@ -27,7 +27,7 @@ const AxisControl = memo(function AxisControl({
   const props = { options, value, onChange };
   if (axis.control === 'segments') return <Segments label={axis.label} {...props} />;
   const label = axis.kind === 'size' ? `${axis.label} ${sizeLabel}` : axis.label;
-  return <Wheel label={label} width={axis.width} {...props} />;
+  return <Wheel label={label} width={axis.width} isWords={axis.kind === 'word'} {...props} />;
 });
 
 export function Controls({ controls, onTurn }: { controls: Control[]; onTurn: OnTurn }) {

@@ -35,7 +35,6 @@ const Row = memo(function Row({ id, label, figure, small, working, isMarked, isM
       <Text variant={isMain ? 'strong' : 'body'} style={styles.words}>
         {label}
       </Text>
-      {isMarked && <UnconfirmedMark />}
       <Text testID={`value-${id}`} variant={isMain ? 'display' : 'figure'} style={own.figure}>
         {figure}
       </Text>
@@ -44,9 +43,12 @@ const Row = memo(function Row({ id, label, figure, small, working, isMarked, isM
           {working}
         </Text>
       )}
-      <Text variant="small" tone="muted" style={own.line}>
-        {small}
-      </Text>
+      <View style={[own.line, own.smallPrint]}>
+        <Text variant="small" tone="muted" style={styles.words}>
+          {small}
+        </Text>
+        {isMarked && <UnconfirmedMark />}
+      </View>
     </View>
   );
 });
@@ -72,5 +74,6 @@ const useStyles = themedStyles(({ colors }) => ({
   mainRow: { paddingTop: 2, paddingBottom: 5 },
   figure: { marginLeft: 'auto', flexShrink: 1 },
   line: { width: '100%' },
+  smallPrint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 8 },
   mark: { paddingHorizontal: 5, borderRadius: RADIUS, backgroundColor: colors.accent },
 }));

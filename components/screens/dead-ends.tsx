@@ -1,4 +1,4 @@
-import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import { useLocalSearchParams, useRouter, type ErrorBoundaryProps } from 'expo-router';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Message } from '@/components/ui/group';
 import { Column, Screen } from '@/components/ui/screen';
@@ -33,14 +33,15 @@ function DeadEnd({ title, heading, text, catalog, onLeave }: Props) {
   );
 }
 
-export const NoSuchItem = ({ catalog }: { catalog: Catalog }) => (
-  <DeadEnd
-    title={catalog.title}
-    heading="No such item"
-    text="This link names a combination that is not offered, or is not in this app's data."
-    catalog={catalog}
-  />
-);
+export function NoSuchItem({ catalog }: { catalog: Catalog }) {
+  const asked = Object.fromEntries(
+    Object.entries(useLocalSearchParams()).map(([name, given]) => [name, String(given)]),
+  );
+  const text =
+    catalog.whyAbsent?.(asked) ??
+    "This link names a combination that is not offered, or is not in this app's data.";
+  return <DeadEnd title={catalog.title} heading="No such item" text={text} catalog={catalog} />;
+}
 
 export const NoSuchPage = () => (
   <DeadEnd title="Not found" heading="No such page" text="This link does not lead anywhere in the app." />

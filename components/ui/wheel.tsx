@@ -15,6 +15,7 @@ type Props = {
   onChange(id: string): void;
   /** The least width, at normal text size. */
   width?: number;
+  isWords?: boolean;
 };
 
 const NARROW = 66;
@@ -46,7 +47,7 @@ const Row = memo(function Row({ id, label, isDim, isChosen, isWords, onChange }:
 });
 
 /** Three rows show. It turns by drag, tap, mouse wheel, arrow keys or screen reader. */
-export function Wheel({ label, options, value, onChange, width = NARROW }: Props) {
+export function Wheel({ label, options, value, onChange, width = NARROW, isWords = false }: Props) {
   const styles = useStyles();
   const { textScale } = useTheme();
   const rowHeight = rowHeightAt(textScale);
@@ -81,7 +82,7 @@ export function Wheel({ label, options, value, onChange, width = NARROW }: Props
               key={option.id}
               {...option}
               isChosen={option.id === value}
-              isWords={width > NARROW}
+              isWords={isWords}
               onChange={onChange}
             />
           ))}

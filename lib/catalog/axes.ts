@@ -59,7 +59,9 @@ export const displayRank = (of: Axis, value: string) =>
 export function preference(of: Axis, value: string | undefined): number {
   if (value === undefined) return -100;
   const place = of.defaults.indexOf(value);
-  return place >= 0 ? place - 100 : displayRank(of, value);
+  if (place >= 0) return place - 100;
+  // The everyday reduction is one size down, so a second size starts from the largest.
+  return of.id === 'nps2' ? -npsValue(value) : displayRank(of, value);
 }
 
 export const optionLabel = (of: Axis, value: string, sizeLabel: SizeLabel) =>

@@ -70,7 +70,15 @@ test.each(
       '/valves?nps=14&class=300&type=gate&ends=RF&pattern=wedge',
       'Type Globe not offered at this size/class — showing Gate',
     ],
-    // more turns
+    [
+      '/fittings?nps=2&ends=SW&class=6000&type=tee',
+      'nps',
+      '3',
+      '/fittings?nps=3&ends=SW&class=3000&type=tee',
+      'Class 6000 not offered at NPS 3 — showing Class 3000',
+    ],
+    ['/fittings?nps=8&type=tee', 'type', 'tee_reducing', '/fittings?nps=8&ends=BW&type=tee_reducing&nps2=6'],
+    ['/olets?nps=8&nps2=2', 'type', 'socket', '/olets?nps=8&nps2=2&type=socket&class=3000'],
   ].map((row) => [row]),
 )('turning %j', ([link, axis, value, ...expected]) => expect(turned(link, axis, value)).toEqual(expected));
 
@@ -83,7 +91,12 @@ test.each([
   ['/flanges?nps=30&class=75', '/flanges?nps=30&class=75&type=WN&series=B&ends=RF'],
   ['/valves?nps=6&class=300&type=check', '/valves?nps=6&class=300&type=check&ends=RF&pattern=swing'],
   ['/valves?nps=6&class=125&type=gate', '/valves?nps=6&class=125&type=gate&ends=FF&pattern=wedge'],
-  // more links
+  ['/fittings?nps=6', '/fittings?nps=6&ends=BW&type=elbow_90_lr'],
+  ['/fittings?nps=8&nps2=6', '/fittings?nps=8&ends=BW&type=reducer_concentric&nps2=6'],
+  ['/fittings?nps=2&type=tee&class=3000', '/fittings?nps=2&ends=SW&class=3000&type=tee'],
+  ['/olets?nps=8&nps2=2', '/olets?nps=8&nps2=2&type=weld&schedule=STD'],
+  ['/blanks?nps=6&class=300', '/blanks?nps=6&class=300&type=spectacle'],
+  ['/gaskets?nps=30&class=150', '/gaskets?nps=30&class=150&type=ring&series=A'],
 ])('%s is %s', (link, key) =>
   expect(itemLink(findCatalog(splitLink(link).path), itemAt(link).choice)).toBe(key),
 );

@@ -47,6 +47,8 @@ export type Catalog = {
   start: Choice;
   /** The part of a title after size and rating, such as "weld neck flange, RF". */
   name(choice: Choice): string;
+  /** A particular reason why a link names no item, where there is one. */
+  whyAbsent?(asked: Choice): string | undefined;
   /** Every offered combination. Built on the first call. */
   items(): Item[];
 };

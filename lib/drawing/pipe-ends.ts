@@ -19,3 +19,12 @@ export function femaleThread(radius: number, from: number, to: number, depth: nu
     return [radius - depth * (0.5 * (1 - along) + (flank % 2)), from + (to - from) * along];
   });
 }
+
+/** The crests of a thread, as seen across the far side of its hole. */
+export const threadCrests = (thread: Point[]): Point[][] =>
+  thread
+    .filter((_, flank) => flank % 2 === 1)
+    .map(([x, y]) => [
+      [-x, y],
+      [x, y],
+    ]);

@@ -20,8 +20,15 @@ export const polar = (center: Point, radius: number, degrees: number): Point => 
 ];
 
 /** Points on an ellipse, from one angle to another in degrees. */
-export function arc(center: Point, radiusX: number, radiusY: number, from: number, to: number): Point[] {
-  const steps = Math.ceil(Math.abs(to - from) / 10);
+export function arc(
+  center: Point,
+  radiusX: number,
+  radiusY: number,
+  from: number,
+  to: number,
+  stepDegrees = 10,
+): Point[] {
+  const steps = Math.ceil(Math.abs(to - from) / stepDegrees);
   const points: Point[] = [];
   for (let step = 0; step <= steps; step++) {
     const angle = (from + ((to - from) * step) / steps) * RADIANS;

@@ -1,7 +1,7 @@
 import { pipeSize, standardWall } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
 import { drilledHoles, rightmostHole } from '@/lib/drawing/drilled-face';
-import { femaleThread, weldBevel } from '@/lib/drawing/pipe-ends';
+import { femaleThread, threadCrests, weldBevel } from '@/lib/drawing/pipe-ends';
 import {
   across,
   arc,
@@ -54,7 +54,7 @@ function threadedBore(flange: Flange, top: number, least: number, counterbore?: 
   const thread = femaleThread(radius, 0, mouth, least * 0.8);
   return {
     bore: counterbore ? [...thread, ...straight(counterbore / 2, mouth, top)] : thread,
-    boreLines: thread.filter((_, flank) => flank % 2 === 1).map(([x, y]) => line([-x, y], [x, y])),
+    boreLines: threadCrests(thread),
   };
 }
 

@@ -1,0 +1,40 @@
+import { pipeSize } from '@/lib/data/pipe';
+import { required } from '@/lib/data/table';
+import type { Drawing } from '@/lib/drawing/types';
+import { inches } from '@/lib/units/reading';
+import type { Basis, Detail, Value } from './types';
+import { cited, value } from './value';
+
+export type Column = Pick<Value, 'label' | 'caption' | 'note'> & { decimals?: number; basis?: Basis };
+
+/** A value for each of these columns that the row has a figure in. */
+export function columnValues<Row extends object>(
+  row: Row,
+  basis: Basis,
+  columns: { [Id in keyof Row]?: Column },
+) {
+  return (Object.entries(columns) as [keyof Row & string, Column][]).flatMap(([id, column]): Value[] => {
+    const figure = row[id];
+    if (typeof figure !== 'number') return [];
+    const { label, caption, note, decimals } = column;
+    return [value(id, label, inches(figure, decimals), column.basis ?? basis, { caption, note })];
+  });
+}
+
+export function pipeOdValue(id: string, label: string, nps: string, caption = label): Value {
+  const size = pipeSize(nps);
+  return value(id, label, inches(size.od, 3), cited('B36.10M', size), { caption });
+}
+
+/** An item that is one drawing and one table. The first value is its main figure. */
+export const plainDetail = (
+  [main, ...values]: Value[],
+  drawing: Drawing,
+  notes: (string | false)[] = [],
+): Detail => ({
+  main: required(main),
+  drawing,
+  notes: notes.filter((note) => note !== false),
+  actions: [],
+  sections: [{ title: 'Dimensions', values }],
+});

@@ -1,0 +1,35 @@
+import { table } from '@/lib/data/table';
+import { findFlange } from '@/lib/flange-joint/flange';
+import { figuresAt, itemAt } from '@/test/items';
+import { breaking, byClass, falling, figureColumns, near } from '@/test/rows';
+
+const rows = table('line-blanks');
+
+test('every blank covers its raised face and suits its flange’s drilling', () => {
+  const suits = (row) => {
+    const { rf_dia, bolt_circle, hole_dia } = findFlange(row);
+    return (
+      row.id < rf_dia &&
+      rf_dia < row.od &&
+      near(row.od, bolt_circle - hole_dia) &&
+      near(row.centerline, bolt_circle)
+    );
+  };
+  expect(breaking(rows, suits)).toEqual([]);
+});
+
+test('figures grow with size, but for two web widths; thickness grows with class', () => {
+  expect(figureColumns(rows).flatMap((column) => falling(rows, column, (row) => row.class))).toEqual([
+    '600 2',
+    '900 2',
+  ]);
+  expect(falling(rows, 'thickness', (row) => row.nps, byClass)).toEqual([]);
+});
+
+test('each kind shows only its own figures', () => {
+  const figures = (type) => figuresAt(`/blanks?nps=6&class=150&type=${type}`);
+  expect(figures('paddle')).toEqual({ thickness: '0.50 in', od: '8.62 in' });
+  expect(Object.keys(figures('spacer'))).toEqual(['thickness', 'od', 'id']);
+  expect(figures('spectacle')).toMatchObject({ centerline: '9.50 in', web_width: '3.00 in' });
+  expect(itemAt('/blanks?nps=6&class=400')).toBeUndefined();
+});

@@ -1,0 +1,77 @@
+import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import type { Catalog, Choice } from '@/lib/catalog/types';
+import { table } from '@/lib/data/table';
+import { once } from '@/lib/memoize';
+import { buttWeldDetail } from './butt-weld';
+import { forgedDetail } from './forged';
+
+/** Kind → its wheel label and its name in a title. */
+const KINDS: Record<string, [label: string, name: string]> = {
+  elbow_90_lr: ['90° LR elbow', '90° long radius elbow'],
+  elbow_45_lr: ['45° LR elbow', '45° long radius elbow'],
+  elbow_90_sr: ['90° SR elbow', '90° short radius elbow'],
+  elbow_90_3d: ['90° 3D elbow', '90° 3D elbow'],
+  elbow_45_3d: ['45° 3D elbow', '45° 3D elbow'],
+  elbow_90: ['90° elbow', '90° elbow'],
+  elbow_45: ['45° elbow', '45° elbow'],
+  tee: ['Tee', 'tee'],
+  tee_reducing: ['Reducing tee', 'reducing tee'],
+  cross: ['Cross', 'cross'],
+  reducer_concentric: ['Concentric reducer', 'concentric reducer'],
+  reducer_eccentric: ['Eccentric reducer', 'eccentric reducer'],
+  coupling: ['Coupling', 'coupling'],
+  half_coupling: ['Half coupling', 'half coupling'],
+  cap: ['Cap', 'cap'],
+  return_180_lr: ['LR return', '180° long radius return'],
+  return_180_sr: ['SR return', '180° short radius return'],
+  stub_end_long: ['Long stub end', 'long stub end'],
+  stub_end_short: ['Short stub end', 'short stub end'],
+};
+const ENDS: Record<string, string> = { BW: 'Butt weld', SW: 'Socket weld', TH: 'Threaded' };
+const GAP_REDUCERS = ['28 22', '30 22', '34 28', '36 28'];
+
+function whyAbsent({ nps, nps2, type = '', ends, class: pressureClass }: Choice) {
+  const isGap =
+    (type.startsWith('reducer') && GAP_REDUCERS.includes(`${nps} ${nps2}`)) ||
+    `${nps} ${pressureClass} ${type} ${ends}` === '1/8 6000 cap TH';
+  return isGap ? "This fitting is not in this app's data." : undefined;
+}
+
+export const fittings: Catalog = {
+  id: 'fittings',
+  title: 'Fittings',
+  standards: 'B16.9, B16.11',
+  axes: [
+    sizeAxis({ within: ['ends'] }),
+    wordAxis('ends', 'Ends', ENDS, { control: 'segments', defaults: ['BW'] }),
+    classAxis({ defaults: ['3000'], within: ['ends'] }),
+    wordAxis(
+      'type',
+      'Type',
+      Object.fromEntries(Object.entries(KINDS).map(([kind, [label]]) => [kind, label])),
+      {
+        defaults: ['elbow_90_lr', 'elbow_90', 'reducer_concentric'],
+        within: ['nps', 'ends', 'class'],
+        width: 130,
+      },
+    ),
+    sizeAxis({ id: 'nps2', label: 'Small', within: ['nps', 'type'] }),
+  ],
+  start: { nps: '6' },
+  name: ({ type = '', ends }) => `${KINDS[type]?.[1]}, ${ENDS[ends ?? '']?.toLowerCase()}`,
+  whyAbsent,
+  items: once(() => [
+    ...table('fittings-b16-9').map((row) => ({
+      choice: { nps: row.nps, ends: 'BW', type: row.kind },
+      detail: () => buttWeldDetail(row),
+    })),
+    ...table('fittings-b16-9-reducing').map((row) => ({
+      choice: { nps: row.nps, ends: 'BW', type: row.kind, nps2: row.nps_branch },
+      detail: () => buttWeldDetail(row),
+    })),
+    ...table('fittings-b16-11').map((row) => ({
+      choice: { nps: row.nps, ends: row.ends, class: row.class, type: row.kind },
+      detail: () => forgedDetail(row),
+    })),
+  ]),
+};

@@ -1,0 +1,61 @@
+import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
+import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
+import { cited, value } from '@/lib/catalog/value';
+import { table } from '@/lib/data/table';
+import { once } from '@/lib/memoize';
+import { NOT_TABULATED, plain } from '@/lib/units/reading';
+import { gasketDrawing, type Gasket } from './drawing';
+
+/** Here a Series B flange takes Series A's dimensions, and so its gasket. */
+const seriesAgree = ({ nps, class: pressureClass }: Partial<Choice>) =>
+  Number(nps) >= 38 && (pressureClass === '400' || pressureClass === '600');
+
+function gasketDetail(row: Gasket): Detail {
+  const basis = cited('B16.21', row, row.status, 'from the flange’s drilling');
+  const values = columnValues(row, basis, {
+    od: { label: 'Outside diameter', caption: 'OD' },
+    id: { label: 'Inside diameter', caption: 'ID' },
+    bolt_circle: { label: 'Bolt circle', note: 'Through the hole centers' },
+    hole_dia: { label: 'Hole diameter', caption: `${row.hole_count} holes`, decimals: 3 },
+  });
+  if (row.hole_count) values.push(value('hole_count', 'Bolt holes', plain(row.hole_count), basis));
+  values.push(value('thickness', 'Thickness', NOT_TABULATED, basis, { note: 'Set by the order' }));
+  return plainDetail(values, gasketDrawing(row), [
+    `Non-metallic and flat, for ASME ${row.flange_standard.replace(/([AB])$/, ' Series $1')} flanges.`,
+    seriesAgree({ nps: row.nps, class: row.class }) && 'At this size and class it fits Series B flanges too.',
+  ]);
+}
+
+export const gaskets: Catalog = {
+  id: 'gaskets',
+  title: 'Gaskets',
+  standards: 'B16.21',
+  axes: [
+    sizeAxis(),
+    classAxis(),
+    wordAxis(
+      'type',
+      'Type',
+      { ring: 'Flat ring', fullFace: 'Full face' },
+      { defaults: ['ring'], within: ['nps', 'class'], width: 130 },
+    ),
+    seriesAxis(),
+  ],
+  start: { nps: '6', class: '150' },
+  name: ({ type, series }) =>
+    `${type === 'ring' ? 'flat ring' : 'full face'} gasket${series ? `, Series ${series}` : ''}`,
+  whyAbsent: (choice) =>
+    choice.series === 'B' && seriesAgree(choice)
+      ? 'Series B is not offered here: its flange takes the Series A gasket.'
+      : undefined,
+  items: once(() =>
+    table('gaskets').map((row) => {
+      const series = /^B16\.47(.)/.exec(row.flange_standard)?.[1];
+      return {
+        choice: { nps: row.nps, class: row.class, type: row.style, ...(series && { series }) },
+        detail: () => gasketDetail(row),
+      };
+    }),
+  ),
+};

@@ -1,0 +1,49 @@
+import { classAxis, scheduleAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import type { Catalog, Choice, Item } from '@/lib/catalog/types';
+import { table } from '@/lib/data/table';
+import { groupBy } from '@/lib/group-by';
+import { once } from '@/lib/memoize';
+import { npsValue } from '@/lib/units/size';
+import { oletDetail } from './detail';
+
+const NAMES: Record<string, string> = { weld: 'butt-weld', socket: 'socket-weld', threaded: 'threaded' };
+const PAIR = ['nps', 'nps2'];
+
+/** The standard lists no pairs: any run at least as large as the branch, made in the wall it is meant for. */
+function listItems(): Item[] {
+  const runsByWall = groupBy(table('pipe-walls'), (row) => row.schedule);
+  return table('olets').flatMap((row) => {
+    const { olet_type: type, nps_branch: nps2, rating } = row;
+    const takesOwnSize = type !== 'weld' || row.height_full !== undefined;
+    return (runsByWall.get(row.run_wall) ?? [])
+      .filter(({ nps }) => (nps === nps2 ? takesOwnSize : npsValue(nps) > npsValue(nps2)))
+      .map(({ nps }) => {
+        const choice: Choice =
+          type === 'weld' ? { nps, nps2, type, schedule: rating } : { nps, nps2, type, class: rating };
+        return { choice, detail: () => oletDetail(row, nps) };
+      });
+  });
+}
+
+export const olets: Catalog = {
+  id: 'olets',
+  title: 'Branch outlets',
+  standards: 'MSS SP-97',
+  axes: [
+    sizeAxis({ label: 'Run' }),
+    sizeAxis({ id: 'nps2', label: 'Branch', within: ['nps'], width: 84 }),
+    wordAxis(
+      'type',
+      'Type',
+      { weld: 'Butt weld', socket: 'Socket weld', threaded: 'Threaded' },
+      { within: PAIR, width: 92 },
+    ),
+    scheduleAxis({ label: 'Wall', within: [...PAIR, 'type'] }),
+    classAxis({ defaults: ['3000'], within: [...PAIR, 'type'] }),
+  ],
+  start: { nps: '8', nps2: '2' },
+  name: ({ type = '' }) => `${NAMES[type]} outlet`,
+  whyAbsent: ({ nps = '', nps2 = '' }) =>
+    npsValue(nps2) > npsValue(nps) ? 'A branch larger than its run is not offered.' : undefined,
+  items: once(listItems),
+};
