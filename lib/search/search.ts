@@ -1,0 +1,162 @@
+import { scheduleText } from '@/lib/catalog/axes';
+import { itemsLike } from '@/lib/catalog/select';
+import type { Catalog } from '@/lib/catalog/types';
+import { memoize } from '@/lib/memoize';
+import { sizeNumber, type SizeLabel } from '@/lib/units/size';
+import { listKinds, type Hit, type Kind } from './kinds';
+import { parseQuery, type Query } from './parse';
+import type { Size } from './sizes';
+import { NOT_SHIPPED, type Term } from './terms';
+
+export const MOST_RESULTS = 20;
+export const LONGEST_QUERY = 200;
+
+export type Answer = {
+  hits: Hit[];
+  understood: string[];
+  /** Understood, but not something that the named part has. */
+  ignored: string[];
+  message?: string;
+};
+
+// How strongly a rating or a pair of sizes points to the kinds that have it. See the weights in terms.ts.
+const CLASS_PULL = 7.5;
+const PAIR_PULL = 7;
+const SCHEDULE_PULL = 6;
+
+const sizeWords = (size: Size, label: SizeLabel) =>
+  size.nps ? `${label} ${sizeNumber(size.nps, label)}` : size.typed;
+
+/** Narrows to the kinds that have an axis. Where the named part has none, the filter is ignored. */
+function having(kinds: Kind[], axisId: string, isNamed: boolean): Kind[] | undefined {
+  const found = kinds.filter(({ sample }) => sample[axisId] !== undefined);
+  return found.length > 0 || !isNamed ? found : undefined;
+}
+
+type Filter = { nps?: string; nps2?: string; class?: string; schedule?: string };
+
+/** Items with no published figure come last. */
+function collect(kinds: Kind[], filter: Filter): Hit[] {
+  const hits: Hit[] = [];
+  const gaps: Hit[] = [];
+  for (const kind of kinds) {
+    const nps2 = kind.sample.nps2 && filter.nps2;
+    const schedule = kind.sample.schedule && filter.schedule;
+    for (const hit of kind.hitsAt(filter.nps)) {
+      const { choice, isGap } = hit.item;
+      if ((filter.class && choice.class !== filter.class) || (schedule && choice.schedule !== schedule))
+        continue;
+      if (nps2 && choice.nps2 !== nps2) continue;
+      if (isGap) gaps.push(hit);
+      else if (hits.push(hit) === MOST_RESULTS) return hits;
+    }
+  }
+  return hits.concat(gaps).slice(0, MOST_RESULTS);
+}
+
+function answerFrom(
+  best: Kind[],
+  query: Query,
+  sizeLabel: SizeLabel,
+  isMet: (term: Term) => boolean,
+): Answer {
+  const { terms } = query;
+  const isNamed = terms.length > 0;
+  const understood: string[] = [];
+  const ignored: string[] = [];
+  const filter: Filter = {};
+  let kinds = best;
+
+  const takesTwo =
+    query.isPair ||
+    (isNamed && query.second && kinds.every(({ sample }) => sample.nps2 || sample.type === 'tee'));
+  const swaps = takesTwo && (query.second?.inches ?? 0) > (query.first?.inches ?? 0);
+  const first = swaps ? query.second : query.first;
+  const second = takesTwo ? (swaps ? query.first : query.second) : undefined;
+  if (first) understood.push(sizeWords(first, sizeLabel));
+  filter.nps = first?.nps;
+  let exists = !first || first.nps !== undefined;
+  if (second) {
+    const narrowed =
+      second.nps === first?.nps ? kinds : having(kinds, 'nps2', isNamed || query.schedule !== undefined);
+    (narrowed ? understood : ignored).push(`× ${sizeWords(second, sizeLabel)}`);
+    kinds = narrowed ?? kinds;
+    filter.nps2 = second.nps;
+    exists &&= !narrowed || second.nps !== undefined;
+  }
+  for (const axisId of ['class', 'schedule'] as const) {
+    const rating = query[axisId];
+    if (rating === undefined) continue;
+    // Two sizes and a wall, with no part named, may be a reducer as well as an outlet.
+    const isOpenPair = axisId === 'schedule' && query.isPair && !isNamed;
+    const narrowed = isOpenPair ? kinds : having(kinds, axisId, isNamed || filter.class !== undefined);
+    (narrowed ? understood : ignored).push(axisId === 'class' ? `Class ${rating}` : scheduleText(rating));
+    kinds = narrowed ?? kinds;
+    if (narrowed) filter[axisId] = rating;
+  }
+  for (const term of terms) (isMet(term) ? understood : ignored).push(term.label);
+
+  const hits = exists ? collect(kinds, filter) : [];
+  if (hits.length > 0) return { hits, understood, ignored };
+  const asked = first && !first.nps ? first.typed : understood.join(' ');
+  return { hits, understood, ignored, message: `${asked} is not offered, or is not in this app's data.` };
+}
+
+/** Builds the index and returns the search over it. */
+export function createSearch(catalogs: Catalog[]) {
+  const kinds = listKinds(catalogs);
+  const placesWhere = (holds: (kind: Kind) => unknown) =>
+    kinds.flatMap((kind, place) => (holds(kind) ? [place] : []));
+  const placesOfTerm = memoize((term: Term) => placesWhere(({ signature }) => term.kinds.test(signature)));
+  // Every rated kind of a module that has the class, so that "9000 threaded" is not answered with socket weld.
+  const placesOfClass = memoize((id: string) =>
+    placesWhere(
+      ({ catalog, sample }) => sample.class && itemsLike(catalog, { class: id }, ['class']).length > 0,
+    ),
+  );
+  const placesOfPipe = placesWhere(({ sample }) => sample.schedule && !sample.nps2);
+  const placesOfPairs = placesWhere(({ sample }) => sample.nps2);
+  const scores = new Float32Array(kinds.length);
+
+  /** The kinds that match the most weight, in result order. */
+  function bestKinds({ terms, class: pressureClass, schedule, isPair, first, second }: Query) {
+    let top = 0;
+    let leaders: number[] = [];
+    const add = (places: number[], weight: number) => {
+      for (const place of places) {
+        const score = Math.fround((scores[place] as number) + weight);
+        scores[place] = score;
+        if (score > top) [top, leaders] = [score, [place]];
+        else if (score === top) leaders.push(place);
+      }
+    };
+    scores.fill(0);
+    for (const term of terms) add(placesOfTerm(term), term.weight);
+    if (pressureClass) add(placesOfClass(pressureClass), CLASS_PULL);
+    if (schedule) add(placesOfPipe, SCHEDULE_PULL);
+    if (isPair && first?.nps !== second?.nps) add(placesOfPairs, PAIR_PULL);
+    return top === 0 ? kinds : leaders.sort((a, b) => a - b).map((place) => kinds[place] as Kind);
+  }
+
+  return function search(text: string, sizeLabel: SizeLabel): Answer {
+    const none = { hits: [], understood: [], ignored: [] };
+    if (text.length > LONGEST_QUERY)
+      return { ...none, message: `Too long: search for one item, in up to ${LONGEST_QUERY} characters.` };
+    const query = parseQuery(text, sizeLabel);
+    if (!query.first && !query.class && !query.schedule && query.terms.length === 0) return none;
+
+    const heaviest = query.terms.reduce(
+      (most, term) => (term.weight > most.weight ? term : most),
+      query.terms[0] as Term,
+    );
+    if (NOT_SHIPPED.includes(heaviest))
+      return {
+        ...none,
+        understood: [heaviest.label],
+        message: `“${heaviest.label}” is not in this app's data.`,
+      };
+
+    const best = bestKinds(query);
+    return answerFrom(best, query, sizeLabel, (term) => term.kinds.test(best[0]?.signature ?? ''));
+  };
+}
