@@ -1,11 +1,18 @@
 import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+import { ListStrip } from '@/components/catalog/list-strip';
 import { ModuleGrid } from '@/components/catalog/module-grid';
 import { BarButton } from '@/components/ui/button';
 import { Notes } from '@/components/ui/group';
+import { Icon } from '@/components/ui/icon';
 import { Column, Screen } from '@/components/ui/screen';
+import { LinkTap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
 import { VERIFY_WARNING } from '@/lib/data/standards';
 
 export function HomeScreen() {
+  const styles = useStyles();
   const router = useRouter();
   return (
     <Screen
@@ -16,9 +23,35 @@ export function HomeScreen() {
       }
     >
       <Column>
+        <LinkTap href="/search" look={styles.search}>
+          <Icon name="search" color="accent" />
+          <Text tone="muted" style={styles.prompt}>
+            Search: 6 150 wn, sch 40 2 …
+          </Text>
+        </LinkTap>
         <ModuleGrid />
-        <Notes notes={[VERIFY_WARNING]} />
+        <ListStrip name="favorites" />
+        <ListStrip name="recents" />
+        <View style={styles.warning}>
+          <Notes notes={[VERIFY_WARNING]} />
+        </View>
       </Column>
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    margin: GUTTER,
+    paddingHorizontal: GUTTER,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.ink,
+    backgroundColor: colors.sheet,
+  },
+  prompt: { flex: 1 },
+  warning: { marginTop: GUTTER, borderTopWidth: 1, borderColor: colors.rule },
+}));

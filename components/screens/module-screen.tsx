@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
+import { ItemButtons } from '@/components/catalog/item-buttons';
 import { ItemView } from '@/components/catalog/item-view';
 import { Screen } from '@/components/ui/screen';
 import { useAssumptions, useSizeLabel } from '@/hooks/use-display';
@@ -17,7 +18,11 @@ function CatalogScreen({ catalog }: { catalog: Catalog }) {
   const detail = useMemo(() => item?.detail(assumptions), [item, assumptions]);
   if (!item || !detail) return <NoSuchItem catalog={catalog} />;
   return (
-    <Screen title={sizeAndRating(item.choice, sizeLabel)} subtitle={capitalized(catalog.name(item.choice))}>
+    <Screen
+      title={sizeAndRating(item.choice, sizeLabel)}
+      subtitle={capitalized(catalog.name(item.choice))}
+      buttons={<ItemButtons catalog={catalog} choice={item.choice} detail={detail} />}
+    >
       <ItemView catalog={catalog} choice={item.choice} detail={detail} selection={selection} />
     </Screen>
   );

@@ -12,7 +12,7 @@ type Props = TextInputProps & { label: string; error?: string; hint?: string };
 
 export function Field({ label, error, hint, ...props }: Props) {
   const styles = useStyles();
-  const below = error ?? hint;
+  const below = error ?? (hint || undefined);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" tone="muted">

@@ -14,6 +14,8 @@ const useVariants = themedStyles(({ textScale }) => ({
   figure: { ...typeStyle(18 * textScale, FONTS.strong), ...TABULAR },
   title: typeStyle(18 * Math.min(textScale, 1.5), FONTS.strong),
   subtitle: typeStyle(14 * Math.min(textScale, 1.5), FONTS.regular),
+  key: typeStyle(22 * Math.min(textScale, 1.6), FONTS.strong),
+  keySmall: typeStyle(16 * Math.min(textScale, 1.3), FONTS.strong),
   strong: typeStyle(16 * textScale, FONTS.strong),
   body: typeStyle(16 * textScale, FONTS.regular),
   label: typeStyle(13 * textScale, FONTS.strong),

@@ -1,12 +1,22 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { calculatorSlice, storedCalculator } from './calculator';
 import { comparisonSlice, storedComparison } from './comparison';
+import { LISTS, storedFavorites, storedRecents } from './lists';
 import { selectionsSlice, storedSelections } from './selections';
 import { settingsSlice, storedSettings } from './settings';
 import type { Storage } from './storage';
 import { loadFile, saveFile, type Salvage } from './stored-file';
 import { toastShown, viewSlice } from './view';
 
-const reducer = combineSlices(settingsSlice, selectionsSlice, comparisonSlice, viewSlice);
+const reducer = combineSlices(
+  settingsSlice,
+  selectionsSlice,
+  comparisonSlice,
+  calculatorSlice,
+  LISTS.favorites,
+  LISTS.recents,
+  viewSlice,
+);
 export type AppState = ReturnType<typeof reducer>;
 
 type FileName = Exclude<keyof AppState, 'view'>;
@@ -14,6 +24,9 @@ const FILES: { [Name in FileName]: Salvage<AppState[Name]> } = {
   settings: storedSettings,
   selections: storedSelections,
   comparison: storedComparison,
+  calculator: storedCalculator,
+  favorites: storedFavorites,
+  recents: storedRecents,
 };
 
 // A spinning wheel changes the selection every frame; it is saved once it rests.

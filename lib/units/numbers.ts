@@ -35,6 +35,7 @@ export const SIXTEENTHS_PER_FOOT = 192;
 export function feetInchesText(sixteenths: number): string {
   const size = Math.abs(sixteenths);
   const feet = Math.floor(size / SIXTEENTHS_PER_FOOT);
-  const inches = `${sixteenthsText(size % SIXTEENTHS_PER_FOOT)}"`;
+  const rest = size % SIXTEENTHS_PER_FOOT;
+  const inches = `${feet > 0 && rest > 0 && rest < 16 ? '0-' : ''}${sixteenthsText(rest)}"`;
   return (sixteenths < 0 ? '−' : '') + (feet === 0 ? inches : `${feet}' ${inches}`);
 }

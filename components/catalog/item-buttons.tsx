@@ -1,0 +1,33 @@
+import { BarButton } from '@/components/ui/button';
+import { useSizeLabel } from '@/hooks/use-display';
+import { useFavorite, useRecentAfterDwell } from '@/hooks/use-lists';
+import { useShare } from '@/hooks/use-share';
+import { itemLink } from '@/lib/catalog/links';
+import { itemTitle } from '@/lib/catalog/title';
+import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
+
+export function ItemButtons({
+  catalog,
+  choice,
+  detail,
+}: {
+  catalog: Catalog;
+  choice: Choice;
+  detail: Detail;
+}) {
+  const link = itemLink(catalog, choice);
+  const { isFavorite, toggle } = useFavorite(link);
+  const { share, isBusy } = useShare(itemTitle(catalog, choice, useSizeLabel()), detail);
+  useRecentAfterDwell(link);
+  return (
+    <>
+      <BarButton
+        icon={isFavorite ? 'star' : 'star-outline'}
+        color={isFavorite ? 'barAccent' : 'onBar'}
+        label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+        onPress={toggle}
+      />
+      <BarButton icon="share-outline" label="Share datasheet" disabled={isBusy} onPress={share} />
+    </>
+  );
+}

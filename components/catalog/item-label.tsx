@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { GUTTER, themedStyles } from '@/components/ui/theme';
+import { useSizeLabel } from '@/hooks/use-display';
+import { readSavedLink } from '@/lib/catalog/saved-link';
+import { itemTitle } from '@/lib/catalog/title';
+import type { Catalog, Choice } from '@/lib/catalog/types';
+import { MISSING_NOTES } from '@/lib/units/reading';
+import { ModuleArt } from './module-art';
+
+export function ItemLabel({ catalog, choice, isGap }: { catalog: Catalog; choice: Choice; isGap?: boolean }) {
+  const styles = useItemRowStyles();
+  return (
+    <>
+      <ModuleArt module={catalog.id} size={40} />
+      <View style={styles.words}>
+        <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
+        <Text variant="small" tone="muted">
+          {isGap ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export function SavedItemLabel({ link }: { link: string }) {
+  const saved = readSavedLink(link);
+  return saved ? <ItemLabel {...saved} /> : <Text>Unknown item</Text>;
+}
+
+export const useItemRowStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.sheet,
+  },
+  ruled: { borderBottomWidth: 1, borderColor: colors.rule },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,69 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { FlatList, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SavedItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
+import { EMPTY_LIST } from '@/components/catalog/list-strip';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Message } from '@/components/ui/group';
+import { Screen, useColumnStyle } from '@/components/ui/screen';
+import { SwipeRow } from '@/components/ui/swipe-row';
+import { useSizeLabel } from '@/hooks/use-display';
+import { useAddRecent, useEditableList } from '@/hooks/use-lists';
+import { readSavedLink } from '@/lib/catalog/saved-link';
+import { capitalized, itemTitle } from '@/lib/catalog/title';
+import type { ListEntry, ListName } from '@/lib/store/lists';
+
+const Row = memo(function Row({ entry, remove }: { entry: ListEntry; remove(entries: ListEntry[]): void }) {
+  const router = useRouter();
+  const addRecent = useAddRecent();
+  const sizeLabel = useSizeLabel();
+  const saved = readSavedLink(entry.itemKey);
+  function open() {
+    addRecent(entry.itemKey);
+    router.push(entry.itemKey);
+  }
+  return (
+    <SwipeRow
+      name={saved ? itemTitle(saved.catalog, saved.choice, sizeLabel) : 'unknown item'}
+      look={useItemRowStyles().row}
+      onOpen={open}
+      onDelete={() => remove([entry])}
+    >
+      <SavedItemLabel link={entry.itemKey} />
+    </SwipeRow>
+  );
+});
+
+function ListScreen({ name }: { name: ListName }) {
+  const { entries, remove, undo, undoCount } = useEditableList(name);
+  const { bottom } = useSafeAreaInsets();
+  const canClear = name === 'recents' && entries.length > 0;
+  return (
+    <Screen title={capitalized(name)}>
+      <GestureHandlerRootView>
+        <FlatList
+          data={entries}
+          keyExtractor={({ itemKey }) => itemKey}
+          renderItem={({ item }) => <Row entry={item} remove={remove} />}
+          ListEmptyComponent={<Message title={EMPTY_LIST[name]} />}
+          contentContainerStyle={useColumnStyle()}
+          windowSize={5}
+          maxToRenderPerBatch={4}
+        />
+      </GestureHandlerRootView>
+      {(canClear || undoCount > 0) && (
+        <View style={{ paddingBottom: bottom + 8 }}>
+          <ButtonRow>
+            {undoCount > 0 && <Button isMain label={`Undo: put back ${undoCount}`} onPress={undo} />}
+            {canClear && <Button label="Clear all" onPress={() => remove(entries)} />}
+          </ButtonRow>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export const FavoritesScreen = () => <ListScreen name="favorites" />;
+export const RecentsScreen = () => <ListScreen name="recents" />;

@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { amountText } from '@/lib/calculator/entry';
+import { displayOf } from '@/lib/calculator/keypad';
+import { keyPressed } from '@/lib/store/calculator';
+import { fixed, MM_PER_INCH } from '@/lib/units/numbers';
+import { useAppDispatch, useAppSelector } from './use-store';
+
+const inOtherUnits = (sixteenths: number) =>
+  `${amountText({ sixteenths, isLength: false })} in · ${fixed((sixteenths / 16) * MM_PER_INCH, 1).replace('-', '−')} mm`;
+
+export function useCalculator() {
+  const dispatch = useAppDispatch();
+  const state = useAppSelector(({ calculator }) => calculator);
+  const { expression, figure, amount, refusal } = displayOf(state);
+  const memory = state.memoryInSixteenths;
+  return {
+    expression,
+    figure,
+    refusal,
+    converted: amount?.isLength ? inOtherUnits(amount.sixteenths) : '',
+    memory: memory === 0 ? '' : `M ${amountText({ sixteenths: memory, isLength: true })}`,
+    onKey: useCallback((key: string) => dispatch(keyPressed(key)), [dispatch]),
+  };
+}

@@ -1,0 +1,86 @@
+import escape from 'escape-html';
+import { sceneOf, spokenCaptions } from '@/lib/catalog/scene';
+import type { Detail, Grid, Section, Value } from '@/lib/catalog/types';
+import {
+  allValues,
+  confidenceOf,
+  isUnconfirmed,
+  smallPrint,
+  termsText,
+  UNCONFIRMED,
+} from '@/lib/catalog/value';
+import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
+import { DATA_VERSION } from '@/lib/data/table';
+import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';
+import { CONVERTED_NOTE, formatReading, type Notation } from '@/lib/units/reading';
+import { DATASHEET_CSS } from './style';
+
+export type Datasheet = { fileName: string; html: string; paper: { width: number; height: number } };
+export type Press = { measure: MeasureText; pngBase64(scene: Scene): string };
+
+const LETTER = { width: 612, height: 792 };
+const A4 = { width: 595, height: 842 };
+const DRAWING_ALONE = { width: 540, height: 320 };
+const DRAWING_OF_TWO = { width: 400, height: 300 };
+const UNIT_LINES: Record<Notation, string> = {
+  decimal: 'Units: inches, as tabulated.',
+  fraction: 'Units: inches, to the nearest 1/16.',
+  mm: `Units: millimeters. ${CONVERTED_NOTE}`,
+};
+
+/** `1-1/2" Class 300 …` becomes "1-1_2in Class 300 …", which every file system takes. */
+export const fileNameOf = (title: string) =>
+  title
+    .replaceAll('"', 'in')
+    .replaceAll('/', '_')
+    .replaceAll('×', 'x')
+    .replace(/[^\w -]/g, '');
+
+const figureHtml = (value: Value, notation: Notation) =>
+  escape(formatReading(value.reading, notation)) +
+  (isUnconfirmed(value) ? ` <mark>${UNCONFIRMED}</mark>` : '');
+
+function rowsHtml(values: Value[], notation: Notation): string {
+  const rows = values.map((value) => {
+    const small = [termsText(value, notation), smallPrint(value)].filter(Boolean).join(' · ');
+    return `<tr><td>${escape(value.label)}<small>${escape(small)}</small></td><th>${figureHtml(value, notation)}</th></tr>`;
+  });
+  return `<table>${rows.join('')}</table>`;
+}
+
+function gridHtml({ columns, rows }: Grid, notation: Notation): string {
+  const head = columns.map((column) => `<th>${escape(column)}</th>`).join('');
+  const body = rows.map(
+    ({ label, cells }) =>
+      `<tr><td>${escape(label)}</td>${cells.map((cell) => `<th>${cell ? figureHtml(cell.value, notation) : ''}</th>`).join('')}</tr>`,
+  );
+  return `<table><tr><td></td>${head}</tr>${body.join('')}</table>`;
+}
+
+const notesHtml = (notes: string[] = []) => notes.map((note) => `<p>${escape(note)}</p>`).join('');
+
+const sectionHtml = ({ title, grid, values, notes }: Section, notation: Notation) =>
+  `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${rowsHtml(values, notation)}${notesHtml(notes)}</section>`;
+
+export function buildDatasheet(title: string, detail: Detail, notation: Notation, press: Press): Datasheet {
+  const values = allValues(detail);
+  const drawings = [detail, ...detail.sections].flatMap(({ drawing }) => drawing ?? []);
+  const size = drawings.length > 1 ? DRAWING_OF_TWO : DRAWING_ALONE;
+  const imageHtml = (drawing: Drawing) => {
+    const png = press.pngBase64(
+      sceneOf(drawing, values, notation, { ...size, textScale: 1, measure: press.measure }),
+    );
+    return `<img alt="${escape(spokenCaptions(drawing, values, notation))}" src="data:image/png;base64,${png}">`;
+  };
+  const fileName = fileNameOf(title);
+  const html = `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escape(fileName)}</title>
+<style>${DATASHEET_CSS}</style></head><body>
+<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${confidenceOf(detail.main)}.`])}
+<figure>${drawings.map(imageHtml).join('')}</figure>
+<div class="main">${rowsHtml([detail.main], notation)}</div>
+<div class="sections">${detail.sections.map((section) => sectionHtml(section, notation)).join('')}</div>
+${notesHtml(detail.notes)}
+<footer><b>${escape(VERIFY_WARNING)}</b> ${escape(DATA_ORIGIN)} Pipe Fitting Reference, data version ${DATA_VERSION}.</footer>
+</body></html>`;
+  return { fileName, html, paper: notation === 'mm' ? A4 : LETTER };
+}

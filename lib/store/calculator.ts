@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { MOST_SIXTEENTHS } from '@/lib/calculator/evaluate';
+import { pressKey, STORED_KEY } from '@/lib/calculator/keypad';
+import { salvagedObject } from './stored-file';
+
+const isKeyList = (text: string) => text === '' || text.split(' ').every((key) => STORED_KEY.test(key));
+
+export const storedCalculator = salvagedObject({
+  memoryInSixteenths: v.fallback(
+    v.pipe(v.number(), v.integer(), v.minValue(-MOST_SIXTEENTHS), v.maxValue(MOST_SIXTEENTHS)),
+    0,
+  ),
+  lastEntry: v.fallback(v.pipe(v.string(), v.check(isKeyList)), ''),
+});
+
+export const calculatorSlice = createSlice({
+  name: 'calculator',
+  initialState: v.parse(storedCalculator, undefined),
+  reducers: {
+    keyPressed: (state, { payload }: PayloadAction<string>) => pressKey(state, payload),
+  },
+});
+export const { keyPressed } = calculatorSlice.actions;
