@@ -1,16 +1,16 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findItem, itemLink, linkParams, namesAnItem, splitLink, type LinkParams } from '@/lib/catalog/links';
 import { fallbackMessage, turn } from '@/lib/catalog/select';
 import type { Axis, Catalog, Choice, Item } from '@/lib/catalog/types';
 import { itemSelected } from '@/lib/store/selections';
 import { toastCleared, toastShown } from '@/lib/store/view';
 import { useSizeLabel } from './use-display';
+import { useLinkedState } from './use-linked-state';
 import { useAppDispatch, useAppStore } from './use-store';
 
 /** An item that has stayed on screen this long is the one the user wanted. */
 export const DWELL_MS = 2000;
-const LINK_DELAY_MS = 150;
 
 /** The item that the route names; with no parameters, the one the wheels were left on. */
 function useLinkedItem(catalog: Catalog) {
@@ -26,29 +26,11 @@ function useLinkedItem(catalog: Catalog) {
   }, [catalog, paramsText, stored]);
 }
 
-type Shown = { item: Item | undefined; linked: Item | undefined; published?: Item };
-
-/** The wheels lead, and the route follows once they rest, so that a turn costs no navigation. */
 export function useSelection(catalog: Catalog) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation<{ setParams(params: Partial<Choice>): void }>();
   const sizeLabel = useSizeLabel();
-  const linked = useLinkedItem(catalog);
-  const [shown, setShown] = useState<Shown>({ item: linked, linked });
-  if (shown.linked !== linked)
-    setShown({ item: linked && linked === shown.published ? shown.item : linked, linked });
-  const { item } = shown;
-
-  const publish = useCallback(() => {
-    if (!item || item === linked) return;
-    setShown((now) => ({ ...now, published: item }));
-    navigation.setParams(linkParams(catalog, item.choice));
-  }, [catalog, item, linked, navigation]);
-
-  useEffect(() => {
-    const timer = setTimeout(publish, LINK_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [publish]);
+  const paramsOf = useCallback((shown?: Item) => shown && linkParams(catalog, shown.choice), [catalog]);
+  const [item, setItem] = useLinkedState(useLinkedItem(catalog), paramsOf);
 
   const current = useRef(item);
   useLayoutEffect(() => {
@@ -56,10 +38,7 @@ export function useSelection(catalog: Catalog) {
     if (item) dispatch(itemSelected({ module: catalog.id, link: itemLink(catalog, item.choice) }));
   }, [catalog, dispatch, item]);
 
-  const show = useCallback((next: Item | undefined) => {
-    current.current = next;
-    setShown((now) => ({ ...now, item: next }));
-  }, []);
+  const show = useCallback((next: Item | undefined) => setItem((current.current = next)), [setItem]);
 
   // Quick turns of one wheel all start from the same item, so passing NPS 22 does not lose Class 900.
   const run = useRef<{ axis: Axis; from: Choice; last?: Item; at: number; toast: string }>(undefined);
@@ -82,5 +61,5 @@ export function useSelection(catalog: Catalog) {
 
   const onChoose = useCallback((choice: Choice) => show(findItem(catalog, choice)), [catalog, show]);
 
-  return { item, onTurn, onChoose, publish };
+  return { item, onTurn, onChoose };
 }

@@ -14,7 +14,7 @@ function serve(folder, port = 0) {
 
 module.exports = { serve };
 
-if (require.main === module) {
+if (process.argv[1]?.endsWith('serve.js')) {
   const [folder = 'dist', port = '8090'] = process.argv.slice(2);
   serve(folder, Number(port)).then(({ url }) => console.log(`Serving ${folder} at ${url}`));
 }

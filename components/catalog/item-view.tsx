@@ -53,7 +53,6 @@ export function ItemView({ catalog, choice, detail, selection }: Props) {
 
   function onAction(action: Action) {
     if ('sheet' in action) return setLengthOpen(true);
-    selection.publish();
     router.push(action.href);
   }
 

@@ -53,6 +53,7 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, paddingVertical: 1, backgroundColor: colors.rule },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: textScale > 1.15 ? 180 * textScale : '40%',
     flexDirection: 'row',
     alignItems: 'center',

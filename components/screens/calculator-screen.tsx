@@ -17,7 +17,7 @@ const LOWER_PAD = [
   ['±', '0', '+', '='],
 ];
 const FACES: Record<string, string> = { '±': '+/−', "'": "' ft", '"': '" in' };
-const SPOKEN: Record<string, string> = { '⌫': 'Backspace', "'": 'Feet', '"': 'Inches' };
+const SPOKEN: Record<string, string> = { '⌫': 'Backspace', "'": 'Feet, ft', '"': 'Inches, in' };
 
 const Pad = memo(function Pad({ rows, onKey }: { rows: string[][]; onKey(key: string): void }) {
   const styles = useStyles();

@@ -120,9 +120,7 @@ export function IdentifyScreen() {
         windowSize={5}
         contentContainerStyle={useColumnStyle()}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         removeClippedSubviews={false}
-        automaticallyAdjustKeyboardInsets
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarButton } from './button';
 import { Heading, Text } from './text';
@@ -31,7 +31,7 @@ export function Screen({ title, subtitle, isHome, buttons, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="banner" style={[styles.bar, sides, { paddingTop: top }]}>
         {!isHome && <BackButton />}
         <View style={[styles.titles, isHome && styles.homeTitle]}>
@@ -49,7 +49,7 @@ export function Screen({ title, subtitle, isHome, buttons, children }: Props) {
       <View role="main" style={[styles.fill, sides]}>
         {children}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -58,11 +58,7 @@ export const useColumnStyle = () => [useStyles().column, { paddingBottom: useSaf
 
 export function Column({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      contentContainerStyle={useColumnStyle()}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-    >
+    <ScrollView contentContainerStyle={useColumnStyle()} keyboardShouldPersistTaps="handled">
       {children}
     </ScrollView>
   );

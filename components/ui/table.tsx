@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useRoom } from './screen';
 import { Text } from './text';
 import { GUTTER, themedStyles, useTheme } from './theme';
 
@@ -38,7 +39,11 @@ export function Table({ label, corner, heads, rows }: Props) {
     </View>
   );
   return (
-    <ScrollView horizontal contentContainerStyle={[styles.track, { minWidth }]}>
+    <ScrollView
+      horizontal
+      tabIndex={minWidth > useRoom().column ? 0 : -1}
+      contentContainerStyle={[styles.track, { minWidth }]}
+    >
       <View role="table" aria-label={label} style={styles.table}>
         {row(corner, heads, true)}
         {rows.map((each) => row(each.label, each.cells, false))}

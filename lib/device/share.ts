@@ -8,7 +8,8 @@ import { MARGIN_POINTS } from '@/lib/datasheet/style';
 export async function shareDatasheet({ html, fileName, paper }: Datasheet): Promise<void> {
   // iOS takes its margins here, and Android from the page's CSS.
   const margins = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS };
-  const { uri } = await printToFileAsync({ html, ...paper, margins });
+  // Android's web view would otherwise follow the system text size, and run past one page.
+  const { uri } = await printToFileAsync({ html, ...paper, margins, textZoom: 100 });
   const named = new File(Paths.cache, `${fileName}.pdf`);
   await new File(uri).move(named, { overwrite: true });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });

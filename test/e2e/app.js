@@ -45,6 +45,21 @@ async function drag(page, target, dx, dy) {
   await touch('touchEnd');
 }
 
+/** Opens Home, lets the app's own files arrive, then cuts the connection. */
+async function openOffline(page) {
+  await page.goto('/');
+  await expect(title(page)).toBeVisible();
+  await page.waitForTimeout(1500);
+  await page.context().setOffline(true);
+}
+
+/** Puts a stored file in place before the app first starts. */
+const store = (page, name, data) =>
+  page.addInitScript(
+    ([key, text]) => localStorage.getItem(key) ?? localStorage.setItem(key, text),
+    [`pipe-fitting-reference/${name}`, JSON.stringify({ version: 1, data })],
+  );
+
 /** Serves the app with one piece of its script replaced, to stand in for a damaged build. */
 const patchScript = (page, from, to) =>
   page.route('**/*.js', async (route) => {
@@ -65,5 +80,7 @@ module.exports = {
   press,
   follow,
   drag,
+  store,
+  openOffline,
   patchScript,
 };

@@ -9,13 +9,15 @@ const {
   chosen,
   press,
   follow,
+  openOffline,
   drag,
+  store,
   patchScript,
 } = require('./app');
 
-test('check 1: with no signal, Flanges shows its drawing and table', async ({ page, context }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await context.setOffline(true);
+test('check 1: with no signal, Flanges shows its drawing and table', async ({ page }) => {
+  await openOffline(page);
+  await expect(page.getByText('No favorites yet — tap ☆ on any item')).toBeVisible();
   await follow(page, /Flanges/);
   await expect(figure(page, 'overall_length')).toHaveText('3.50 in');
   await expect(byId(page, 'drawing').locator('canvas')).toBeVisible();
@@ -166,6 +168,20 @@ test('corrupt stored files give the defaults', async ({ page }) => {
   });
   await page.goto('/pipe');
   await expect(figure(page, 'wall')).toHaveText('0.154 in');
+});
+
+test.describe('a render fault', () => {
+  test.use({ expectedErrors: /not a function/ });
+  test('shows a way back to Home', async ({ page }) => {
+    await patchScript(page, '.toFixed(1)} bar', '.broken(1)} bar');
+    await store(page, 'settings', { unit: 'mm', sizeLabel: 'NPS', fractionDefault: false });
+    await page.goto('/');
+    await follow(page, /^Flanges/);
+    await press(page, 'Ratings');
+    await expect(page.getByText('This screen could not be shown')).toBeVisible();
+    await press(page, 'Go to Home');
+    await expect(title(page)).toHaveText('Pipe Fitting Reference');
+  });
 });
 
 test.describe('a damaged table', () => {

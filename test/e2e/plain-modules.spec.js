@@ -1,10 +1,9 @@
-const { test, expect, byId, figure, title, group, choose, press, follow } = require('./app');
+const { test, expect, byId, figure, title, group, choose, press, follow, openOffline } = require('./app');
 
 const TILES = ['Pipe', 'Flanges', 'Valves', 'Fittings', 'Branch outlets', 'Line blanks', 'Gaskets'];
 
-test('all seven tiles work offline, in both units and both size labels', async ({ page, context }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await context.setOffline(true);
+test('all seven tiles work offline, in both units and both size labels', async ({ page }) => {
+  await openOffline(page);
   for (const [unit, label, size] of [
     ['in', 'NPS', /^\d+"/],
     ['mm', 'DN', /^DN \d+/],

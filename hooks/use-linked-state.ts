@@ -1,0 +1,36 @@
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { Choice } from '@/lib/catalog/types';
+
+const LINK_DELAY_MS = 200;
+
+type State<T> = { value: T; linked: T; published?: { value: T } };
+
+/**
+ * State that leads the route. The route follows once the value rests, so a turn or a keystroke costs no
+ * navigation; a link that arrives from outside replaces the value.
+ */
+export function useLinkedState<T>(linked: T, paramsOf: (value: T) => Partial<Choice> | undefined) {
+  const navigation = useNavigation<{ setParams(params: Partial<Choice>): void }>();
+  const [state, setState] = useState<State<T>>({ value: linked, linked });
+  if (state.linked !== linked) {
+    const isOurOwn = state.published !== undefined && state.published.value === linked;
+    setState({ value: isOurOwn ? state.value : linked, linked });
+  }
+  const { value } = state;
+
+  // Only while in view: a browser's Back would undo a change made to a covered screen's link.
+  useFocusEffect(
+    useCallback(() => {
+      const params = value === linked ? undefined : paramsOf(value);
+      if (!params) return;
+      const timer = setTimeout(() => {
+        setState((now) => ({ ...now, published: { value } }));
+        navigation.setParams(params);
+      }, LINK_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [linked, navigation, paramsOf, value]),
+  );
+
+  return [value, useCallback((next: T) => setState((now) => ({ ...now, value: next })), [])] as const;
+}

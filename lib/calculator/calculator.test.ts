@@ -1,0 +1,116 @@
+import * as fc from 'fast-check';
+import { displayOf, pressKey } from './keypad';
+
+const START = { memoryInSixteenths: 0, lastEntry: '' };
+const keyed = (keys, from = START) => keys.split(' ').reduce(pressKey, from);
+const shown = (keys) => displayOf(keyed(keys));
+
+test.each([
+  [`3 ' 4 8/16 " ± + 5 ' 0 " =`, `1' 7-1/2"`],
+  [`3 ' 4 8/16 " ± + 5 ' 0 " = M+ C MR`, `1' 7-1/2"`],
+  [`1 " ÷ 3 × 3 =`, '1"'],
+  [`1 " ÷ 3 =`, '5/16"'],
+  [`1/16 " ± ÷ 2 =`, '−1/16"'],
+  [`1/16 " ± ÷ 4 =`, '0"'],
+  [`2 + 3 =`, '5"'],
+  [`1 ' + 2 × 3 " =`, `1' 6"`],
+  [`1 ' + 2 × 3 =`, `1' 6"`],
+  [`1 0 ' ÷ 2 ' =`, '5'],
+  [`1 0 ' × 8/16 =`, `5' 0"`],
+  [`1 8/16 ' =`, `1' 6"`],
+  [`5 ' + 4/16 =`, `5' 0-1/4"`],
+  [`1 1 15/16 + 1/16 =`, `1' 0"`],
+  [`5 + − 2 =`, '3"'],
+  [`5 + =`, '5"'],
+  [`2 + 3 = + 1 =`, '6"'],
+  [`2 + 3 = 7`, '7'],
+  [`5 ' ⌫ 2`, '52'],
+  [`5 ÷ 0 =`, 'Error'],
+  [`5 ÷ 0 = 7 + 1 =`, 'Error'],
+  [`5 ÷ 0 = C 7`, '7'],
+  [`9 9 9 9 9 ' 1`, `99999'`],
+  [`1 0 0 0 0 0 '`, '100000'],
+  [`9 9 9 9 9 ' + 1 =`, 'Error'],
+])('%s shows %s', (keys, figure) => expect(shown(keys).figure).toBe(figure));
+
+test(`negating 11' 2" gives −134 in`, () =>
+  expect(shown(`1 1 ' 2 " ±`).amount).toEqual({ sixteenths: -134 * 16, isLength: true }));
+
+test('the expression runs along, and length × length is refused without losing it', () => {
+  expect(shown(`3 ' + 4 " ×`).expression).toBe(`3' + 4" × `);
+  expect(shown(`2 ' × 3 ' =`)).toMatchObject({
+    expression: `2' × 3'`,
+    refusal: expect.stringMatching('length times a length'),
+  });
+  expect(shown(`2 ' × 3 ' = ⌫ ⌫ =`).figure).toBe(`6' 0"`);
+});
+
+test('memory takes sums and differences, and nothing from an Error', () => {
+  expect(keyed(`1 ' M+ 2 + 1 M−`).memoryInSixteenths).toBe(9 * 16);
+  expect(keyed(`1 M+ 5 ÷ 0 = M+ M−`).memoryInSixteenths).toBe(16);
+  const overflowed = keyed(`9 9 9 9 9 ' M+ M+`);
+  expect([overflowed.memoryInSixteenths, displayOf(overflowed).figure]).toEqual([99_999 * 192, 'Error']);
+  expect(keyed('1 M+ MC').memoryInSixteenths).toBe(0);
+});
+
+test('a long day of sums stays right and stays small', () => {
+  let state = keyed('0 =');
+  for (let count = 0; count < 600; count++) state = keyed('+ 1 =', state);
+  expect(displayOf(state).figure).toBe(`50' 0"`);
+  expect(state.lastEntry.length).toBeLessThan(1000);
+});
+
+test('random expressions agree with arithmetic over one common denominator', () => {
+  const length = fc.record({
+    feet: fc.nat(40),
+    inches: fc.nat(30),
+    part: fc.nat(15),
+    isNegative: fc.boolean(),
+  });
+  const factor = fc.record({ divides: fc.boolean(), by: fc.integer({ min: 1, max: 9 }) });
+  const addend = fc.record({ subtracts: fc.boolean(), length, factors: fc.array(factor, { maxLength: 2 }) });
+  // Every product of two divisors up to 9 divides this, so the sum is a whole number of these parts.
+  const PARTS = 2520 ** 2;
+  fc.assert(
+    fc.property(fc.array(addend, { minLength: 1, maxLength: 5 }), (addends) => {
+      const keys = ['0'];
+      let parts = 0;
+      for (const {
+        subtracts,
+        length: { feet, inches, part, isNegative },
+        factors,
+      } of addends) {
+        keys.push(
+          subtracts ? '−' : '+',
+          ...String(feet),
+          "'",
+          ...String(inches),
+          ...(part ? [`${part}/16`] : []),
+          '"',
+          ...(isNegative ? ['±'] : []),
+        );
+        let value = (feet * 192 + inches * 16 + part) * PARTS * (subtracts === isNegative ? 1 : -1);
+        for (const { divides, by } of factors) {
+          keys.push(divides ? '÷' : '×', String(by));
+          value = divides ? value / by : value * by;
+        }
+        parts += value;
+      }
+      const sixteenths = Math.sign(parts) * Math.floor((Math.abs(parts) + PARTS / 2) / PARTS) + 0;
+      expect(shown([...keys, '='].join(' ')).amount).toEqual({ sixteenths, isLength: true });
+    }),
+    { seed: 9, numRuns: 500 },
+  );
+});
+
+test('backspace undoes any key that did something', () => {
+  const key = fc.constantFrom(...`0 1 7 9 ' " 8/16 3/16 + − × ÷ = ± MR`.split(' '));
+  fc.assert(
+    fc.property(fc.array(key, { maxLength: 25 }), key, (keys, last) => {
+      const before = keys.reduce(pressKey, { ...START, memoryInSixteenths: 40 });
+      const after = pressKey(before, last);
+      if (after !== before) expect(displayOf(pressKey(after, '⌫'))).toEqual(displayOf(before));
+    }),
+    { seed: 11, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,126 @@
+const { test, expect, byId, figure, title, press, store } = require('./app');
+
+const SCREENS = [
+  ['/'],
+  ['/pipe', 'Length calculator'],
+  ['/flanges?nps=30&class=300'],
+  ['/flanges', /Sources$/],
+  ['/valves?nps=32&class=150'],
+  ['/valves?nps=6&class=300&type=check&ends=BW'],
+  ['/fittings?nps=4&ends=SW'],
+  ['/olets?nps=6&nps2=1-1%2F4&type=socket'],
+  ['/blanks'],
+  ['/gaskets'],
+  ['/bolt-up?nps=24&class=150&type=BL'],
+  ['/sequence?bolts=68'],
+  ['/ratings?class=300'],
+  ['/compare?nps=8&schedule=160'],
+  ['/identify'],
+  ['/search'],
+  ['/search?q=6%20150'],
+  ['/calculator'],
+  ['/favorites'],
+  ['/recents'],
+  ['/settings'],
+  ['/pipe?nps=7'],
+];
+
+const SETUPS = {
+  'light, 360 × 640': { viewport: { width: 360, height: 640 } },
+  'dark, 640 × 360': { viewport: { width: 640, height: 360 }, colorScheme: 'dark' },
+  'text at 200%, 320 × 568': { viewport: { width: 320, height: 568 }, rootFontSize: 32 },
+};
+
+/** Targets under 48 points, and text that runs off the screen or out of its box. */
+function layoutFaults() {
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const small = [...document.querySelectorAll('button, a, input, [role=radio], [role=button]')].filter(
+    (element) => {
+      const { width, height } = element.getBoundingClientRect();
+      return isShown(element) && Math.min(width, height) < 47.5;
+    },
+  );
+  const cut = [...document.querySelectorAll('[dir=auto]')].filter((element) => {
+    const isOffScreen =
+      element.getBoundingClientRect().right > window.innerWidth + 1 && !scrollsSideways(element);
+    return (
+      isShown(element) &&
+      (isOffScreen ||
+        element.scrollWidth > element.clientWidth + 1 ||
+        element.scrollHeight > element.clientHeight + 4)
+    );
+  });
+  return [
+    ...small.map((element) => `small: ${element.outerHTML.slice(0, 90)}`),
+    ...cut.map((element) => `cut: ${element.textContent}`),
+  ];
+}
+
+for (const [name, { rootFontSize = 16, ...options }] of Object.entries(SETUPS))
+  test.describe(name, () => {
+    test.use(options);
+    test('every screen passes axe-core, with large targets and no cut text', async ({ page, context }) => {
+      test.slow();
+      const saved = [
+        { itemKey: '/valves?nps=1-1%2F4&class=1500&type=check&ends=RTJ&pattern=angle_lift', at: '' },
+      ];
+      await store(page, 'favorites', saved);
+      await (
+        await context.newCDPSession(page)
+      ).send('Page.setFontSizes', { fontSizes: { standard: rootFontSize } });
+      await page.addInitScript({ path: require.resolve('axe-core') });
+      const faults = [];
+      for (const [link, button] of SCREENS) {
+        await page.goto(link);
+        await expect(title(page)).toHaveCSS('font-size', rootFontSize === 16 ? '18px' : '27px');
+        if (button) await page.getByRole('button', { name: button }).click();
+        await page.waitForTimeout(200);
+        const { violations } = await page.evaluate(() => window.axe.run());
+        const found = [
+          ...violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 120)}`),
+          ...(await page.evaluate(layoutFaults)),
+        ];
+        faults.push(...found.map((fault) => `${link} ${fault}`));
+      }
+      expect(faults).toEqual([]);
+    });
+  });
+
+test('a flange and its bolt-up can be looked up by keyboard alone', async ({ page }) => {
+  const tabTo = async (name) => {
+    const focusedName = () =>
+      page.evaluate(() => document.activeElement.ariaLabel ?? document.activeElement.innerText);
+    for (let stops = 0; stops < 40; stops++) {
+      await page.keyboard.press('Tab');
+      if (name.test(await focusedName())) return;
+    }
+    throw new Error(`Tab never reached ${name}`);
+  };
+  await page.goto('/');
+  await expect(title(page)).toBeVisible();
+  await tabTo(/^Flanges/);
+  await page.keyboard.press('Enter');
+  await tabTo(/^Drawing/);
+  await page.keyboard.press('Space');
+  await tabTo(/^150$/);
+  await page.keyboard.press('ArrowDown');
+  await tabTo(/^RF$/);
+  await page.keyboard.press('ArrowRight');
+  await expect(figure(page, 'overall_length')).toHaveText('4-1/8 in');
+  await tabTo(/^Bolt-up$/);
+  await page.keyboard.press('Enter');
+  await expect(figure(page, 'stud_rtj')).toHaveText('5-1/2 in');
+});
+
+test('a sheet closes with Escape, and keeps what was typed', async ({ page }) => {
+  await page.goto('/pipe');
+  await press(page, 'Length calculator');
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await page.keyboard.type('10');
+  await page.keyboard.press('Escape');
+  await expect(byId(page, 'value-total_filled')).toHaveCount(0);
+  await press(page, 'Length calculator');
+  await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
+});
