@@ -5,15 +5,15 @@ import { findItem } from '@/lib/catalog/links';
 import type { Choice } from '@/lib/catalog/types';
 import { findPipeSize } from '@/lib/data/pipe';
 import { pipe } from '@/lib/modules/pipe/catalog';
-import { comparisonAt, withSchedule, type Comparison } from '@/lib/modules/pipe/comparison';
+import { comparisonAt } from '@/lib/modules/pipe/comparison';
 import { comparisonChanged } from '@/lib/store/comparison';
 import type { AppStore } from '@/lib/store/store';
 import { toastShown } from '@/lib/store/view';
 import { sizeNumber } from '@/lib/units/size';
 import { useAppSelector, useAppStore } from './use-store';
 
-function moveToSize(store: AppStore, nps: string, schedules: string[]): void {
-  const { comparison, dropped } = comparisonAt(nps, schedules);
+function moveToSize(store: AppStore, nps: string, schedules: string[], added?: string): void {
+  const { comparison, dropped } = comparisonAt(nps, schedules, added);
   store.dispatch(comparisonChanged(comparison));
   if (dropped.length === 0) return;
   const { sizeLabel } = store.getState().settings;
@@ -31,19 +31,21 @@ export function useComparison() {
 
   useEffect(() => {
     if (!arrivedFrom?.nps || !arrivedFrom.schedule) return;
-    const { schedules } = withSchedule(store.getState().comparison, arrivedFrom.schedule);
-    moveToSize(store, arrivedFrom.nps, schedules);
+    moveToSize(store, arrivedFrom.nps, store.getState().comparison.schedules, arrivedFrom.schedule);
     navigation.setParams({ nps: undefined, schedule: undefined });
   }, [arrivedFrom, navigation, store]);
 
   const size = arrivedFrom?.nps ?? (findPipeSize(stored.nps) ? stored.nps : '2');
   const { comparison } = comparisonAt(size, stored.schedules);
-  const change = (next: Comparison) => store.dispatch(comparisonChanged(next));
   return {
     comparison: nps && !arrivedFrom ? undefined : comparison,
     setSize: (next: string) => moveToSize(store, next, comparison.schedules),
-    add: (added: string) => change(withSchedule(comparison, added)),
+    add: (added: string) => moveToSize(store, size, comparison.schedules, added),
     remove: (removed: string) =>
-      change({ ...comparison, schedules: comparison.schedules.filter((each) => each !== removed) }),
+      moveToSize(
+        store,
+        size,
+        comparison.schedules.filter((each) => each !== removed),
+      ),
   };
 }

@@ -1,19 +1,37 @@
 import { Button, ButtonRow } from '@/components/ui/button';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import type { Action } from '@/lib/catalog/types';
 
-type Props = { actions: Action[]; onAction(action: Action): void; leads?: boolean };
+type OnAction = (action: Action) => void;
 
-export function Actions({ actions, onAction, leads }: Props) {
+function ActionButton({
+  action,
+  isMain,
+  onAction,
+}: {
+  action: Action;
+  isMain?: boolean;
+  onAction: OnAction;
+}) {
+  const onPress = useStableHandler(() => onAction(action));
+  return <Button label={action.label} isMain={isMain} onPress={onPress} />;
+}
+
+/** With `leads`, the first action is the screen's main one. */
+export function Actions({
+  actions,
+  onAction,
+  leads,
+}: {
+  actions: Action[];
+  onAction: OnAction;
+  leads?: boolean;
+}) {
   if (actions.length === 0) return null;
   return (
     <ButtonRow>
       {actions.map((action, index) => (
-        <Button
-          key={action.label}
-          label={action.label}
-          isMain={leads && index === 0}
-          onPress={() => onAction(action)}
-        />
+        <ActionButton key={action.label} action={action} isMain={leads && index === 0} onAction={onAction} />
       ))}
     </ButtonRow>
   );

@@ -20,7 +20,7 @@ const AxisControl = memo(function AxisControl({
 }: Control & { onTurn: OnTurn }) {
   const sizeLabel = useSizeLabel();
   const options = useMemo(
-    () => values.map((id) => ({ id, label: optionLabel(axis, id, sizeLabel), isDim: !ready.has(id) })),
+    () => values.map((id) => ({ id, label: optionLabel(axis, id, sizeLabel), isDim: !ready.includes(id) })),
     [axis, values, ready, sizeLabel],
   );
   const onChange = useCallback((id: string) => onTurn(axis, id), [axis, onTurn]);

@@ -2,6 +2,7 @@ import { BarButton } from '@/components/ui/button';
 import { useSizeLabel } from '@/hooks/use-display';
 import { useFavorite, useRecentAfterDwell } from '@/hooks/use-lists';
 import { useShare } from '@/hooks/use-share';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import { itemLink } from '@/lib/catalog/links';
 import { itemTitle } from '@/lib/catalog/title';
 import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
@@ -18,6 +19,8 @@ export function ItemButtons({
   const link = itemLink(catalog, choice);
   const { isFavorite, toggle } = useFavorite(link);
   const { share, isBusy } = useShare(itemTitle(catalog, choice, useSizeLabel()), detail);
+  const onStar = useStableHandler(toggle);
+  const onShare = useStableHandler(share);
   useRecentAfterDwell(link);
   return (
     <>
@@ -25,9 +28,9 @@ export function ItemButtons({
         icon={isFavorite ? 'star' : 'star-outline'}
         color={isFavorite ? 'barAccent' : 'onBar'}
         label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
-        onPress={toggle}
+        onPress={onStar}
       />
-      <BarButton icon="share-outline" label="Share datasheet" disabled={isBusy} onPress={share} />
+      <BarButton icon="share-outline" label="Share datasheet" disabled={isBusy} onPress={onShare} />
     </>
   );
 }

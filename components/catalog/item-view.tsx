@@ -1,96 +1,94 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Notes } from '@/components/ui/group';
 import { Column, useRoom } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { GUTTER, themedStyles, useTheme } from '@/components/ui/theme';
-import { useNotation } from '@/hooks/use-display';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import type { useSelection } from '@/hooks/use-selection';
 import { controlsFor } from '@/lib/catalog/select';
 import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';
-import { allValues, confidenceOf } from '@/lib/catalog/value';
-import { CONVERTED_NOTE } from '@/lib/units/reading';
+import { allValues } from '@/lib/catalog/value';
 import { Actions } from './actions';
-import { Confidence } from './confidence';
 import { Controls } from './controls';
 import { DrawingView } from './drawing-view';
+import { ItemTable } from './item-table';
 import { PipeLengthSheet } from './pipe-length-sheet';
-import { SectionView } from './section-view';
 import { ValueRows } from './value-row';
 
 const LEAST_DRAWING_HEIGHT = 244;
 const MAIN_FIGURE_HEIGHT = 62;
-/** The main figure, the wheels, one row of segments and the actions. */
-const BELOW_DRAWING = 340;
+/** The wheels, one row of segments and the actions. */
+const CONTROLS_HEIGHT = 278;
+/** No section's drawing starts nearer than this to the top of the table. */
+const TABLE_ABOVE_DRAWINGS = 200;
 
 function usePanes() {
   const { width, height, column, isLandscape } = useRoom();
   const least = LEAST_DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, 1), 1.6);
   const drawingWidth = isLandscape ? Math.round(width / 2) : column;
-  const spare = height - (isLandscape ? MAIN_FIGURE_HEIGHT : BELOW_DRAWING);
+  const spare = height - MAIN_FIGURE_HEIGHT - (isLandscape ? 0 : CONTROLS_HEIGHT);
+  const drawingHeight = Math.round(Math.max(least, Math.min(spare, drawingWidth * 0.95)));
+  const tableInView = isLandscape ? height - CONTROLS_HEIGHT : spare - drawingHeight;
   return {
     isLandscape,
-    drawingSize: {
-      width: drawingWidth,
-      height: Math.round(Math.max(least, Math.min(spare, drawingWidth * 0.95))),
-    },
+    drawingWidth,
+    drawingHeight,
     tableWidth: isLandscape ? Math.min(width - drawingWidth - 1, column) : column,
+    showsMuchTable: tableInView > TABLE_ABOVE_DRAWINGS,
   };
 }
 
-type Props = { catalog: Catalog; choice: Choice; detail: Detail; selection: ReturnType<typeof useSelection> };
+type Props = { catalog: Catalog; choice: Choice; detail: Detail } & Omit<
+  ReturnType<typeof useSelection>,
+  'item'
+>;
 
 /** Drawing, wheels and table for any module's item: stacked upright, side by side in landscape. */
-export function ItemView({ catalog, choice, detail, selection }: Props) {
+export function ItemView({ catalog, choice, detail, onTurn, onChoose }: Props) {
   const styles = useStyles();
   const router = useRouter();
-  const notation = useNotation();
-  const { isLandscape, drawingSize, tableWidth } = usePanes();
+  const { isLandscape, drawingWidth, drawingHeight, tableWidth, showsMuchTable } = usePanes();
   const values = useMemo(() => allValues(detail), [detail]);
+  const [hasScrolled, setScrolled] = useState(false);
   const [isLengthOpen, setLengthOpen] = useState(false);
   const [typedLength, setTypedLength] = useState('');
-
-  function onAction(action: Action) {
-    if ('sheet' in action) return setLengthOpen(true);
-    router.push(action.href);
-  }
+  const onAction = useCallback(
+    (action: Action) => ('sheet' in action ? setLengthOpen(true) : router.push(action.href)),
+    [router],
+  );
+  // The drawing and the main figure take the first frame; the table follows as soon as they are painted.
+  const tableDetail = useDeferredValue<Detail | null>(detail, null);
 
   const figure = (
     <>
-      {detail.drawing ? (
-        <DrawingView testID="drawing" drawing={detail.drawing} values={values} {...drawingSize} />
-      ) : (
-        <View style={[styles.blank, drawingSize]}>
-          <Text tone="muted">{confidenceOf(detail.main)}</Text>
-        </View>
-      )}
+      <DrawingView
+        testID="drawing"
+        drawing={detail.drawing}
+        values={values}
+        width={drawingWidth}
+        height={drawingHeight}
+      />
       <ValueRows values={[detail.main]} isMain />
     </>
   );
 
   return (
     <View style={styles.panes}>
-      {isLandscape && (
-        <ScrollView style={[styles.side, { width: drawingSize.width + 1 }]}>{figure}</ScrollView>
-      )}
-      <Column>
+      {isLandscape && <ScrollView style={[styles.side, { width: drawingWidth + 1 }]}>{figure}</ScrollView>}
+      <Column onScroll={hasScrolled ? undefined : () => setScrolled(true)}>
         {!isLandscape && figure}
-        <Controls controls={controlsFor(catalog, choice)} onTurn={selection.onTurn} />
+        <Controls controls={controlsFor(catalog, choice)} onTurn={onTurn} />
         {detail.description && <Notes notes={[detail.description]} />}
         <Actions actions={detail.actions} onAction={onAction} leads />
-        <Confidence values={values} />
-        <Notes notes={notation === 'mm' ? [...detail.notes, CONVERTED_NOTE] : detail.notes} />
-        {detail.sections.map((section) => (
-          <SectionView
-            key={section.title}
-            section={section}
-            allValues={values}
+        {tableDetail && (
+          <ItemTable
+            detail={tableDetail}
             width={tableWidth}
+            paintsDrawings={hasScrolled || showsMuchTable}
             onAction={onAction}
-            onChoose={selection.onChoose}
+            onChoose={onChoose}
           />
-        ))}
+        )}
       </Column>
       {isLengthOpen && (
         <PipeLengthSheet
@@ -113,5 +111,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.rule,
     backgroundColor: colors.sheet,
   },
-  blank: { alignItems: 'center', justifyContent: 'center', padding: GUTTER, backgroundColor: colors.sheet },
 }));

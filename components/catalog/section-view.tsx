@@ -24,18 +24,27 @@ type Props = {
   section: Section;
   allValues: Value[];
   width: number;
+  paintsDrawings: boolean;
   onAction(action: Action): void;
   onChoose(choice: Choice): void;
 };
 
-export function SectionView({ section, allValues, width, onAction, onChoose }: Props) {
+export function SectionView({ section, allValues, width, paintsDrawings, onAction, onChoose }: Props) {
   const { title, grid, drawing, assumption, values, notes = [], actions = [] } = section;
   const height = Math.round(DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, width / 480, 1), 1.4));
   return (
     <>
       <Group title={title}>
         {grid && <GridView label={title} grid={grid} onChoose={onChoose} />}
-        {drawing && <DrawingView drawing={drawing} values={allValues} width={width} height={height} />}
+        {drawing && (
+          <DrawingView
+            drawing={drawing}
+            values={allValues}
+            width={width}
+            height={height}
+            isPainted={paintsDrawings}
+          />
+        )}
         {assumption && <AssumptionControl {...assumption} />}
         <ValueRows values={values} />
       </Group>

@@ -24,7 +24,10 @@ export function CompareScreen() {
   const { rows, notes } = comparisonTable(comparison, notation);
   const isFull = schedules.length >= MOST_COMPARED;
   const heads = schedules.map((schedule) => (
-    <View key={schedule} style={{ alignItems: 'center' }}>
+    <View
+      key={schedule}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' }}
+    >
       <Text variant="figure">{schedule}</Text>
       <IconButton
         icon="remove-circle-outline"

@@ -1,8 +1,10 @@
-import { FlatList, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { UnconfirmedMark } from '@/components/catalog/value-row';
 import { Field, TAPE_KEYBOARD } from '@/components/ui/field';
 import { Message, useRowStyles } from '@/components/ui/group';
-import { Screen, useColumnStyle } from '@/components/ui/screen';
+import { LiveRows } from '@/components/ui/live-rows';
+import { Column, Screen } from '@/components/ui/screen';
 import { LabeledSegments } from '@/components/ui/segments';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -23,7 +25,7 @@ const TYPES = optionsOf({ [ANY]: 'Any', ...TYPE_LABELS });
 const ENDS = optionsOf({ [ANY]: 'Any', RF: 'RF', RTJ: 'RTJ', BW: 'BW', FF: 'FF' });
 const EXAMPLES = { in: `For example 15 7/8, 1' 3-7/8" or 403 mm`, mm: 'For example 403, or 15 7/8"' };
 
-function MatchRow({ valve, flange }: Match) {
+const MatchRow = memo(function MatchRow({ valve, flange }: Omit<Match, 'off'>) {
   const styles = useRowStyles();
   const notation = useNotation();
   const choice = choiceOf(valve);
@@ -42,7 +44,9 @@ function MatchRow({ valve, flange }: Match) {
       {isUnconfirmed(length) && <UnconfirmedMark />}
     </LinkTap>
   );
-}
+});
+
+const renderMatch = ({ valve, flange }: Match) => <MatchRow valve={valve} flange={flange} />;
 
 function Verdict({ clues, matches, advice }: ReturnType<typeof useIdentify>) {
   if (!clues)
@@ -68,60 +72,48 @@ export function IdentifyScreen() {
   const { form, setter, clues, errors, matches } = state;
   const unit = useUnit();
   const notation = useNotation();
-  const header = (
-    <>
-      <Field
-        label="Measured length"
-        value={form.length}
-        onChangeText={setter('length')}
-        keyboardType={TAPE_KEYBOARD}
-        error={errors.length}
-        hint={
-          clues
-            ? `Read as ${formatReading(inches(clues.length, 3), notation)}. Valves that fit: ${matches.length}`
-            : EXAMPLES[unit]
-        }
-      />
-      <View style={{ flexDirection: 'row' }}>
-        <View style={{ flex: 1 }}>
-          <Field
-            label="Bolts in one flange"
-            placeholder="Any"
-            value={form.boltCount}
-            onChangeText={setter('boltCount')}
-            keyboardType="number-pad"
-            error={errors.boltCount}
-          />
-        </View>
-        <View style={{ flex: 1 }}>
-          <Field
-            label="Flange OD"
-            placeholder="Any"
-            value={form.flangeOd}
-            onChangeText={setter('flangeOd')}
-            keyboardType={TAPE_KEYBOARD}
-            error={errors.flangeOd}
-          />
-        </View>
-      </View>
-      <LabeledSegments label="Type" options={TYPES} value={form.type} onChange={setter('type')} />
-      <LabeledSegments label="Ends" options={ENDS} value={form.ends} onChange={setter('ends')} />
-      <Verdict {...state} />
-    </>
-  );
   return (
     <Screen title="Identify a valve">
-      <FlatList
-        data={matches}
-        renderItem={({ item }) => <MatchRow {...item} />}
-        keyExtractor={(_, index) => String(index)}
-        ListHeaderComponent={header}
-        initialNumToRender={6}
-        windowSize={5}
-        contentContainerStyle={useColumnStyle()}
-        keyboardShouldPersistTaps="handled"
-        removeClippedSubviews={false}
-      />
+      <Column>
+        <Field
+          label="Measured length"
+          value={form.length}
+          onChangeText={setter('length')}
+          keyboardType={TAPE_KEYBOARD}
+          error={errors.length}
+          hint={
+            clues
+              ? `Read as ${formatReading(inches(clues.length, 3), notation)}. Valves that fit: ${matches.length}`
+              : EXAMPLES[unit]
+          }
+        />
+        <View style={{ flexDirection: 'row' }}>
+          <View style={{ flex: 1 }}>
+            <Field
+              label="Bolts in one flange"
+              placeholder="Any"
+              value={form.boltCount}
+              onChangeText={setter('boltCount')}
+              keyboardType="number-pad"
+              error={errors.boltCount}
+            />
+          </View>
+          <View style={{ flex: 1 }}>
+            <Field
+              label="Flange OD"
+              placeholder="Any"
+              value={form.flangeOd}
+              onChangeText={setter('flangeOd')}
+              keyboardType={TAPE_KEYBOARD}
+              error={errors.flangeOd}
+            />
+          </View>
+        </View>
+        <LabeledSegments label="Type" options={TYPES} value={form.type} onChange={setter('type')} />
+        <LabeledSegments label="Ends" options={ENDS} value={form.ends} onChange={setter('ends')} />
+        <Verdict {...state} />
+        <LiveRows rows={matches} inView={1} render={renderMatch} />
+      </Column>
     </Screen>
   );
 }

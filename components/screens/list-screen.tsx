@@ -50,7 +50,7 @@ function ListScreen({ name }: { name: ListName }) {
           ListEmptyComponent={<Message title={EMPTY_LIST[name]} />}
           contentContainerStyle={useColumnStyle()}
           windowSize={5}
-          maxToRenderPerBatch={4}
+          maxToRenderPerBatch={2}
         />
       </GestureHandlerRootView>
       {(canClear || undoCount > 0) && (

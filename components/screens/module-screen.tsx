@@ -11,8 +11,7 @@ import type { Catalog } from '@/lib/catalog/types';
 import { NoSuchItem, NoSuchPage } from './dead-ends';
 
 function CatalogScreen({ catalog }: { catalog: Catalog }) {
-  const selection = useSelection(catalog);
-  const { item } = selection;
+  const { item, onTurn, onChoose } = useSelection(catalog);
   const sizeLabel = useSizeLabel();
   const assumptions = useAssumptions();
   const detail = useMemo(() => item?.detail(assumptions), [item, assumptions]);
@@ -23,7 +22,7 @@ function CatalogScreen({ catalog }: { catalog: Catalog }) {
       subtitle={capitalized(catalog.name(item.choice))}
       buttons={<ItemButtons catalog={catalog} choice={item.choice} detail={detail} />}
     >
-      <ItemView catalog={catalog} choice={item.choice} detail={detail} selection={selection} />
+      <ItemView catalog={catalog} choice={item.choice} detail={detail} onTurn={onTurn} onChoose={onChoose} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { ItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Message } from '@/components/ui/group';
+import { LiveRows } from '@/components/ui/live-rows';
 import { Column, Screen } from '@/components/ui/screen';
 import { LinkTap } from '@/components/ui/tap';
 import { useAddRecent } from '@/hooks/use-lists';
@@ -12,6 +13,9 @@ import type { Hit } from '@/lib/search/kinds';
 import type { Answer } from '@/lib/search/search';
 
 const EXAMPLES = ['6 150 wn', 'sch 40 2', '6" 300# gate RTJ', '8x6 red tee', 'DN80 sch40'];
+
+const ROWS_IN_VIEW = 4;
+const NO_HITS: Hit[] = [];
 
 const Result = memo(function Result({ catalog, item }: Hit) {
   const styles = useItemRowStyles();
@@ -28,6 +32,8 @@ const Result = memo(function Result({ catalog, item }: Hit) {
     </LinkTap>
   );
 });
+
+const renderHit = (hit: Hit) => <Result {...hit} />;
 
 const reading = ({ understood, ignored }: Answer) =>
   [
@@ -64,10 +70,7 @@ export function SearchScreen() {
         {answer?.hits.length === 0 && (
           <Message title="No match — try '6 150 wn' or 'sch 40 2'" text={answer.message} />
         )}
-        {/* Keyed by place, so that a keystroke rewrites the rows' text and mounts nothing. */}
-        {answer?.hits.map((hit, place) => (
-          <Result key={place} {...hit} />
-        ))}
+        <LiveRows rows={answer?.hits ?? NO_HITS} inView={ROWS_IN_VIEW} render={renderHit} />
       </Column>
     </Screen>
   );

@@ -56,9 +56,14 @@ export function Screen({ title, subtitle, isHome, buttons, children }: Props) {
 /** The style of a scrolling column: centered on a tablet, and clear of the home bar. */
 export const useColumnStyle = () => [useStyles().column, { paddingBottom: useSafeAreaInsets().bottom + 24 }];
 
-export function Column({ children }: { children: ReactNode }) {
+export function Column({ children, onScroll }: { children: ReactNode; onScroll?(): void }) {
   return (
-    <ScrollView contentContainerStyle={useColumnStyle()} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={useColumnStyle()}
+      keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={16}
+    >
       {children}
     </ScrollView>
   );

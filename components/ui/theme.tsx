@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { memoize } from '@/lib/memoize';
@@ -15,11 +15,19 @@ export type Theme = { colors: Palette; textScale: number };
 
 const ThemeContext = createContext<Theme>({ colors: LIGHT, textScale: 1 });
 
+// Equal themes are one object, so that their styles are built once.
+const themeOf = memoize((colors: Palette) => memoize((textScale: number): Theme => ({ colors, textScale })));
+
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
   const textScale = Math.min(useFontScale(), LARGEST_TEXT_SCALE);
-  const theme = useMemo(() => ({ colors, textScale }), [colors, textScale]);
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return <ThemeContext value={themeOf(colors)(textScale)}>{children}</ThemeContext>;
+}
+
+/** For a control that would fill a small screen at the largest text sizes. */
+export function TextScaleLimit({ most, children }: { most: number; children: ReactNode }) {
+  const { colors, textScale } = useTheme();
+  return <ThemeContext value={themeOf(colors)(Math.min(textScale, most))}>{children}</ThemeContext>;
 }
 
 export const useTheme = () => use(ThemeContext);

@@ -4,7 +4,7 @@ import { useWheelScroll } from '@/hooks/use-wheel-scroll';
 import { radioKeys, radioTabIndex } from './radio-keys';
 import { Tap } from './tap';
 import { Text } from './text';
-import { themedStyles, TOUCH, useTheme } from './theme';
+import { TextScaleLimit, themedStyles, TOUCH, useTheme } from './theme';
 
 export type WheelOption = { id: string; label: string; isDim?: boolean };
 
@@ -19,6 +19,8 @@ type Props = {
 };
 
 const NARROW = 66;
+/** Any larger and the wheels would leave nothing on a small phone to scroll the page by. */
+export const WHEEL_TEXT_LIMIT = 1.5;
 const rowHeightAt = (textScale: number) => Math.max(TOUCH, Math.round(40 * textScale));
 
 type RowProps = WheelOption & { isChosen: boolean; isWords: boolean; onChange(id: string): void };
@@ -46,8 +48,7 @@ const Row = memo(function Row({ id, label, isDim, isChosen, isWords, onChange }:
   );
 });
 
-/** Three rows show. It turns by drag, tap, mouse wheel, arrow keys or screen reader. */
-export function Wheel({ label, options, value, onChange, width = NARROW, isWords = false }: Props) {
+function SizedWheel({ label, options, value, onChange, width = NARROW, isWords = false }: Props) {
   const styles = useStyles();
   const { textScale } = useTheme();
   const rowHeight = rowHeightAt(textScale);
@@ -91,6 +92,13 @@ export function Wheel({ label, options, value, onChange, width = NARROW, isWords
     </View>
   );
 }
+
+/** Three rows show. It turns by drag, tap, mouse wheel, arrow keys or screen reader. */
+export const Wheel = (props: Props) => (
+  <TextScaleLimit most={WHEEL_TEXT_LIMIT}>
+    <SizedWheel {...props} />
+  </TextScaleLimit>
+);
 
 const useStyles = themedStyles(({ colors, textScale }) => {
   const height = rowHeightAt(textScale);

@@ -78,18 +78,23 @@ export type Control = {
   value: string;
   values: readonly string[];
   /** The values that have a figure at the current size and class. The others move one of them, or lead to a gap. */
-  ready: ReadonlySet<string | undefined>;
+  ready: readonly string[];
 };
 
-// Both lists keep their identity between turns, so a wheel that did not change is not redrawn.
-const listCache = memoize((_axis: Axis) => new Map<string, readonly string[]>());
-const readyCache = memoize((_axis: Axis) => new Map<string, Control['ready']>());
+// Equal lists are one list, so a wheel that a turn leaves unchanged is not rendered again.
+const sharedList = memoize((joined: string): readonly string[] => (joined === '' ? [] : joined.split('|')));
+const listsOf = memoize((_axis: Axis) => new Map<string, readonly string[]>());
 
-function cached<T>(cache: Map<string, T>, choice: Choice, axisIds: string[], build: () => T): T {
-  const key = axisIds.map((id) => choice[id]).join('|');
-  let found = cache.get(key);
-  if (!found) cache.set(key, (found = build()));
-  return found;
+function listFor(catalog: Catalog, axis: Axis, choice: Choice, within: string[], withGaps: boolean) {
+  const key = within.reduce((text, id) => `${text}|${choice[id]}`, String(withGaps));
+  let list = listsOf(axis).get(key);
+  if (!list) {
+    const items = itemsLike(catalog, choice, within).filter((item) => withGaps || !item.isGap);
+    const values = valuesOn(axis, items).filter((each) => each !== undefined);
+    list = sharedList(values.sort((a, b) => displayRank(axis, a) - displayRank(axis, b)).join('|'));
+    listsOf(axis).set(key, list);
+  }
+  return list;
 }
 
 /** The wheels and segments that apply to an item, each with its list. */
@@ -97,16 +102,8 @@ export function controlsFor(catalog: Catalog, choice: Choice): Control[] {
   return catalog.axes.flatMap((axis) => {
     const value = choice[axis.id];
     if (value === undefined) return [];
-    const values = cached(listCache(axis), choice, axis.within, () =>
-      valuesOn(axis, itemsLike(catalog, choice, axis.within))
-        .filter((each) => each !== undefined)
-        .sort((a, b) => displayRank(axis, a) - displayRank(axis, b)),
-    );
-    const peers = axis.id === 'nps' ? ['class'] : ['nps', ...axis.within];
-    const ready = cached(readyCache(axis), choice, peers, () => {
-      const withFigures = itemsLike(catalog, choice, peers).filter((item) => !item.isGap);
-      return new Set(valuesOn(axis, withFigures));
-    });
-    return [{ axis, value, values, ready }];
+    const peers = [axis.id === 'nps' ? 'class' : 'nps', ...axis.within];
+    const values = listFor(catalog, axis, choice, axis.within, true);
+    return [{ axis, value, values, ready: listFor(catalog, axis, choice, peers, false) }];
   });
 }

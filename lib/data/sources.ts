@@ -54,6 +54,7 @@ export const SOURCES: Record<string, string> = {
   vaibhav: 'vaibhavfitting.com',
   wermac: 'wermac.org',
   westfield: 'westfieldfasteners.co.uk',
+  wilson: 'wilsonpipeline.com',
   zaffer: 'zaffertec.com',
 };
 

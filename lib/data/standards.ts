@@ -19,6 +19,8 @@ export const STANDARDS = {
 
 export type Standard = keyof typeof STANDARDS;
 
+export const unverifiedEdition = (standard: Standard) => `${STANDARDS[standard].cite}: edition not verified.`;
+
 export const VERIFY_WARNING =
   'Verify critical dimensions against the current edition of the standard before fabrication.';
 export const DATA_ORIGIN =

@@ -62,6 +62,16 @@ const notesHtml = (notes: string[] = []) => notes.map((note) => `<p>${escape(not
 const sectionHtml = ({ title, grid, values, notes }: Section, notation: Notation) =>
   `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${rowsHtml(values, notation)}${notesHtml(notes)}</section>`;
 
+/** Each section goes to the shorter of two columns. CSS columns are not relied on, as iOS prints through WebKit. */
+function columnsOf(sections: Section[]): Section[][] {
+  const rowsIn = (column: Section[]) =>
+    column.reduce((rows, { values, grid }) => rows + 1 + values.length + (grid?.rows.length ?? 0), 0);
+  const left: Section[] = [];
+  const right: Section[] = [];
+  for (const section of sections) (rowsIn(left) <= rowsIn(right) ? left : right).push(section);
+  return right.length > 0 ? [left, right] : [left];
+}
+
 export function buildDatasheet(title: string, detail: Detail, notation: Notation, press: Press): Datasheet {
   const values = allValues(detail);
   const drawings = [detail, ...detail.sections].flatMap(({ drawing }) => drawing ?? []);
@@ -72,13 +82,15 @@ export function buildDatasheet(title: string, detail: Detail, notation: Notation
     );
     return `<img alt="${escape(spokenCaptions(drawing, values, notation))}" src="data:image/png;base64,${png}">`;
   };
+  const columnHtml = (sections: Section[]) =>
+    `<div>${sections.map((section) => sectionHtml(section, notation)).join('')}</div>`;
   const fileName = fileNameOf(title);
   const html = `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escape(fileName)}</title>
 <style>${DATASHEET_CSS}</style></head><body>
 <h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${confidenceOf(detail.main)}.`])}
 <figure>${drawings.map(imageHtml).join('')}</figure>
 <div class="main">${rowsHtml([detail.main], notation)}</div>
-<div class="sections">${detail.sections.map((section) => sectionHtml(section, notation)).join('')}</div>
+<div class="sections">${columnsOf(detail.sections).map(columnHtml).join('')}</div>
 ${notesHtml(detail.notes)}
 <footer><b>${escape(VERIFY_WARNING)}</b> ${escape(DATA_ORIGIN)} Pipe Fitting Reference, data version ${DATA_VERSION}.</footer>
 </body></html>`;

@@ -12,9 +12,8 @@ figure { display: flex; justify-content: center; margin: 4px 0; }
 img { width: 50%; max-height: 320px; object-fit: contain; }
 img:only-child { width: 78%; }
 .main { font-size: 16px; }
-.sections { columns: 2; column-gap: 22px; margin-bottom: 6px; }
-section { break-inside: avoid; }
-section:only-child { column-span: all; }
+.sections { display: flex; gap: 22px; margin-bottom: 6px; }
+.sections > div { flex: 1; }
 table { width: 100%; border-collapse: collapse; }
 td, th { padding: 2px 0; border-top: 1px solid ${LIGHT.rule}; vertical-align: top; }
 th { padding-left: 8px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }

@@ -56,10 +56,12 @@ export function captionTexts(
     const width = words.reduce((total, word) => total + word.width + space, -space);
     const baseline = top + index * lineHeight(size) + size * 0.96;
     let x = centered ? left + (block.width - width) / 2 : left;
-    for (const { text, tone, width: wordWidth } of words) {
-      texts.push({ text, x, baseline, size, tone });
+    words.forEach(({ text, tone, width: wordWidth }, place) => {
+      const run = place > 0 ? texts.at(-1) : undefined;
+      if (run?.tone === tone) run.text += ` ${text}`;
+      else texts.push({ text, x, baseline, size, tone });
       x += wordWidth + space;
-    }
+    });
   });
   return texts;
 }

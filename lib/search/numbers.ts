@@ -145,7 +145,7 @@ export class NumberReader {
       IS_CLASS.has(text) &&
       !this.continuesDnPair(index) &&
       !startsDnPair &&
-      !(mention.isChained && npsOfDn(text))
+      !(mention.isChained && Number(this.mentions.at(-1)?.text) >= Number(text))
     )
       this.bareClasses.push(mention);
     else this.mentions.push(mention);

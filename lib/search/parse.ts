@@ -1,10 +1,19 @@
 import type { SizeLabel } from '@/lib/units/size';
 import { IS_SCHEDULE, NumberReader } from './numbers';
-import { readSizes, type Sizes } from './sizes';
+import { readSizes, type SizeMention, type Sizes } from './sizes';
 import { PIPE_TERM, type Term } from './terms';
 import { tokenize, type Token } from './tokens';
 
 export type Query = Sizes & { class?: string; schedule?: string; terms: Term[] };
+
+/** A pipe has one size, so in "2 80" and "2 40 pipe" the last number is its schedule. */
+function takeBareSchedule(mentions: SizeMention[], terms: Term[]): string | undefined {
+  const last = mentions.at(-1);
+  if (!last || mentions.length < 2 || last.unit || last.isChained || !IS_SCHEDULE.has(last.text))
+    return undefined;
+  const isPipe = terms.length === 0 ? Number(last.text) >= 40 : terms.every((term) => term === PIPE_TERM);
+  return isPipe ? mentions.pop()?.text : undefined;
+}
 
 export function parseQuery(text: string, sizeLabel: SizeLabel): Query {
   const tokens = tokenize(text);
@@ -28,17 +37,7 @@ export function parseQuery(text: string, sizeLabel: SizeLabel): Query {
     sizeLabel === 'DN' &&
     (pressureClass !== undefined || mentions.some(({ text: each }) => Number(each) > 48));
 
-  // A pipe has one size, so in "2 80 pipe" the other number is its schedule.
-  const last = mentions.at(-1);
-  const hasBareSchedule =
-    !numbers.schedule &&
-    mentions.length > 1 &&
-    !last?.unit &&
-    !last?.isChained &&
-    terms.includes(PIPE_TERM) &&
-    terms.length === 1;
-  const schedule =
-    hasBareSchedule && IS_SCHEDULE.has(last?.text ?? '') ? mentions.pop()?.text : numbers.schedule;
+  const schedule = numbers.schedule ?? (pressureClass ? undefined : takeBareSchedule(mentions, terms));
 
   return {
     ...readSizes(mentions, bareIsDn),

@@ -1,6 +1,7 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { itemsLike } from '@/lib/catalog/select';
 import type { Catalog } from '@/lib/catalog/types';
+import { findPipeWall } from '@/lib/data/pipe';
 import { memoize } from '@/lib/memoize';
 import { sizeNumber, type SizeLabel } from '@/lib/units/size';
 import { listKinds, type Hit, type Kind } from './kinds';
@@ -34,6 +35,16 @@ function having(kinds: Kind[], axisId: string, isNamed: boolean): Kind[] | undef
 }
 
 type Filter = { nps?: string; nps2?: string; class?: string; schedule?: string };
+
+/** An outlet is sold as STD or XS, which at small sizes are the very same walls as Schedules 40 and 80. */
+function outletWall(schedule: string | undefined, { nps = '', nps2 = '' }: Filter) {
+  if (schedule === undefined) return undefined;
+  const isSameWall = (other: string) =>
+    [nps, nps2].every(
+      (size) => findPipeWall(size, schedule)?.wall === (findPipeWall(size, other)?.wall ?? 0),
+    );
+  return ['STD', 'XS'].find(isSameWall) ?? schedule;
+}
 
 /** Items with no published figure come last. */
 function collect(kinds: Kind[], filter: Filter): Hit[] {
@@ -85,7 +96,7 @@ function answerFrom(
     exists &&= !narrowed || second.nps !== undefined;
   }
   for (const axisId of ['class', 'schedule'] as const) {
-    const rating = query[axisId];
+    const rating = axisId === 'schedule' && filter.nps2 ? outletWall(query.schedule, filter) : query[axisId];
     if (rating === undefined) continue;
     // Two sizes and a wall, with no part named, may be a reducer as well as an outlet.
     const isOpenPair = axisId === 'schedule' && query.isPair && !isNamed;

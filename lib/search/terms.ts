@@ -55,7 +55,7 @@ export const TERMS: Term[] = [
     'threaded',
     ENDS,
     / TH|^olets threaded/,
-    'th threaded thread thd thrd thr npt fnpt nptf fpt screwed scrd scd screw',
+    'th threaded thread thd thrd thr npt fnpt nptf fpt screwed scrd scd screw companion',
   ),
 
   term('valve', VALVE, /^valves/, 'valve vlv valv vv'),
@@ -63,6 +63,7 @@ export const TERMS: Term[] = [
   term('globe', PART, /^valves globe/, 'globe glb glv gl'),
   term('check', PART, /^valves check/, 'check chk ck chkv ckv cv nrv nonreturn oneway'),
   term('ball', PART, /^valves ball/, 'ball bv blv bav'),
+  term('OS&Y', SHAPE, /^valves (gate|globe)/, 'osy osandy outsidescrew'),
   term('wedge', SHAPE, / wedge/, 'wedge doubledisc'),
   term('conduit', STYLE, / conduit/, 'conduit slab throughconduit thruconduit'),
   term('swing', STYLE, /[ _]swing/, 'swing swg flapper flap'),
@@ -78,7 +79,7 @@ export const TERMS: Term[] = [
     'reduced port',
     SHAPE,
     /^valves ball.* short/,
-    'reducedport reducedbore redport redbore standardport stdport standardbore stdbore regularport regport rp rb',
+    'reducedport reducedbore redport redbore standardport stdport regularport regport rp rb',
   ),
   term('straight', HINT, / straight| tee$/, 'straight str equal eq eql tpattern teepattern'),
   term('long', SHAPE, /[ _]long|_lr/, 'long longpattern lp'),
@@ -94,7 +95,7 @@ export const TERMS: Term[] = [
   term('short radius', SHAPE, /_sr/, 'sr shortradius shortrad srad 1d'),
   term('3D', SHAPE, /_3d/, '3d 3r'),
   term('return', PART, / return/, 'return ret rtn ubend'),
-  term('tee', PART, / tee/, 'tee t'),
+  term('tee', PART, / tee/, 'tee'),
   term('cross', PART, / cross/, 'cross crs'),
   term('reducing', STYLE, /reduc/, 'red reducer reducing reduced reduction rdcr redr rdc unequal'),
   term('concentric', STYLE, /concentric/, 'concentric conc con cr'),
@@ -121,7 +122,7 @@ export const TERMS: Term[] = [
   term('spectacle', SHAPE + HINT / 2, /^blanks spectacle/, 'spec'),
   term('paddle', ACCESSORY, /^blanks (paddle|spacer)/, 'paddle pdl'),
   term('paddle blank', ACCESSORY, /^blanks paddle/, 'spade skillet pancake slipblind slipplate'),
-  term('spacer', ACCESSORY, /^blanks spacer/, 'spacer spcr'),
+  term('spacer', ACCESSORY, /^blanks spacer/, 'spacer spcr ringspacer spacerring'),
 
   term('gasket', ACCESSORY, /^gaskets/, 'gasket gskt gkt gsk gask'),
   term('ring', ENDS, /^gaskets ring/, 'ring'),
@@ -150,7 +151,7 @@ export const NOT_SHIPPED: Term[] = [
 
 /** Common in material lists, and not to be taken for the start of a term. */
 export const FILLER =
-  'a and b bb be boltedcap by cast ci cs di end face flat flex for forged gal galv iron non of or pattern pe ss stainless steel the to with';
+  'a and b bb be boltedcap by cast ci cs di end face flat flex for forged gal galv i iron non of or pattern pe ss stainless steel the to type with';
 
 export const SCHEDULE_WORDS: Record<string, string> = {
   STD: 'std standard stdwt stdwall stdweight standardweight standardwall schstd',
@@ -172,7 +173,7 @@ export const MARKERS = {
   by: 'x',
   thickness: 'thk thick thickness wt wall',
   /** The next number is a grade, a quantity or another standard. */
-  before: 'api astm bs iso en din mr gr grade trim psl qty item type tp pn no',
+  before: 'api astm bs iso en din mr gr grade trim psl qty item tp pn',
   /** The last number is a length, a quantity or a finish. */
   after: "' ft feet foot lg ea each pc pcs piece nos off way aarh",
 };

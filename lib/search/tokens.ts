@@ -15,11 +15,15 @@ const PIECE = /(?:\d\d?[-.])?\d+\/\d+|\d+\.\d+|\d+|(?<![a-z\d.])\.\d+|(?:in|nb|m
 const INITIALS = /\b([a-z])[./]([a-z])\b(?:[./]([a-z])\b)?/g;
 const THOUSANDS = /\b([1-9]),(000|500)\b/g;
 const DECIMAL_COMMA = /\b([0-3]),(5|50|25|75)\b(?!\/)/g;
+const NUMBER_WORDS = 'half one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const SPELLED_SIZE = new RegExp(`\\b(${NUMBER_WORDS.join('|')})(?=[ -]inch)`);
 const LONGEST_PHRASE = 4;
 const SHORTEST_ABBREVIATION = 3;
 
 function cleaned(query: string): string {
   let text = plainText(query.replace('º', '°')).replace('*', 'x');
+  if (text.includes('inch'))
+    text = text.replace(SPELLED_SIZE, (word) => String(NUMBER_WORDS.indexOf(word) || '1/2'));
   if (text.includes(',')) text = text.replace(THOUSANDS, '$1$2').replace(DECIMAL_COMMA, '$1.$2');
   return text.includes('/') || text.includes('.') ? text.replace(INITIALS, '$1$2$3') : text;
 }

@@ -2,6 +2,7 @@ import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Catalog, Detail } from '@/lib/catalog/types';
 import { cited } from '@/lib/catalog/value';
+import { unverifiedEdition } from '@/lib/data/standards';
 import { table } from '@/lib/data/table';
 import { once } from '@/lib/memoize';
 import { blankDrawing, type Blank } from './drawing';
@@ -33,6 +34,7 @@ function blankDetail(row: Blank, type: string): Detail {
     !isSpectacle &&
       `The handle is not tabulated. A ${type === 'spacer' ? 'spacer’s has a hole' : 'blank’s is solid'}, so that it can be told when installed.`,
     'The inch figures were restored from a metric table.',
+    unverifiedEdition('B16.48'),
   ]);
 }
 

@@ -2,6 +2,7 @@ import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
 import { cited, value } from '@/lib/catalog/value';
+import { unverifiedEdition } from '@/lib/data/standards';
 import { table } from '@/lib/data/table';
 import { once } from '@/lib/memoize';
 import { NOT_TABULATED, plain } from '@/lib/units/reading';
@@ -24,6 +25,7 @@ function gasketDetail(row: Gasket): Detail {
   return plainDetail(values, gasketDrawing(row), [
     `Non-metallic and flat, for ASME ${row.flange_standard.replace(/([AB])$/, ' Series $1')} flanges.`,
     seriesAgree({ nps: row.nps, class: row.class }) && 'At this size and class it fits Series B flanges too.',
+    unverifiedEdition('B16.21'),
   ]);
 }
 

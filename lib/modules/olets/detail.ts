@@ -2,6 +2,7 @@ import { scheduleText } from '@/lib/catalog/axes';
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail, Value } from '@/lib/catalog/types';
 import { cited, value } from '@/lib/catalog/value';
+import { unverifiedEdition } from '@/lib/data/standards';
 import { required } from '@/lib/data/table';
 import { inches, NOT_TABULATED, plain } from '@/lib/units/reading';
 import { oletDrawing, type Olet } from './drawing';
@@ -58,7 +59,7 @@ export function oletDetail(row: Olet, run: string): Detail {
     row.olet_type === 'socket'
       ? socketValues(row)
       : heightValues(row, row.olet_type === 'weld' && run === row.nps_branch);
-  const wallBasis = cited('SP-97', row, 'single');
+  const wallBasis = cited('SP-97', { status: 'single', sources: 'wilson' });
   const values = [
     ...heights,
     pipeOdValue('od2', 'Branch OD', row.nps_branch),
@@ -67,5 +68,5 @@ export function oletDetail(row: Olet, run: string): Detail {
       note: 'For any other wall, ask the maker',
     }),
   ];
-  return plainDetail(values, oletDrawing(row, run), [CROTCH]);
+  return plainDetail(values, oletDrawing(row, run), [CROTCH, unverifiedEdition('SP-97')]);
 }

@@ -12,18 +12,19 @@ export type Comparison = { nps: string; schedules: string[] };
 
 export const schedulesAt = (nps: string) => controlsFor(pipe, { nps, schedule: 'STD' })[1]?.values ?? [];
 
-/** Moves a comparison to a size. Schedules that the size lacks are dropped; STD and XS make up a pair. */
-export function comparisonAt(nps: string, schedules: string[]) {
-  const dropped = schedules.filter((schedule) => !findPipeWall(nps, schedule));
-  const kept = schedules.filter((schedule) => !dropped.includes(schedule));
-  const topped = [...new Set([...kept, 'STD', 'XS'])].slice(0, Math.max(FEWEST_COMPARED, kept.length));
-  return { comparison: { nps, schedules: topped }, dropped };
-}
-
-/** Adds a schedule if there is room for it. */
-export function withSchedule({ nps, schedules }: Comparison, schedule: string): Comparison {
-  const hasRoom = schedules.length < MOST_COMPARED && !schedules.includes(schedule);
-  return { nps, schedules: hasRoom ? [...schedules, schedule] : schedules };
+/**
+ * Moves a comparison to a size, adding a schedule if there is room. Schedules that the size lacks are
+ * dropped, and STD or XS makes up a pair of different walls.
+ */
+export function comparisonAt(nps: string, schedules: string[], added?: string) {
+  const wallOf = (schedule: string) => findPipeWall(nps, schedule)?.wall;
+  const dropped = schedules.filter((schedule) => !wallOf(schedule));
+  const kept = [...new Set([...schedules, ...(added ? [added] : [])])].filter(wallOf).slice(0, MOST_COMPARED);
+  const fillers = ['STD', 'XS'].filter(
+    (filler) => !kept.some((schedule) => wallOf(schedule) === wallOf(filler)),
+  );
+  const count = Math.max(FEWEST_COMPARED, kept.length);
+  return { comparison: { nps, schedules: [...kept, ...fillers].slice(0, count) }, dropped };
 }
 
 const COMPARED = [

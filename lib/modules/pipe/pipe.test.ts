@@ -3,7 +3,7 @@ import { table } from '@/lib/data/table';
 import { formatReading } from '@/lib/units/reading';
 import { figuresAt, valuesAt } from '@/test/items';
 import { breaking, falling } from '@/test/rows';
-import { comparisonAt, withSchedule } from './comparison';
+import { comparisonAt } from './comparison';
 import { lengthTotals } from './length-totals';
 
 const walls = table('pipe-walls');
@@ -68,5 +68,8 @@ test('a comparison holds two to four schedules that its size has', () => {
     dropped: ['20', '120'],
   });
   expect(comparisonAt('48', ['40', '80']).comparison.schedules).toEqual(['STD', 'XS']);
-  expect(withSchedule({ nps: '8', schedules: ['10', '20', '30', '40'] }, '80').schedules).toHaveLength(4);
+  const after = (...change) => comparisonAt(...change).comparison.schedules;
+  expect(after('8', ['10', '20', '30', '40'], '80')).toEqual(['10', '20', '30', '40']);
+  expect(after('2', ['10', '20', '30', '40'], '80')).toEqual(['10', '30', '40', '80']);
+  expect(after('2', [], '40')).toEqual(['40', 'XS']);
 });
