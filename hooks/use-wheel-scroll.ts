@@ -5,6 +5,7 @@ import {
   type NativeSyntheticEvent,
   type ScrollViewInstance,
 } from 'react-native';
+import { useMouseDrag } from './use-mouse-drag';
 
 const SETTLE_MS = 130;
 
@@ -63,9 +64,10 @@ export function useWheelScroll(
   }
 
   const realign = () => align(false);
+  const mouseEvents = useMouseDrag(hold, release);
   const dragEvents =
     Platform.OS === 'web'
-      ? { onTouchMove: hold, onTouchEnd: release, onTouchCancel: release }
+      ? { onTouchMove: hold, onTouchEnd: release, onTouchCancel: release, ...mouseEvents }
       : { onScrollBeginDrag: hold, onScrollEndDrag: release };
   return { ref, onScroll, onLayout: realign, onContentSizeChange: realign, ...dragEvents };
 }

@@ -1,30 +1,25 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Notes, useRowStyles } from '@/components/ui/group';
+import { TextRow } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
+import { Notes } from '@/components/ui/notes';
 import { Sheet } from '@/components/ui/sheet';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
 import { provenance } from '@/lib/catalog/provenance';
 import type { Value } from '@/lib/catalog/types';
-import { confidenceOf, isUnconfirmed } from '@/lib/catalog/value';
+import { confidenceOf, isUnconfirmed } from '@/lib/catalog/wording';
 import { DATA_ORIGIN } from '@/lib/data/standards';
 
-function SourceList({ values }: { values: Value[] }) {
-  const styles = useRowStyles();
-  return provenance(values).map(({ labels, confidence, cite, sources }, index) => (
-    <View key={index} style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{confidence}</Text>
-        <Text>{labels.join(', ')}</Text>
-        <Text variant="small" tone="muted">
-          {[cite, sources.length > 0 && `Sources: ${sources.join('; ')}`].filter(Boolean).join('. ')}
-        </Text>
-      </View>
-    </View>
+const SourceList = ({ values }: { values: Value[] }) =>
+  provenance(values).map(({ labels, confidence, cite, sources }, index) => (
+    <TextRow
+      key={index}
+      title={confidence}
+      text={labels.join(', ')}
+      small={sources.length > 0 ? `${cite}. Sources: ${sources.join('; ')}` : cite}
+    />
   ));
-}
 
 /** One quiet line on what the first value rests on. A tap lists the sources of every value. */
 export function Confidence({ values }: { values: Value[] }) {

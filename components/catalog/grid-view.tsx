@@ -1,11 +1,11 @@
-import { Notes } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
 import { Table } from '@/components/ui/table';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/use-display';
 import type { Choice, Grid } from '@/lib/catalog/types';
-import { isUnconfirmed, UNCONFIRMED } from '@/lib/catalog/value';
+import { isUnconfirmed, UNCONFIRMED } from '@/lib/catalog/wording';
 import { formatReading, MISSING_NOTES } from '@/lib/units/reading';
 
 type Props = { label: string; grid: Grid; onChoose(choice: Choice): void };

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { Notes } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
 import { useNotation } from '@/hooks/use-display';
 import type { Action, Choice, Detail } from '@/lib/catalog/types';
 import { allValues } from '@/lib/catalog/value';

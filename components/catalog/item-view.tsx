@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Notes } from '@/components/ui/group';
-import { Column, useRoom } from '@/components/ui/screen';
+import { Column } from '@/components/ui/column';
+import { Notes } from '@/components/ui/notes';
 import { themedStyles, useTheme } from '@/components/ui/theme';
+import { useRoom } from '@/hooks/use-room';
 import type { useSelection } from '@/hooks/use-selection';
 import { controlsFor } from '@/lib/catalog/select';
 import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';

@@ -1,4 +1,5 @@
-import { Group, Notes } from '@/components/ui/group';
+import { Group } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
 import { useTheme } from '@/components/ui/theme';
 import { useAssume, useUnit } from '@/hooks/use-display';

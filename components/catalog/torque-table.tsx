@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Group, Notes, useRowStyles } from '@/components/ui/group';
+import { Group, useRowStyles } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { useAssume, useAssumptions, useNotation } from '@/hooks/use-display';

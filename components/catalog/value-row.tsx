@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, themedStyles } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/use-display';
 import type { Value } from '@/lib/catalog/types';
-import { isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/catalog/value';
+import { isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/catalog/wording';
 import { formatReading } from '@/lib/units/reading';
 
 export function UnconfirmedMark() {

@@ -1,13 +1,13 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { View } from 'react-native';
 import { BoltRing } from '@/components/catalog/bolt-ring';
 import { Confidence } from '@/components/catalog/confidence';
 import { TorqueTable } from '@/components/catalog/torque-table';
 import { ValueRows } from '@/components/catalog/value-row';
 import { Button, ButtonRow } from '@/components/ui/button';
-import { Group, Notes, useRowStyles } from '@/components/ui/group';
-import { Column, Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Column } from '@/components/ui/column';
+import { Group, TextRow } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
+import { Screen } from '@/components/ui/screen';
 import { useSizeLabel } from '@/hooks/use-display';
 import { jointFor } from '@/lib/bolt-up/joint';
 import { PASSES } from '@/lib/bolt-up/sequence';
@@ -15,22 +15,6 @@ import { href } from '@/lib/catalog/links';
 import { itemTitle } from '@/lib/catalog/title';
 import { flanges } from '@/lib/modules/flanges/catalog';
 import { NoSuchItem } from './dead-ends';
-
-function Passes() {
-  const styles = useRowStyles();
-  return (
-    <Group title="Passes">
-      {PASSES.map(({ name, instruction }) => (
-        <View key={name} style={styles.row}>
-          <View style={styles.words}>
-            <Text variant="strong">{name}</Text>
-            <Text tone="muted">{instruction}</Text>
-          </View>
-        </View>
-      ))}
-    </Group>
-  );
-}
 
 export function BoltUpScreen() {
   const router = useRouter();
@@ -45,7 +29,11 @@ export function BoltUpScreen() {
         <Confidence values={values} />
         <Notes notes={notes} />
         <BoltRing sequence={sequence} />
-        <Passes />
+        <Group title="Passes">
+          {PASSES.map(({ name, instruction }) => (
+            <TextRow key={name} title={name} text={instruction} />
+          ))}
+        </Group>
         {steelBolt && <TorqueTable bolt={steelBolt} />}
         <ButtonRow>
           {steelBolt && (

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen, useRoom } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
 import { useCalculator } from '@/hooks/use-calculator';
+import { useRoom } from '@/hooks/use-room';
 import { sixteenthsText } from '@/lib/units/numbers';
 
 const fractionRow = (from: number) => [0, 1, 2, 3, 4].map((step) => `${from + step}/16`);

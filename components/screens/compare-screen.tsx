@@ -2,8 +2,9 @@ import { View } from 'react-native';
 import { Controls } from '@/components/catalog/controls';
 import { Beside } from '@/components/ui/beside';
 import { Button, ButtonRow, IconButton } from '@/components/ui/button';
-import { Notes } from '@/components/ui/group';
-import { Column, Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/column';
+import { Notes } from '@/components/ui/notes';
+import { Screen } from '@/components/ui/screen';
 import { Table } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import { useComparison } from '@/hooks/use-comparison';
@@ -28,7 +29,9 @@ export function CompareScreen() {
       key={schedule}
       style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' }}
     >
-      <Text variant="figure">{schedule}</Text>
+      <Text variant="figure" style={{ paddingVertical: 4 }}>
+        {schedule}
+      </Text>
       <IconButton
         icon="remove-circle-outline"
         label={`Remove ${scheduleText(schedule)}`}

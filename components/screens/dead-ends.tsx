@@ -1,7 +1,8 @@
 import { useLocalSearchParams, useRouter, type ErrorBoundaryProps } from 'expo-router';
 import { Button, ButtonRow } from '@/components/ui/button';
-import { Message } from '@/components/ui/group';
-import { Column, Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/column';
+import { Message } from '@/components/ui/message';
+import { Screen } from '@/components/ui/screen';
 import type { Catalog } from '@/lib/catalog/types';
 import { TableError } from '@/lib/data/table';
 

@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { UnconfirmedMark } from '@/components/catalog/value-row';
+import { Column } from '@/components/ui/column';
 import { Field, TAPE_KEYBOARD } from '@/components/ui/field';
-import { Message, useRowStyles } from '@/components/ui/group';
+import { useRowStyles } from '@/components/ui/group';
 import { LiveRows } from '@/components/ui/live-rows';
-import { Column, Screen } from '@/components/ui/screen';
+import { Message } from '@/components/ui/message';
+import { Screen } from '@/components/ui/screen';
 import { LabeledSegments } from '@/components/ui/segments';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -13,7 +15,7 @@ import { useIdentify } from '@/hooks/use-identify';
 import { optionsOf } from '@/lib/catalog/axes';
 import { itemLink } from '@/lib/catalog/links';
 import { itemTitle } from '@/lib/catalog/title';
-import { isUnconfirmed } from '@/lib/catalog/value';
+import { isUnconfirmed } from '@/lib/catalog/wording';
 import { valves } from '@/lib/modules/valves/catalog';
 import type { Match } from '@/lib/modules/valves/identify';
 import { ANY } from '@/lib/modules/valves/identify-form';
@@ -77,6 +79,7 @@ export function IdentifyScreen() {
       <Column>
         <Field
           label="Measured length"
+          autoFocus
           value={form.length}
           onChangeText={setter('length')}
           keyboardType={TAPE_KEYBOARD}

@@ -1,16 +1,17 @@
 import { memo } from 'react';
 import { ItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
 import { Button, ButtonRow } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
 import { Field } from '@/components/ui/field';
-import { Message } from '@/components/ui/group';
 import { LiveRows } from '@/components/ui/live-rows';
-import { Column, Screen } from '@/components/ui/screen';
+import { Message } from '@/components/ui/message';
+import { Screen } from '@/components/ui/screen';
 import { LinkTap } from '@/components/ui/tap';
 import { useAddRecent } from '@/hooks/use-lists';
 import { useSearch } from '@/hooks/use-search';
 import { itemLink } from '@/lib/catalog/links';
+import type { Answer } from '@/lib/search/answer';
 import type { Hit } from '@/lib/search/kinds';
-import type { Answer } from '@/lib/search/search';
 
 const EXAMPLES = ['6 150 wn', 'sch 40 2', '6" 300# gate RTJ', '8x6 red tee', 'DN80 sch40'];
 

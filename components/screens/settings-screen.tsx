@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { View } from 'react-native';
-import { Group, Notes, useRowStyles } from '@/components/ui/group';
-import { Column, Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/column';
+import { Group, TextRow } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
+import { Screen } from '@/components/ui/screen';
 import { LabeledSegments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
 import { useSettings } from '@/hooks/use-settings';
 import { DATA_ORIGIN, STANDARDS, VERIFY_WARNING } from '@/lib/data/standards';
 import { DATA_VERSION } from '@/lib/data/table';
@@ -20,20 +20,6 @@ const NOTATIONS = [
   { id: 'decimal', label: 'Decimals' },
   { id: 'fraction', label: 'Fractions' },
 ] as const;
-
-function Entry({ title, text }: { title: string; text: string }) {
-  const styles = useRowStyles();
-  return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" tone="muted">
-          {text}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 export function SettingsScreen() {
   const { settings, change } = useSettings();
@@ -65,14 +51,14 @@ export function SettingsScreen() {
           )}
         </Group>
         <Group title="Before you cut">
-          <Entry title={VERIFY_WARNING} text={DATA_ORIGIN} />
+          <TextRow title={VERIFY_WARNING} small={DATA_ORIGIN} />
         </Group>
         <Group title="Data sources">
           {Object.values(STANDARDS).map((standard) => (
-            <Entry
+            <TextRow
               key={standard.cite}
               title={standard.cite}
-              text={`${standard.covers} · ${'edition' in standard ? `${standard.edition} edition` : 'edition not verified'}`}
+              small={`${standard.covers} · ${'edition' in standard ? `${standard.edition} edition` : 'edition not verified'}`}
             />
           ))}
         </Group>

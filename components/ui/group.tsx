@@ -16,30 +16,19 @@ export function Group({ title, children }: { title: string; children: ReactNode 
   );
 }
 
-export function Notes({ notes }: { notes: readonly string[] }) {
-  const styles = useStyles();
-  if (notes.length === 0) return null;
+export function TextRow({ title, text, small }: { title: string; text?: string; small?: string }) {
+  const styles = useRowStyles();
   return (
-    <View style={styles.notes}>
-      {notes.map((note) => (
-        <Text key={note} variant="small" tone="muted">
-          {note}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-/** An empty or failed state: what happened, and what to do next. */
-export function Message({ title, text, children }: { title: string; text?: string; children?: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <View>
-      <View role="status" style={styles.message}>
+    <View style={styles.row}>
+      <View style={styles.words}>
         <Text variant="strong">{title}</Text>
-        {text && <Text tone="muted">{text}</Text>}
+        {text && <Text>{text}</Text>}
+        {small && (
+          <Text variant="small" tone="muted">
+            {small}
+          </Text>
+        )}
       </View>
-      {children}
     </View>
   );
 }
@@ -58,12 +47,9 @@ export const useRowStyles = themedStyles(({ colors, textScale }) => ({
     backgroundColor: colors.sheet,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * textScale },
-  trailing: { alignItems: 'flex-end', marginLeft: 'auto', flexShrink: 1 },
 }));
 
 const useStyles = themedStyles(({ colors }) => ({
   title: { paddingHorizontal: GUTTER, paddingTop: 18, paddingBottom: 6 },
   sheet: { backgroundColor: colors.sheet, borderBottomWidth: 1, borderColor: colors.rule },
-  notes: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  message: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 8 },
 }));

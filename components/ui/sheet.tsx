@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { useColumnStyle } from './screen';
+import { useColumnStyle } from './column';
 import { Heading } from './text';
 import { GUTTER, themedStyles } from './theme';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useRoom } from './screen';
+import { useRoom } from '@/hooks/use-room';
 import { Text } from './text';
 import { GUTTER, themedStyles, useTheme } from './theme';
 

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { FONTS, themedStyles } from './theme';
 
-export const typeStyle = (size: number, fontFamily: string): TextStyle => ({
+const typeStyle = (size: number, fontFamily: string): TextStyle => ({
   fontFamily,
   fontSize: size,
   lineHeight: Math.round(size * 1.25),

@@ -119,6 +119,6 @@ const useStyles = themedStyles(({ colors, textScale }) => {
     },
     track: { paddingVertical: height },
     row: { height, paddingHorizontal: 3 },
-    centered: { textAlign: 'center' },
+    centered: { textAlign: 'center', userSelect: 'none' },
   };
 });

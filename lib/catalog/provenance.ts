@@ -1,6 +1,6 @@
 import { sourceNames } from '@/lib/data/sources';
 import type { Value } from './types';
-import { confidenceLine } from './value';
+import { confidenceLine } from './wording';
 
 type Entry = { confidence: string; cite: string; sources: string[]; labels: string[] };
 

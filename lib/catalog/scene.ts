@@ -3,7 +3,7 @@ import { layOut, type Frame } from '@/lib/drawing/layout';
 import type { Drawing } from '@/lib/drawing/types';
 import { formatReading, type Notation } from '@/lib/units/reading';
 import type { Value } from './types';
-import { isUnconfirmed, UNCONFIRMED } from './value';
+import { isUnconfirmed, UNCONFIRMED } from './wording';
 
 const AFTER_TAP: Record<Notation, Notation> = { decimal: 'fraction', fraction: 'decimal', mm: 'mm' };
 

@@ -1,7 +1,7 @@
 import { STATUSES, type Status } from '@/lib/data/schemas';
 import { STANDARDS, type Standard } from '@/lib/data/standards';
 import { trueFraction } from '@/lib/units/numbers';
-import { formatReading, inches, MISSING_NOTES, type Notation, type Reading } from '@/lib/units/reading';
+import { inches, type Reading } from '@/lib/units/reading';
 import type { Basis, Detail, Term, Value } from './types';
 
 export const cited = (
@@ -38,7 +38,7 @@ export const term = (label: string, of: Pick<Value, 'reading' | 'basis'>, times 
   times,
 });
 
-const joinTerms = (terms: Term[], text: (term: Term) => string) =>
+export const joinTerms = (terms: Term[], text: (term: Term) => string) =>
   terms
     .map((each) => `${each.times < 0 ? '−' : '+'} ${each.times > 1 ? `${each.times} × ` : ''}${text(each)}`)
     .join(' ')
@@ -62,41 +62,4 @@ export function sum(
   return value(id, label, inches(total), basis, { ...extra, terms });
 }
 
-export const isInDoubt = ({ status }: Basis) => status === 'recalled' || status === 'disputed';
-
-export const isUnconfirmed = ({ reading, basis }: Pick<Value, 'reading' | 'basis'>) =>
-  reading.kind !== 'missing' && isInDoubt(basis);
-
-export const UNCONFIRMED = 'Unconfirmed';
-
-const STATUS_LINES: Record<Status, string> = {
-  agreed: 'Matches two or more published tables',
-  single: 'From one published table',
-  derived: 'Calculated',
-  recalled: `${UNCONFIRMED}: recalled, with no published table`,
-  disputed: `${UNCONFIRMED}: published tables differ`,
-};
-
-export function confidenceLine({ status, rule }: Basis): string {
-  if (!rule) return STATUS_LINES[status];
-  return status === 'derived' ? `Calculated: ${rule}` : `${STATUS_LINES[status]}. Calculated: ${rule}`;
-}
-
-/** The one-line form. A sum of firm figures leaves its rule to the list of sources. */
-export function confidenceOf({ reading, basis }: Pick<Value, 'reading' | 'basis'>): string {
-  if (reading.kind === 'missing') return `This figure is ${MISSING_NOTES[reading.reason]}`;
-  return basis.status === 'derived' ? confidenceLine(basis) : STATUS_LINES[basis.status];
-}
-
-/** The small print under a label: the datum, then the citation or the reason for a blank. */
-export const smallPrint = ({ note, reading, basis }: Value) =>
-  (note ? `${note} · ` : '') + (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : basis.cite);
-
 export const allValues = (detail: Detail) => [detail.main, ...detail.sections.flatMap((each) => each.values)];
-
-/** A sum term by term: "length 22.12 in + 2 × ring gap 0.19 in". */
-export const termsText = ({ terms = [] }: Value, notation: Notation) =>
-  joinTerms(terms, (each) => {
-    const flag = isUnconfirmed(each) ? ` (${UNCONFIRMED})` : '';
-    return `${each.label} ${formatReading(each.reading, notation)}${flag}`;
-  });

@@ -5,7 +5,7 @@ const ORIGIN: Point = [0, 0];
 
 export type Drilling = { bolt_circle: number; bolt_count: number; hole_dia: number };
 
-export const holeCenter = ({ bolt_circle, bolt_count }: Drilling, index: number) =>
+const holeCenter = ({ bolt_circle, bolt_count }: Drilling, index: number) =>
   polar(ORIGIN, bolt_circle / 2, boltAngle(index, bolt_count));
 
 /** The hole nearest the right side and above the centerline, where a leader reaches it without a crossing. */

@@ -4,7 +4,7 @@ import { DimensionLines } from './dimension-lines';
 import { isCircle, rect } from './shapes';
 import type { Box, Dimension, Drawing, Mark, MeasureText, Point, Scene, SceneText } from './types';
 
-export const CAPTION_SIZE = 14;
+const CAPTION_SIZE = 14;
 const FOOTER_SIZE = 11;
 const MARGIN = 8;
 const ROW_GAP = 5;

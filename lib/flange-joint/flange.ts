@@ -95,7 +95,7 @@ export const weldNeckLength = (flange: SteelFlange, facing: Facing) =>
 
 export const IRON_WARNING =
   "Gray iron flange, ASME B16.1. Steel ratings do not apply; its rating depends on size, iron grade and temperature, and is not in this app's data. Iron cracks if overtightened: use the maker's torque.";
-export const FLAT_FACE_WARNING =
+const FLAT_FACE_WARNING =
   'Class 125 is flat-faced and needs a flat-faced mate: it can crack against a raised face.';
 export const ironWarnings = (flange: IronFlange) =>
   flange.class === '125' ? [IRON_WARNING, FLAT_FACE_WARNING] : [IRON_WARNING];

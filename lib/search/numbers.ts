@@ -1,177 +1,150 @@
 import { CLASSES, SCHEDULES } from '@/lib/catalog/axes';
-import { numberValue } from '@/lib/units/typed-text';
 import { lexicon } from './lexicon';
-import { inchSize, npsOfDn, type SizeMention } from './sizes';
-import type { Marker, Term } from './terms';
-import type { Token } from './tokens';
+import { mentionAt, type Mention } from './mentions';
+import { npsOfDn } from './sizes';
+import type { Term } from './terms';
+import { markerOf, type Token } from './tokens';
 
 const IS_CLASS = new Set(CLASSES);
 export const IS_SCHEDULE = new Set(SCHEDULES);
 const ANGLES = new Set(['45', '90', '180']);
-const LINE_PIPE_GRADES = new Set(['42', '46', '52', '56', '60', '65', '70', '80']);
 /** "CL 2" after a material is its grade, not a pressure class. */
 const LOWEST_CLASS = 25;
-const THICKEST = 1.5;
 
-const markerOf = (token: Token | undefined): Marker | undefined => token?.meaning?.marker;
+/** What a query's numbers have turned out to be. */
+export type Numbers = {
+  class?: string;
+  schedule?: string;
+  angles: Term[];
+  bareClasses: Mention[];
+  mentions: Mention[];
+};
+
+/** A number with its neighbors. `previous` is absent when an earlier number has used it. */
+type Spot = { tokens: Token[]; index: number; token: Token; previous?: Token; next?: Token; beyond?: Token };
+
+/** Claims a number, and returns how many further tokens it used; or passes, with undefined. */
+type Rule = (spot: Spot, found: Numbers) => number | undefined;
+
+const isInchMarked = ({ next }: Spot) => markerOf(next) === 'inch';
 const isUnknownWord = (token: Token | undefined) => token !== undefined && !token.isNumber && !token.meaning;
-const UNITS: Partial<Record<Marker, SizeMention['unit']>> = { inch: 'inch', nps: 'inch', dn: 'dn', mm: 'mm' };
 
-type Mention = SizeMention & { from: number; to: number };
+/** "API 600", "GR 6", "QTY 2". */
+const otherStandard: Rule = (spot) =>
+  markerOf(spot.previous) === 'before' && !isInchMarked(spot) && markerOf(spot.next) !== 'pound'
+    ? 0
+    : undefined;
 
-/** Sorts a query's numbers into class, schedule, angle and sizes, by the words on either side. */
-export class NumberReader {
-  class: string | undefined;
-  schedule: string | undefined;
-  bareClasses: Mention[] = [];
-  mentions: Mention[] = [];
-  /** The last token taken by a number before it, which the next number cannot use too. */
-  private spent = -1;
+/** "sch 40", "s/10s", "40s", "40 sch". */
+const schedule: Rule = (spot, found) => {
+  const { tokens, index, token, previous, next, beyond } = spot;
+  const isListed = IS_SCHEDULE.has(token.text);
+  const hasPrefix =
+    markerOf(previous) === 'schedule' && !isInchMarked(spot) && (previous?.text !== 's' || isListed);
+  const isInCode = token.isJoined && isUnknownWord(previous);
+  const isStainless =
+    next?.text === 's' && IS_SCHEDULE.has(`${token.text}S`) && (next.isJoined || hasPrefix) && !isInCode;
+  const hasSuffix =
+    markerOf(next) === 'schedule' && isListed && !beyond?.isNumber && !beyond?.meaning?.schedule;
+  if (!hasPrefix && !isStainless && (!hasSuffix || markerOf(previous) === 'dn')) return undefined;
+  found.schedule ??= isStainless ? `${token.text}S` : token.text;
+  const used = isStainless || !hasPrefix ? 1 : 0;
+  // A reducer's second wall, as in "sch 40 x 80", is not a size.
+  const hasSecondWall =
+    markerOf(tokens[index + used + 1]) === 'by' && Number(tokens[index + used + 2]?.text) >= 10;
+  return hasSecondWall ? used + 2 : used;
+};
 
-  constructor(
-    private tokens: Token[],
-    private terms: Term[],
-  ) {}
+/** "class 300", "CL300", "#300". A lone "c" counts only before a real class. */
+const classByPrefix: Rule = (spot, found) => {
+  const { token, previous, next } = spot;
+  const marker = markerOf(previous);
+  if ((marker !== 'class' && marker !== 'pound') || isInchMarked(spot)) return undefined;
+  if (previous?.text === 'c' && !IS_CLASS.has(token.text)) return token.isJoined ? 0 : undefined;
+  if (!(Number(token.text) >= LOWEST_CLASS)) return marker === 'class' ? 0 : undefined;
+  found.class ??= token.text;
+  return marker === 'class' && markerOf(next) === 'pound' ? 1 : 0;
+};
 
-  read(index: number): void {
-    const { tokens } = this;
-    if (index <= this.spent) return;
-    const { text, isJoined } = tokens[index] as Token;
-    const previous = index - 1 > this.spent ? tokens[index - 1] : undefined;
-    const next = tokens[index + 1];
-    const before = markerOf(previous);
-    const after = markerOf(next);
-    const isStainless =
-      next?.text === 's' && IS_SCHEDULE.has(`${text}S`) && (next.isJoined || before === 'schedule');
+/** "A105", "CF8M". */
+const endOfCode: Rule = ({ token, previous }) => {
+  const { terms, marker, schedule: wall } = previous?.meaning ?? {};
+  return token.isJoined && previous?.isNumber === false && !terms && !marker && !wall ? 0 : undefined;
+};
 
-    if (before === 'before' && after !== 'inch' && after !== 'pound') return;
-    if (before === 'schedule' && after !== 'inch' && (previous?.text !== 's' || IS_SCHEDULE.has(text)))
-      return this.takeSchedule(isStainless ? `${text}S` : text, index + Number(isStainless));
-    if (isStainless && !(isJoined && isUnknownWord(previous)))
-      return this.takeSchedule(`${text}S`, index + 1);
-    if (before === 'class' && after !== 'inch') {
-      if (IS_CLASS.has(text) || (previous?.text !== 'c' && Number(text) >= LOWEST_CLASS))
-        this.takeClass(text, index + Number(after === 'pound'));
-      if (previous?.text !== 'c' || isJoined || IS_CLASS.has(text)) return;
+/** "300#", "300 class", "3M". In "150 #300" and "2 class 300" the marker belongs to the number after it. */
+const classBySuffix: Rule = ({ token: { text }, previous, next, beyond }, found) => {
+  const marker = markerOf(previous) === 'dn' ? undefined : markerOf(next);
+  const pointsOn = beyond?.isNumber && IS_CLASS.has(beyond.text) && (marker !== 'pound' || beyond.isJoined);
+  const isClass =
+    marker === 'pound' ? Number(text) >= LOWEST_CLASS : marker === 'class' && IS_CLASS.has(text);
+  if (isClass && !pointsOn) found.class ??= text;
+  else if (marker === 'thousand' && IS_CLASS.has(`${text}000`)) found.class ??= `${text}000`;
+  else return undefined;
+  return 1;
+};
+
+/** The size before the x that this number follows. */
+function pairedWith({ tokens, index }: Spot, { mentions }: Numbers): Mention | undefined {
+  const last = mentions.at(-1);
+  return last?.to === index - 2 && markerOf(tokens[index - 1]) === 'by' ? last : undefined;
+}
+
+/** 90 is an elbow's angle, unless it is marked as DN 90. */
+const angle: Rule = (spot, found) => {
+  if (!ANGLES.has(spot.token.text)) return undefined;
+  const markers = [markerOf(spot.previous), markerOf(spot.next), pairedWith(spot, found)?.unit];
+  if (markers.includes('dn') || markers[1] === 'mm') return undefined;
+  found.angles.push(...(lexicon().meanings.get(spot.token.text)?.terms ?? []));
+  return 0;
+};
+
+/** "20 ft", "4 ea", "12 m", "316L". */
+const otherMeasure: Rule = ({ previous, next }) => {
+  const marker = markerOf(next);
+  const isMeasure = marker === 'after' || marker === 'thousand' || marker === 'degree';
+  const startsCode = next?.isJoined && isUnknownWord(next) && next.text.length < 3;
+  return (isMeasure && markerOf(previous) !== 'dn') || startsCode ? 0 : undefined;
+};
+
+/** A bare 150 is a class, except as one of a pair of DNs: "200 x 150". */
+const sizeOrBareClass: Rule = (spot, found) => {
+  const { tokens, index, token, previous, next, beyond } = spot;
+  const mention = mentionAt(tokens, index, markerOf(previous), found.mentions.at(-1));
+  if (!mention) return 0;
+  const startsPair = markerOf(next) === 'by' && npsOfDn(token.text) && npsOfDn(beyond?.text ?? '');
+  const larger = pairedWith(spot, found);
+  const endsPair = larger && (larger.unit === 'dn' || Number(larger.text) >= Number(token.text));
+  const isClass = !mention.unit && IS_CLASS.has(mention.text) && !startsPair && !endsPair;
+  (isClass ? found.bareClasses : found.mentions).push(mention);
+  return mention.to - index;
+};
+
+const RULES = [
+  otherStandard,
+  schedule,
+  classByPrefix,
+  endOfCode,
+  classBySuffix,
+  angle,
+  otherMeasure,
+  sizeOrBareClass,
+];
+
+/** Sorts a query's numbers by the words on either side. The first rule to claim a number has it. */
+export function readNumbers(tokens: Token[]): Numbers {
+  const found: Numbers = { angles: [], bareClasses: [], mentions: [] };
+  let spent = -1;
+  tokens.forEach((token, index) => {
+    if (!token.isNumber || index <= spent) return;
+    const previous = index - 1 > spent ? tokens[index - 1] : undefined;
+    const spot = { tokens, index, token, previous, next: tokens[index + 1], beyond: tokens[index + 2] };
+    for (const rule of RULES) {
+      const used = rule(spot, found);
+      if (used === undefined) continue;
+      spent = index + used;
+      break;
     }
-    if (
-      isJoined &&
-      previous &&
-      !previous.isNumber &&
-      !previous.meaning?.terms &&
-      !before &&
-      !previous.meaning?.schedule
-    )
-      return;
-    if (before === 'pound' && Number(text) >= LOWEST_CLASS && after !== 'inch')
-      return this.takeClass(text, index);
-    if (before !== 'dn' && this.readBySuffix(index, after)) return;
-    if (after === 'after' || (next?.isJoined && isUnknownWord(next) && next.text.length < 3)) return;
-    this.readSize(index, before);
-  }
-
-  private takeSchedule(schedule: string, last: number): void {
-    this.schedule ??= schedule;
-    // A reducer's second wall, as in "sch 40 x 80", is not a size.
-    const secondWall = markerOf(this.tokens[last + 1]) === 'by' && Number(this.tokens[last + 2]?.text) >= 10;
-    this.spent = secondWall ? last + 2 : last;
-  }
-
-  private takeClass(pressureClass: string, last: number): void {
-    this.class ??= pressureClass;
-    this.spent = last;
-  }
-
-  private readBySuffix(index: number, after: Marker | undefined): boolean {
-    const { text } = this.tokens[index] as Token;
-    const beyond = this.tokens[index + 2];
-    // In "150 #300" and "2 class 300" the marker belongs to the number after it.
-    const pointsOn = beyond?.isNumber && (after !== 'pound' || beyond.isJoined) && IS_CLASS.has(beyond.text);
-    if (after === 'pound' && Number(text) >= LOWEST_CLASS && !pointsOn) this.takeClass(text, index + 1);
-    else if (after === 'class' && IS_CLASS.has(text) && !pointsOn) this.takeClass(text, index + 1);
-    else if (after === 'thousand' && IS_CLASS.has(`${text}000`)) this.takeClass(`${text}000`, index + 1);
-    else if (after === 'schedule' && IS_SCHEDULE.has(text) && !beyond?.isNumber && !beyond?.meaning?.schedule)
-      this.takeSchedule(text, index + 1);
-    else if (ANGLES.has(text) && after !== 'dn' && after !== 'mm' && !this.continuesDnPair(index))
-      this.terms.push(...(lexicon().meanings.get(text)?.terms ?? []));
-    else return after === 'thousand' || after === 'degree';
-    return true;
-  }
-
-  private followsSize = (index: number) =>
-    markerOf(this.tokens[index - 1]) === 'by' && this.mentions.at(-1)?.to === index - 2;
-
-  private continuesDnPair = (index: number) => this.followsSize(index) && this.mentions.at(-1)?.unit === 'dn';
-
-  private readSize(index: number, before: Marker | undefined): void {
-    const { tokens } = this;
-    const token = tokens[index] as Token;
-    const fraction = tokens[index + 1];
-    const isMixed =
-      fraction?.isNumber &&
-      Number(token.text) <= 48 &&
-      /^\d\/\d+$/.test(fraction.text) &&
-      !this.isThickness(index + 1) &&
-      !this.isBranchAfterRun(token.text, fraction.text);
-    const text = isMixed ? `${token.text}-${fraction.text}` : token.text;
-    let to = isMixed ? index + 1 : index;
-    const after = markerOf(tokens[to + 1]);
-    // In "150 DN 50" the marker belongs to the number after it.
-    const ownsSuffix =
-      after !== undefined &&
-      after !== 'nps' &&
-      !(
-        tokens[to + 1]?.text === 'dn' &&
-        tokens[to + 2]?.isNumber &&
-        (before === 'dn' || !tokens[to + 1]?.isJoined)
-      );
-    const suffix = ownsSuffix ? UNITS[after] : undefined;
-    if (suffix) to++;
-    const prefix = before === 'dn' || before === 'nps' ? UNITS[before] : undefined;
-    const unit = suffix === 'mm' && prefix === 'dn' ? prefix : (suffix ?? prefix);
-    const isGrade =
-      before === 'by' &&
-      token.isJoined &&
-      !tokens[index - 1]?.isJoined &&
-      !suffix &&
-      LINE_PIPE_GRADES.has(text);
-    const from = prefix ? index - 1 : index;
-    const mention = { text, unit, from, to, isChained: this.followsSize(from) };
-    this.spent = to;
-    if (isGrade) return;
-    const startsDnPair = markerOf(tokens[to + 1]) === 'by' && npsOfDn(text) !== undefined;
-    if (
-      !unit &&
-      IS_CLASS.has(text) &&
-      !this.continuesDnPair(index) &&
-      !startsDnPair &&
-      !(mention.isChained && Number(this.mentions.at(-1)?.text) >= Number(text))
-    )
-      this.bareClasses.push(mention);
-    else this.mentions.push(mention);
-  }
-
-  private isThickness(index: number): boolean {
-    const word = this.tokens[index + (markerOf(this.tokens[index + 1]) === 'inch' ? 2 : 1)];
-    return markerOf(word) === 'thickness' && word?.text.startsWith('th') === true;
-  }
-
-  /** "6 3/4 sockolet" is two sizes, since there is no NPS 6-3/4. */
-  private isBranchAfterRun = (whole: string, fraction: string) =>
-    !inchSize(`${whole}-${fraction}`).nps &&
-    this.tokens.some((token) =>
-      token.meaning?.terms?.some(({ kinds }) => /^\^olets|reduc/.test(kinds.source)),
-    );
-
-  /** Drops the smaller number beside a thickness word. "1 in wall" alone is still a size. */
-  dropThickness(index: number): void {
-    const inchesOf = ({ text, unit }: Mention) => numberValue(text) / (unit === 'mm' ? 25.4 : 1);
-    const [thinnest] = this.mentions
-      .filter((mention) => mention.to === index - 1 || mention.from === index + 1)
-      .sort((a, b) => inchesOf(a) - inchesOf(b));
-    const isSure =
-      this.mentions.length > 1 || this.tokens[index]?.text.startsWith('th') || thinnest?.text.includes('.');
-    if (thinnest && isSure && inchesOf(thinnest) <= THICKEST)
-      this.mentions = this.mentions.filter((each) => each !== thinnest);
-  }
+  });
+  return found;
 }

@@ -1,8 +1,9 @@
 import type { SizeLabel } from '@/lib/units/size';
-import { IS_SCHEDULE, NumberReader } from './numbers';
+import { LARGEST_NPS, withoutThicknesses } from './mentions';
+import { IS_SCHEDULE, readNumbers } from './numbers';
 import { readSizes, type SizeMention, type Sizes } from './sizes';
 import { PIPE_TERM, type Term } from './terms';
-import { tokenize, type Token } from './tokens';
+import { tokenize } from './tokens';
 
 export type Query = Sizes & { class?: string; schedule?: string; terms: Term[] };
 
@@ -17,32 +18,21 @@ function takeBareSchedule(mentions: SizeMention[], terms: Term[]): string | unde
 
 export function parseQuery(text: string, sizeLabel: SizeLabel): Query {
   const tokens = tokenize(text);
-  const terms: Term[] = [];
-  const numbers = new NumberReader(tokens, terms);
-  const thicknessWords: number[] = [];
-  for (let index = 0; index < tokens.length; index++) {
-    const { isNumber, meaning } = tokens[index] as Token;
-    if (isNumber) numbers.read(index);
-    else if (meaning?.terms) terms.push(...meaning.terms);
-    else if (meaning?.schedule) numbers.schedule ??= meaning.schedule;
-    else if (meaning?.marker === 'thickness') thicknessWords.push(index);
-  }
-  for (const index of thicknessWords) numbers.dropThickness(index);
+  const numbers = readNumbers(tokens);
+  const terms = [...new Set([...numbers.angles, ...tokens.flatMap(({ meaning }) => meaning?.terms ?? [])])];
+  const mentions = withoutThicknesses(numbers.mentions, tokens);
+  const { bareClasses } = numbers;
+  const showsDn = sizeLabel === 'DN';
 
-  const { mentions, bareClasses } = numbers;
-  const pressureClass = numbers.class ?? (sizeLabel === 'DN' ? bareClasses.pop() : bareClasses.shift())?.text;
+  const pressureClass = numbers.class ?? (showsDn ? bareClasses.pop() : bareClasses.shift())?.text;
   // With sizes shown as DN, what is left over once the class is known is a size: "150 300 wn".
-  if (sizeLabel === 'DN') mentions.unshift(...bareClasses);
+  if (showsDn) mentions.unshift(...bareClasses);
+  const schedule =
+    numbers.schedule ??
+    tokens.find(({ meaning }) => meaning?.schedule)?.meaning?.schedule ??
+    (pressureClass ? undefined : takeBareSchedule(mentions, terms));
   const bareIsDn =
-    sizeLabel === 'DN' &&
-    (pressureClass !== undefined || mentions.some(({ text: each }) => Number(each) > 48));
+    showsDn && (pressureClass !== undefined || mentions.some((each) => Number(each.text) > LARGEST_NPS));
 
-  const schedule = numbers.schedule ?? (pressureClass ? undefined : takeBareSchedule(mentions, terms));
-
-  return {
-    ...readSizes(mentions, bareIsDn),
-    class: pressureClass,
-    schedule,
-    terms: terms.length > 1 ? [...new Set(terms)] : terms,
-  };
+  return { ...readSizes(mentions, bareIsDn), class: pressureClass, schedule, terms };
 }

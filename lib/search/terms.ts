@@ -138,6 +138,8 @@ export const TERMS: Term[] = [
   term('SP-97', SHAPE, /^olets/, 'sp97'),
 ];
 
+export const TWO_SIZE_TERMS = TERMS.filter(({ label }) => /outlet|reducing|centric/.test(label));
+
 /** Parts that the app lacks. Naming one must not bring up a look-alike, unless a shipped part is named too. */
 export const NOT_SHIPPED: Term[] = [
   term('spiral wound gasket', ACCESSORY + 1, NOTHING, 'spiralwound spiral spw b16.20'),

@@ -10,6 +10,8 @@ export type Token = {
   meaning: Meaning | undefined;
 };
 
+export const markerOf = (token: Token | undefined) => token?.meaning?.marker;
+
 // A fraction, a decimal or a whole number; "in" or "nb" run into an x; a word; a mark.
 const PIECE = /(?:\d\d?[-.])?\d+\/\d+|\d+\.\d+|\d+|(?<![a-z\d.])\.\d+|(?:in|nb|mm)(?=x\d)|[a-z]+|["#°']/g;
 const INITIALS = /\b([a-z])[./]([a-z])\b(?:[./]([a-z])\b)?/g;

@@ -2,7 +2,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { salvagedList } from './stored-file';
 
-export const MOST_RECENTS = 50;
+const MOST_RECENTS = 50;
 
 /** `itemKey` is the item's link. `at` is when it was starred or last opened. Newest first. */
 const Entry = v.object({

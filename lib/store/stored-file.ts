@@ -2,7 +2,7 @@ import { Allow, parse as parsePartial } from 'partial-json';
 import * as v from 'valibot';
 import type { Storage } from './storage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const Envelope = v.object({ version: v.optional(v.unknown()), data: v.optional(v.unknown()) });
 

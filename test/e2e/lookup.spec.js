@@ -112,6 +112,30 @@ test('wheels turn by drag, mouse wheel and keys; the link and the stored selecti
   await expect(title(page)).toHaveText(/8" Class 600\sSlip-on/);
 });
 
+test('a mouse drags a wheel, and it comes to rest on a row', async ({ page }) => {
+  await page.goto('/pipe?nps=6');
+  const { x, y, width, height } = await group(page, 'Size').boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 - 110, { steps: 8 });
+  await page.mouse.up();
+  await expect(page).toHaveURL('/pipe?nps=10&schedule=STD');
+  await expect.poll(async () => (await chosen(page, 'Size').boundingBox()).y).toBeCloseTo(y + height / 3, 0);
+});
+
+test('turning the phone keeps the item and its wheels', async ({ page }) => {
+  await page.goto('/valves?nps=6&class=300');
+  await choose(page, 'Size', '8');
+  for (const viewport of [
+    { width: 640, height: 360 },
+    { width: 360, height: 640 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect(figure(page, 'length')).toHaveText('16.50 in');
+    await expect(chosen(page, 'Size')).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test('passing a size that lacks the class does not lose the class', async ({ page }) => {
   await page.goto('/flanges?nps=20&class=900');
   await chosen(page, 'Size').press('ArrowDown');

@@ -18,6 +18,13 @@ test('replacing a 6 in Class 300 RTJ gate', async ({ page }) => {
   await expect(title(page)).toHaveText(/6" Class 300\sWeld neck flange, RTJ/);
 });
 
+test('the fit-up is drawn once the page is scrolled to it', async ({ page }) => {
+  await page.goto('/valves?nps=6&class=300&type=gate');
+  const fitUp = page.getByRole('button', { name: /^Drawing. Opening 16.12 in, Weld to weld 23.88 in/ });
+  await fitUp.scrollIntoViewIfNeeded();
+  await expect.poll(async () => (await fitUp.screenshot()).length).toBeGreaterThan(8000);
+});
+
 test('a 6 in Class 600 RTJ gate needs a 22.50 opening', async ({ page }) => {
   await page.goto('/valves?nps=6&class=600&type=gate&ends=RTJ');
   await expect(figure(page, 'length')).toHaveText('22.12 in');

@@ -7,7 +7,7 @@ import { inches, inchesOrGap } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
 import { choiceOf, isAngle, isSourced, isWafer, PATTERN_LABELS, type Valve } from './patterns';
 
-export const DIMENSION_LABELS = {
+const DIMENSION_LABELS = {
   face_to_face: 'Face to face',
   end_to_end: 'End to end',
   center_to_face: 'Center to face',

@@ -1,4 +1,4 @@
-import { isUnconfirmed, termsText } from '@/lib/catalog/value';
+import { isUnconfirmed, termsText } from '@/lib/catalog/wording';
 import { lookup, table } from '@/lib/data/table';
 import { findFlange, ringOf } from '@/lib/flange-joint/flange';
 import { npsValue } from '@/lib/units/size';
