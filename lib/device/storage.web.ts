@@ -9,4 +9,5 @@ export const deviceStorage: Storage = {
     localStorage.setItem(keyOf(newName), localStorage.getItem(keyOf(name)) ?? '');
     localStorage.removeItem(keyOf(name));
   },
+  watch: (name, onChange) => addEventListener('storage', ({ key }) => key === keyOf(name) && onChange()),
 };

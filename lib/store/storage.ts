@@ -5,4 +5,6 @@ export interface Storage {
   write(name: string, text: string): void;
   /** Moves the text to a new name, so that it is never overwritten. */
   rename(name: string, newName: string): void;
+  /** Reports text that another copy of the app has changed, as a second browser tab can. */
+  watch?(name: string, onChange: () => void): void;
 }

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { calculatorSlice, storedCalculator } from './calculator';
 import { comparisonSlice, storedComparison } from './comparison';
 import { LISTS, storedFavorites, storedRecents } from './lists';
@@ -8,7 +8,7 @@ import type { Storage } from './storage';
 import { loadFile, saveFile, type Salvage } from './stored-file';
 import { toastShown, viewSlice } from './view';
 
-const reducer = combineSlices(
+const slices = combineSlices(
   settingsSlice,
   selectionsSlice,
   comparisonSlice,
@@ -17,7 +17,7 @@ const reducer = combineSlices(
   LISTS.recents,
   viewSlice,
 );
-export type AppState = ReturnType<typeof reducer>;
+export type AppState = ReturnType<typeof slices>;
 
 type FileName = Exclude<keyof AppState, 'view'>;
 const FILES: { [Name in FileName]: Salvage<AppState[Name]> } = {
@@ -32,36 +32,47 @@ const FILES: { [Name in FileName]: Salvage<AppState[Name]> } = {
 // A spinning wheel changes the selection every frame; it is saved once it rests.
 const SAVE_DELAY_MS: Partial<Record<FileName, number>> = { selections: 200 };
 
-/** Loading is synchronous, so nothing can be written before it ends. */
-export function createStore(storage: Storage) {
-  const files = (Object.keys(FILES) as FileName[]).map((name) => ({
-    name,
-    ...loadFile<unknown>(storage, name, FILES[name]),
-  }));
-  const store = configureStore({
+const fileLoaded = createAction<Partial<Record<FileName, unknown>>>('fileLoaded');
+
+const reducer = (state: AppState | undefined, action: UnknownAction) =>
+  slices(fileLoaded.match(action) ? ({ ...state, ...action.payload } as AppState) : state, action);
+
+const emptyStore = () =>
+  configureStore({
     reducer,
-    preloadedState: Object.fromEntries(files.map(({ name, state }) => [name, state])),
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
   });
+export type AppStore = ReturnType<typeof emptyStore>;
 
-  for (const { name, canWrite } of files) {
-    let seen = store.getState()[name];
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let isFailing = false;
-    const save = () => {
-      const wasFailing = isFailing;
-      isFailing = !(canWrite && saveFile(storage, name, seen));
-      if (isFailing && !wasFailing) store.dispatch(toastShown("Couldn't save"));
-    };
-    store.subscribe(() => {
-      if (store.getState()[name] === seen) return;
-      seen = store.getState()[name];
-      clearTimeout(timer);
-      if (SAVE_DELAY_MS[name]) timer = setTimeout(save, SAVE_DELAY_MS[name]);
-      else save();
-    });
+/** Loads one slice from its file, then saves each change. */
+function keepInFile(store: AppStore, storage: Storage, name: FileName): void {
+  let file: ReturnType<typeof loadFile>;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isFailing = false;
+  function load() {
+    file = loadFile<unknown>(storage, name, FILES[name]);
+    store.dispatch(fileLoaded({ [name]: file.state }));
   }
-  return store;
+  function save() {
+    const wasFailing = isFailing;
+    isFailing = !(file.canWrite && saveFile(storage, name, file.state));
+    if (isFailing && !wasFailing) store.dispatch(toastShown("Couldn't save"));
+  }
+
+  load();
+  storage.watch?.(name, load);
+  store.subscribe(() => {
+    if (store.getState()[name] === file.state) return;
+    file.state = store.getState()[name];
+    clearTimeout(timer);
+    if (SAVE_DELAY_MS[name]) timer = setTimeout(save, SAVE_DELAY_MS[name]);
+    else save();
+  });
 }
 
-export type AppStore = ReturnType<typeof createStore>;
+/** Loading is synchronous, so nothing can be changed before it ends. */
+export function createStore(storage: Storage): AppStore {
+  const store = emptyStore();
+  for (const name of Object.keys(FILES) as FileName[]) keepInFile(store, storage, name);
+  return store;
+}

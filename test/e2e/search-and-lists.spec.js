@@ -102,6 +102,17 @@ test('a mouse swipe deletes without opening; Clear all can be undone; titles fol
   await expect(title(page)).toContainText('DN 100 STD');
 });
 
+test('two tabs do not lose each other’s favorites', async ({ page, context }) => {
+  const other = await context.newPage();
+  await page.goto('/pipe?nps=2');
+  await expect(figure(page, 'wall')).toBeVisible();
+  await other.goto('/pipe?nps=4');
+  await press(other, 'Add to favorites');
+  await press(page, 'Add to favorites');
+  await other.goto('/favorites');
+  await expect(byId(other, 'list-item')).toHaveCount(2);
+});
+
 test('a favorite that names no item says so', async ({ page }) => {
   await store(page, 'favorites', [entry(7)]);
   await page.goto('/favorites');

@@ -24,6 +24,9 @@ test.each(['15 7/8', '15.875', `1' 3-7/8"`, '403 mm'])('%s with 12 bolts on rais
   expect(identify(clues).filter(({ flange }) => flange.bolt_count !== 12)).toEqual([]);
 });
 
+test('among equals, the everyday steel valve comes first', () =>
+  expect(found({ length: 15.875 })[0]).toBe('gate wedge 300 RF 6'));
+
 test('the window is the tolerance plus 1/16', () => {
   const gate = { type: 'gate', ends: 'RF', flangeOd: 12.5 };
   expect(found({ ...gate, length: 16 })).toContain('gate wedge 300 RF 6');

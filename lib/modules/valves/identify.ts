@@ -1,3 +1,4 @@
+import { isIronClass } from '@/lib/catalog/axes';
 import { pipeSize } from '@/lib/data/pipe';
 import { table } from '@/lib/data/table';
 import { findFlange, type Flange } from '@/lib/flange-joint/flange';
@@ -33,7 +34,9 @@ function fits({ valve, flange, off }: Match, { type, ends, boltCount, flangeOd }
 }
 
 const rarity = ({ valve }: Match) =>
-  (DEFAULT_PATTERNS.includes(valve.pattern) ? 0 : 2) + Number(valve.ends !== 'RF');
+  (DEFAULT_PATTERNS.includes(valve.pattern) ? 0 : 2) +
+  Number(valve.ends !== 'RF') +
+  (isIronClass(valve.class) ? 4 : 0);
 
 /** The valves that fit, closest first, and among equals the everyday ones first. */
 export function identify(clues: Clues): Match[] {
@@ -50,7 +53,7 @@ export function identify(clues: Clues): Match[] {
     .sort((a, b) => a.off - b.off || rarity(a) - rarity(b));
 }
 
-type Check = { ask: string; finding(match: Match, notation: Notation): string };
+type Check = { ask: string; isMeasurement?: boolean; finding(match: Match, notation: Notation): string };
 
 const measured = (figure: number | undefined, notation: Notation) =>
   figure === undefined ? 'no flange' : formatReading(inches(figure), notation);
@@ -59,11 +62,17 @@ const measured = (figure: number | undefined, notation: Notation) =>
 const CHECKS: Check[] = [
   {
     ask: 'Count the bolts in one flange',
+    isMeasurement: true,
     finding: ({ flange }) => String(flange?.bolt_count ?? 'no flange'),
   },
-  { ask: 'Measure the flange OD', finding: ({ flange }, notation) => measured(flange?.od, notation) },
+  {
+    ask: 'Measure the flange OD',
+    isMeasurement: true,
+    finding: ({ flange }, notation) => measured(flange?.od, notation),
+  },
   {
     ask: 'Measure the pipe OD',
+    isMeasurement: true,
     finding: ({ valve }, notation) => measured(pipeSize(valve.nps).od, notation),
   },
   { ask: 'Look at the ends', finding: ({ valve }) => valve.ends },
@@ -71,22 +80,27 @@ const CHECKS: Check[] = [
   { ask: 'Read the class marked on the body', finding: ({ valve }) => valve.class },
 ];
 
-/** Up to two checks that tell the matches apart, each the one that splits what is left most finely. */
+const MOST_CHECKS = 3;
+
+const numbersFirst = (a: string, b: string) =>
+  (parseFloat(a) || Number.MAX_VALUE) - (parseFloat(b) || Number.MAX_VALUE);
+
+/** A few checks that tell the matches apart, each the one that splits what is left most finely. */
 export function furtherChecks(matches: Match[], notation: Notation): string[] {
   const advice: string[] = [];
   let labels = matches.map(() => '');
-  while (advice.length < 2) {
-    const tried = CHECKS.map(({ ask, finding }) => {
+  while (advice.length < MOST_CHECKS) {
+    const tried = CHECKS.map(({ ask, isMeasurement, finding }) => {
       const findings = matches.map((match) => finding(match, notation));
       const next = findings.map((found, index) => `${labels[index]}|${found}`);
-      return { ask, findings, next, groups: new Set(next).size };
+      return { ask, isMeasurement, findings, next, groups: new Set(next).size };
     });
     // A measurement comes first while one still helps.
     const helpful = tried.filter(({ groups }) => groups > new Set(labels).size);
-    const measurements = advice.length === 0 ? helpful.filter((check) => tried.indexOf(check) < 3) : [];
+    const measurements = advice.length === 0 ? helpful.filter(({ isMeasurement }) => isMeasurement) : [];
     const [best] = (measurements.length > 0 ? measurements : helpful).sort((a, b) => b.groups - a.groups);
     if (!best) break;
-    advice.push(`${best.ask}: ${[...new Set(best.findings)].join(', ')}.`);
+    advice.push(`${best.ask}: ${[...new Set(best.findings)].sort(numbersFirst).join(', ')}.`);
     labels = best.next;
   }
   return advice;

@@ -58,7 +58,8 @@ export const toleranceValue = (valve: Valve) =>
   value(
     'tolerance',
     'Tolerance',
-    { ...inches(toleranceOf(valve)), prefix: '±' },
+    // As printed, so that 1/32 stays 0.03 and is not rounded up to 1/16.
+    { ...inches(Math.floor(toleranceOf(valve) * 100) / 100), prefix: '±' },
     cited('B16.10', { status: 'recalled', sources: 'memory' }),
     { note: 'On the length; recalled' },
   );
