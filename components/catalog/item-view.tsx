@@ -17,6 +17,7 @@ import { PipeLengthSheet } from './pipe-length-sheet';
 import { ValueRows } from './value-row';
 
 const LEAST_DRAWING_HEIGHT = 244;
+const FOUR_WHEELS_WIDTH = 312;
 const MAIN_FIGURE_HEIGHT = 62;
 /** The wheels, one row of segments and the actions. */
 const CONTROLS_HEIGHT = 278;
@@ -26,7 +27,9 @@ const TABLE_ABOVE_DRAWINGS = 200;
 function usePanes() {
   const { width, height, column, isLandscape } = useRoom();
   const least = LEAST_DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, 1), 1.6);
-  const drawingWidth = isLandscape ? Math.round(width / 2) : column;
+  const drawingWidth = isLandscape
+    ? Math.round(Math.min(width / 2, Math.max(width - FOUR_WHEELS_WIDTH, width * 0.4)))
+    : column;
   const spare = height - MAIN_FIGURE_HEIGHT - (isLandscape ? 0 : CONTROLS_HEIGHT);
   const drawingHeight = Math.round(Math.max(least, Math.min(spare, drawingWidth * 0.95)));
   const tableInView = isLandscape ? height - CONTROLS_HEIGHT : spare - drawingHeight;

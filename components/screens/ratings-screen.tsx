@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Confidence } from '@/components/catalog/confidence';
 import { Beside } from '@/components/ui/beside';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Wheel } from '@/components/ui/wheel';
 import { useUnit } from '@/hooks/use-display';
+import { useLinkedState } from '@/hooks/use-linked-state';
 import {
   noRatingsReason,
   RATED_MATERIALS,
@@ -21,11 +21,13 @@ import {
 import { STANDARDS } from '@/lib/data/standards';
 import { formatReading } from '@/lib/units/reading';
 
+const paramsOf = (pressureClass: string) => ({ class: pressureClass });
+
 export function RatingsScreen() {
   const styles = useRowStyles();
   const unit = useUnit();
   const linkedClass = String(useLocalSearchParams().class ?? '150');
-  const [pressureClass, setClass] = useState(linkedClass);
+  const [pressureClass, setClass] = useLinkedState(linkedClass, paramsOf);
   const values = ratingValues(pressureClass, unit);
   const classes = [...new Set([...ratedClasses(), linkedClass])].map((id) => ({ id, label: id }));
   return (

@@ -1,16 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { BoltRing } from '@/components/catalog/bolt-ring';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { Wheel } from '@/components/ui/wheel';
+import { useLinkedState } from '@/hooks/use-linked-state';
 import { boltCounts, tighteningSequence } from '@/lib/bolt-up/sequence';
 import { NoSuchPage } from './dead-ends';
 
+const paramsOf = (bolts: string) => ({ bolts });
+
 export function SequenceScreen() {
   const { bolts = '8' } = useLocalSearchParams();
-  const [count, setCount] = useState(String(bolts));
+  const [count, setCount] = useLinkedState(String(bolts), paramsOf);
   const sequence = tighteningSequence(count);
   if (!sequence) return <NoSuchPage />;
   return (

@@ -76,7 +76,8 @@ export function answerFrom(best: Kind[], query: Query, sizeLabel: SizeLabel): An
   if (second) {
     const narrowed =
       second.nps === first?.nps ? kinds : having(kinds, 'nps2', isNamed || query.schedule !== undefined);
-    (narrowed ? understood : ignored).push(`× ${sizeWords(second, sizeLabel)}`);
+    if (narrowed) understood[0] += ` × ${sizeWords(second, sizeLabel)}`;
+    else ignored.push(sizeWords(second, sizeLabel));
     kinds = narrowed ?? kinds;
     filter.nps2 = second.nps;
     exists &&= !narrowed || second.nps !== undefined;

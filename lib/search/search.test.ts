@@ -102,6 +102,7 @@ test('it says what it understood, what it ignored and what is not offered', () =
     understood: ['DN 150', 'elbow'],
     ignored: ['Schedule 40'],
   });
+  expect(search('6x8 red', 'NPS').understood).toEqual(['NPS 8 × NPS 6', 'reducing']);
   expect(search('NPS 7', 'NPS').message).toMatch(/^NPS 7 is not offered/);
   expect(search('6 '.repeat(5000), 'NPS')).toMatchObject({
     hits: [],

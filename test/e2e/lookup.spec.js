@@ -185,6 +185,21 @@ for (const link of [
     await expect(title(page)).toHaveText('Pipe Fitting Reference');
   });
 
+for (const [first, second, words] of [
+  ['/flanges?nps=6&class=150', '/flanges?nps=8&class=300', '8" Class 300'],
+  ['/ratings?class=150', '/ratings?class=300', '740 psig'],
+  ['/sequence?bolts=8', '/sequence?bolts=68', 'Cross pattern, 68 bolts'],
+])
+  test(`${second} replaces what an open screen shows`, async ({ page }) => {
+    await page.goto(first);
+    await expect(title(page)).toBeVisible();
+    await page.evaluate((link) => {
+      history.pushState(null, '', link);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, second);
+    await expect(page.getByText(words).filter({ visible: true })).toBeVisible();
+  });
+
 test('corrupt stored files give the defaults', async ({ page }) => {
   await page.addInitScript(() => {
     for (const name of ['settings', 'selections', 'comparison'])

@@ -22,7 +22,7 @@ test('the maker’s socket bottom lies just within the standard’s maximum', ()
   ).toEqual([]);
 });
 
-test('every row is offered on a 24 in run', () => {
+test('every row is offered on a large run', () => {
   const link = (row) =>
     `/olets?nps=24&nps2=${row.nps_branch}&type=${row.olet_type}&${row.olet_type === 'weld' ? 'schedule' : 'class'}=${row.rating}`;
   const onLargestRun = (row) =>
