@@ -9,7 +9,7 @@ import { comparisonAt } from '@/lib/modules/pipe/comparison';
 import { comparisonChanged } from '@/lib/store/comparison';
 import type { AppStore } from '@/lib/store/store';
 import { toastShown } from '@/lib/store/view';
-import { sizeNumber } from '@/lib/units/size';
+import { sizePhrase } from '@/lib/units/size';
 import { useAppSelector, useAppStore } from './use-store';
 
 function moveToSize(store: AppStore, nps: string, schedules: string[], added?: string): void {
@@ -17,7 +17,7 @@ function moveToSize(store: AppStore, nps: string, schedules: string[], added?: s
   store.dispatch(comparisonChanged(comparison));
   if (dropped.length === 0) return;
   const { sizeLabel } = store.getState().settings;
-  const size = `${sizeLabel} ${sizeNumber(nps, sizeLabel)}`;
+  const size = sizePhrase(nps, sizeLabel);
   store.dispatch(toastShown(`${dropped.map(scheduleText).join(', ')} not offered at ${size} — dropped`));
 }
 

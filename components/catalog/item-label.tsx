@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
 import { useSizeLabel } from '@/hooks/use-display';
-import { readSavedLink } from '@/lib/catalog/saved-link';
 import { itemTitle } from '@/lib/catalog/title';
 import type { Catalog, Choice } from '@/lib/catalog/types';
 import { MISSING_NOTES } from '@/lib/units/reading';
@@ -21,11 +20,6 @@ export function ItemLabel({ catalog, choice, isGap }: { catalog: Catalog; choice
       </View>
     </>
   );
-}
-
-export function SavedItemLabel({ link }: { link: string }) {
-  const saved = readSavedLink(link);
-  return saved ? <ItemLabel {...saved} /> : <Text>Unknown item</Text>;
 }
 
 export const useItemRowStyles = themedStyles(({ colors }) => ({

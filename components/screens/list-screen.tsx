@@ -3,13 +3,14 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SavedItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
+import { ItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
 import { EMPTY_LIST } from '@/components/catalog/list-strip';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { useColumnStyle } from '@/components/ui/column';
 import { Message } from '@/components/ui/message';
 import { Screen } from '@/components/ui/screen';
 import { SwipeRow } from '@/components/ui/swipe-row';
+import { Text } from '@/components/ui/text';
 import { useSizeLabel } from '@/hooks/use-display';
 import { useAddRecent, useEditableList } from '@/hooks/use-lists';
 import { readSavedLink } from '@/lib/catalog/saved-link';
@@ -32,7 +33,7 @@ const Row = memo(function Row({ entry, remove }: { entry: ListEntry; remove(entr
       onOpen={open}
       onDelete={() => remove([entry])}
     >
-      <SavedItemLabel link={entry.itemKey} />
+      {saved ? <ItemLabel {...saved} /> : <Text>Unknown item</Text>}
     </SwipeRow>
   );
 });

@@ -1,4 +1,4 @@
-import { npsValue, sizeNumber, type SizeLabel } from '@/lib/units/size';
+import { npsValue, sizeNumber, sizePhrase, type SizeLabel } from '@/lib/units/size';
 import type { Axis, Option } from './types';
 
 export const optionsOf = (labels: Record<string, string>): Option[] =>
@@ -75,6 +75,5 @@ export const scheduleText = (schedule: string) => (/^\d/.test(schedule) ? `Sched
 export function optionPhrase(of: Axis, value: string, sizeLabel: SizeLabel): string {
   if (of.kind === 'class') return `Class ${value}`;
   if (of.kind === 'schedule') return scheduleText(value);
-  const label = optionLabel(of, value, sizeLabel);
-  return of.kind === 'size' ? `${sizeLabel} ${label}` : label;
+  return of.kind === 'size' ? sizePhrase(value, sizeLabel) : optionLabel(of, value, sizeLabel);
 }

@@ -16,6 +16,9 @@ export const cited = (
   rule: status === 'derived' ? rule : undefined,
 });
 
+/** A figure that no opened table backs. */
+export const fromMemory = (standard: Standard) => cited(standard, { status: 'recalled', sources: 'memory' });
+
 /** A figure of ours. It is never cited to a standard, and is no firmer than its weakest input. */
 export function calculated(rule: string, ...inputs: Basis[]): Basis {
   const weakest = Math.max(0, ...inputs.map((input) => STATUSES.indexOf(input.status)));

@@ -1,3 +1,4 @@
+import { flipY } from './shapes';
 import type { Point } from './types';
 
 const BEVEL_SLOPE = Math.tan((37.5 * Math.PI) / 180);
@@ -10,6 +11,9 @@ export function weldBevel(outer: number, bore: number, end: number): Point[] {
     [rootFace, end],
   ];
 }
+
+/** The same bevel on an end that faces down, at height 0. */
+export const bottomWeldBevel = (outer: number, bore: number) => flipY(weldBevel(outer, bore, 0)).reverse();
 
 /** A tapered female thread from height `from` up to its mouth at `to`, as a half-section of the hole. */
 export function femaleThread(radius: number, from: number, to: number, depth: number): Point[] {

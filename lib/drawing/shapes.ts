@@ -38,6 +38,7 @@ export function arc(
 }
 
 export const flipX = (points: readonly Point[]) => points.map((point): Point => [-point[0], point[1]]);
+export const flipY = (points: readonly Point[]) => points.map((point): Point => [point[0], -point[1]]);
 
 /** Closes a half-section drawn right of the y axis into the whole part. */
 export const revolve = (half: readonly Point[]): Point[] => half.concat(flipX(half).reverse());

@@ -1,6 +1,6 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { findPipeWall } from '@/lib/data/pipe';
-import { sizeNumber, type SizeLabel } from '@/lib/units/size';
+import { sizePhrase, type SizeLabel } from '@/lib/units/size';
 import type { Hit, Kind } from './kinds';
 import type { Query } from './parse';
 import type { Size } from './sizes';
@@ -15,8 +15,7 @@ export type Answer = {
   message?: string;
 };
 
-const sizeWords = (size: Size, label: SizeLabel) =>
-  size.nps ? `${label} ${sizeNumber(size.nps, label)}` : size.typed;
+const sizeWords = (size: Size, label: SizeLabel) => (size.nps ? sizePhrase(size.nps, label) : size.typed);
 
 /** Narrows to the kinds that have an axis. Where the named part has none, the filter is ignored. */
 function having(kinds: Kind[], axisId: string, isNamed: boolean): Kind[] | undefined {

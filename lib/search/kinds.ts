@@ -2,7 +2,7 @@ import { preference } from '@/lib/catalog/axes';
 import type { Catalog, Item } from '@/lib/catalog/types';
 import { unlessDamaged } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
-import { once } from '@/lib/memoize';
+import { memoize, once } from '@/lib/memoize';
 
 export type Hit = { catalog: Catalog; item: Item };
 
@@ -31,19 +31,14 @@ function kindsOf(catalog: Catalog): Kind[] {
   });
   const kinds = [...groups].map(([signature, items]): Kind => {
     const bySize = once(() => groupBy(items, ({ choice }): string | undefined => choice.nps));
-    const sorted = new Map<string | undefined, Hit[]>();
     return {
       signature,
       sample: items[0]?.choice ?? {},
       catalog,
-      hitsAt(nps) {
-        let hits = sorted.get(nps);
-        if (hits) return hits;
+      hitsAt: memoize((nps: string | undefined) => {
         const ofSize = nps === undefined ? [...items] : (bySize().get(nps) ?? []);
-        hits = ofSize.sort((a, b) => by(numbers, a.choice, b.choice)).map((item) => ({ catalog, item }));
-        sorted.set(nps, hits);
-        return hits;
-      },
+        return ofSize.sort((a, b) => by(numbers, a.choice, b.choice)).map((item) => ({ catalog, item }));
+      }),
     };
   });
   return kinds.sort((a, b) => departures(a) - departures(b) || by(words, a.sample, b.sample));

@@ -35,7 +35,7 @@ export type Length = {
   decimals: number;
   /** Studs are bought in inches whatever the display unit. */
   staysInInches?: boolean;
-  prefix?: '±' | '+';
+  prefix?: '±';
 };
 export type Reading =
   | Length

@@ -10,6 +10,9 @@ export const npsValue = memoize(numberValue);
 export const sizeNumber = (nps: string, label: SizeLabel) =>
   label === 'DN' ? String(pipeSize(nps).dn) : nps;
 
+/** `NPS 6` or `DN 150`. */
+export const sizePhrase = (nps: string, label: SizeLabel) => `${label} ${sizeNumber(nps, label)}`;
+
 /** `8" × 6"` or `DN 200 × 150`. */
 export const sizeText = (sizes: string[], label: SizeLabel) =>
   label === 'DN'

@@ -1,7 +1,7 @@
 import { pipeSize, standardWall } from '@/lib/data/pipe';
 import type { Row } from '@/lib/data/schemas';
 import { required } from '@/lib/data/table';
-import { weldBevel } from '@/lib/drawing/pipe-ends';
+import { bottomWeldBevel, weldBevel } from '@/lib/drawing/pipe-ends';
 import {
   across,
   arc,
@@ -31,10 +31,7 @@ function tube(nps: string, extent: number) {
 type Tube = ReturnType<typeof tube>;
 
 const bevelAtTop = ({ outer, inner }: Tube, top: number) => weldBevel(outer, inner, top);
-const bevelAtBottom = (end: Tube) =>
-  bevelAtTop(end, 0)
-    .map(([x, y]): Point => [x, -y])
-    .reverse();
+const bevelAtBottom = ({ outer, inner }: Tube) => bottomWeldBevel(outer, inner);
 
 const section = (
   metal: Outline[],

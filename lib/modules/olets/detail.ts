@@ -1,11 +1,11 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail, Value } from '@/lib/catalog/types';
-import { cited, value } from '@/lib/catalog/value';
+import { cited, fromMemory, value } from '@/lib/catalog/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { required } from '@/lib/data/table';
 import { inches, NOT_TABULATED, plain } from '@/lib/units/reading';
-import { oletDrawing, type Olet } from './drawing';
+import { heightColumn, oletDrawing, type Olet } from './drawing';
 
 const CROTCH =
   'The crotch is the top of the run’s outside surface. No figure includes a root gap. Mark the hole from the fitting itself.';
@@ -38,8 +38,9 @@ function socketValues(row: Olet): Value[] {
   ];
 }
 
-function heightValues(row: Olet, isFullSize: boolean): Value[] {
-  const id = isFullSize ? 'height_full' : 'height';
+function heightValues(row: Olet, run: string): Value[] {
+  const id = heightColumn(row, run);
+  const isFullSize = id === 'height_full';
   const basis = cited('SP-97', row, isFullSize ? row.detail_status : row.status, 'the same as Schedule 160');
   const note =
     row.olet_type === 'threaded'
@@ -50,15 +51,12 @@ function heightValues(row: Olet, isFullSize: boolean): Value[] {
   const tolerance = { ...inches(required(row.height_tol)), prefix: '±' as const };
   return [
     value(id, 'Crotch to face', inches(required(row[id])), basis, { note }),
-    value('height_tol', 'Tolerance', tolerance, cited('SP-97', { status: 'recalled', sources: 'memory' })),
+    value('height_tol', 'Tolerance', tolerance, fromMemory('SP-97')),
   ];
 }
 
 export function oletDetail(row: Olet, run: string): Detail {
-  const heights =
-    row.olet_type === 'socket'
-      ? socketValues(row)
-      : heightValues(row, row.olet_type === 'weld' && run === row.nps_branch);
+  const heights = row.olet_type === 'socket' ? socketValues(row) : heightValues(row, run);
   const wallBasis = cited('SP-97', { status: 'single', sources: 'wilson' });
   const values = [
     ...heights,

@@ -58,10 +58,15 @@ function topOf(row: Olet, heightId: string, height: number, crotch: Point): Top 
   };
 }
 
+/** A weld outlet on a run of its own size has a height of its own. */
+export function heightColumn(row: Olet, run: string) {
+  if (row.olet_type === 'socket') return 'maker_height';
+  return row.olet_type === 'weld' && run === row.nps_branch ? 'height_full' : 'height';
+}
+
 /** The outlet in section on its run, which is seen from the side and cut short where it would dwarf the outlet. */
 export function oletDrawing(row: Olet, run: string): Drawing {
-  const isFullSize = row.olet_type === 'weld' && run === row.nps_branch;
-  const heightId = row.olet_type === 'socket' ? 'maker_height' : isFullSize ? 'height_full' : 'height';
+  const heightId = heightColumn(row, run);
   const height = required(row[heightId]);
   const branch = pipeSize(row.nps_branch).od / 2;
   const runOd = pipeSize(run).od;

@@ -1,6 +1,7 @@
 import { controlsFor } from '@/lib/catalog/select';
 import { findPipeWall } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
+import { groupBy } from '@/lib/group-by';
 import { CONVERTED_NOTE, formatReading, type Notation } from '@/lib/units/reading';
 import { pipe } from './catalog';
 import { pipeValues } from './values';
@@ -35,10 +36,10 @@ const COMPARED = [
 ] as const;
 
 export function comparisonTable({ nps, schedules }: Comparison, notation: Notation) {
-  const columns = schedules.map((schedule) => pipeValues(required(findPipeWall(nps, schedule))));
-  const citeOf = (index: number) => columns[index]?.wall.basis.cite;
-  const cites = [...new Set(schedules.map((_, index) => citeOf(index)))].map(
-    (cite) => `${cite} for ${schedules.filter((_, index) => citeOf(index) === cite).join(', ')}`,
+  const valuesOf = (schedule: string) => pipeValues(required(findPipeWall(nps, schedule)));
+  const columns = schedules.map((schedule) => ({ schedule, ...valuesOf(schedule) }));
+  const cites = [...groupBy(columns, ({ wall }) => wall.basis.cite)].map(
+    ([cite, cited]) => `${cite} for ${cited.map(({ schedule }) => schedule).join(', ')}`,
   );
   return {
     rows: COMPARED.map(([key, label]) => {

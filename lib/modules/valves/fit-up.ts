@@ -1,5 +1,5 @@
 import type { Assumptions, Basis, Section, Term, Value } from '@/lib/catalog/types';
-import { cited, sum, term } from '@/lib/catalog/value';
+import { fromMemory, sum, term } from '@/lib/catalog/value';
 import { lookup } from '@/lib/data/table';
 import { isIron, weldNeckLength, type Flange } from '@/lib/flange-joint/flange';
 import { ringGap } from '@/lib/flange-joint/ring-joint';
@@ -22,7 +22,7 @@ function ringGapFor(valve: SourcedValve, flange: Flange): Pick<Value, 'reading' 
   const fromFlange = ringGap(flange);
   const recalled = findValveRing(valve.class, valve.nps)?.gap;
   if (fromFlange.reading.kind !== 'missing' || recalled === undefined) return fromFlange;
-  return { reading: inches(recalled), basis: cited('B16.10', { status: 'recalled', sources: 'memory' }) };
+  return { reading: inches(recalled), basis: fromMemory('B16.10') };
 }
 
 /** What lies between the valve and its neighbor at each joint. */

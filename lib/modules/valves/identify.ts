@@ -88,15 +88,20 @@ const numbersFirst = (a: string, b: string) =>
 /** A few checks that tell the matches apart, each the one that splits what is left most finely. */
 export function furtherChecks(matches: Match[], notation: Notation): string[] {
   const advice: string[] = [];
+  const checks = CHECKS.map(({ ask, isMeasurement, finding }) => ({
+    ask,
+    isMeasurement,
+    findings: matches.map((match) => finding(match, notation)),
+  }));
   let labels = matches.map(() => '');
   while (advice.length < MOST_CHECKS) {
-    const tried = CHECKS.map(({ ask, isMeasurement, finding }) => {
-      const findings = matches.map((match) => finding(match, notation));
-      const next = findings.map((found, index) => `${labels[index]}|${found}`);
-      return { ask, isMeasurement, findings, next, groups: new Set(next).size };
+    const tried = checks.map((check) => {
+      const next = check.findings.map((found, index) => `${labels[index]}|${found}`);
+      return { ...check, next, groups: new Set(next).size };
     });
+    const groupsSoFar = new Set(labels).size;
+    const helpful = tried.filter(({ groups }) => groups > groupsSoFar);
     // A measurement comes first while one still helps.
-    const helpful = tried.filter(({ groups }) => groups > new Set(labels).size);
     const measurements = advice.length === 0 ? helpful.filter(({ isMeasurement }) => isMeasurement) : [];
     const [best] = (measurements.length > 0 ? measurements : helpful).sort((a, b) => b.groups - a.groups);
     if (!best) break;

@@ -1,5 +1,5 @@
 import type { Basis, Grid, Value } from '@/lib/catalog/types';
-import { cited, value } from '@/lib/catalog/value';
+import { cited, fromMemory, value } from '@/lib/catalog/value';
 import { table } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';
@@ -60,7 +60,7 @@ export const toleranceValue = (valve: Valve) =>
     'Tolerance',
     // As printed, so that 1/32 stays 0.03 and is not rounded up to 1/16.
     { ...inches(Math.floor(toleranceOf(valve) * 100) / 100), prefix: '±' },
-    cited('B16.10', { status: 'recalled', sources: 'memory' }),
+    fromMemory('B16.10'),
     { note: 'On the length; recalled' },
   );
 

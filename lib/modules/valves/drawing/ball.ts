@@ -1,4 +1,4 @@
-import { arc, bothSides, circle, flipX, line, polar, rect, revolve, shape } from '@/lib/drawing/shapes';
+import { arc, bothSides, circle, flipY, line, polar, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
 import type { Body, Frame } from './frame';
 
@@ -46,8 +46,8 @@ export function ballValve(frame: Frame, isReducedPort: boolean): Body {
     [reach, bore],
     [faceX + wall * 0.4, port],
   ];
-  const passage = [...upperPassage, ...flipX(upperPassage).reverse()];
-  const mirrored = (points: readonly Point[]) => [points, points.map(([x, y]): Point => [x, -y])];
+  const passage = revolve(upperPassage);
+  const mirrored = (points: readonly Point[]) => [points, flipY(points)];
   const jointX = shoulder * 0.72;
   return {
     reach,

@@ -1,4 +1,4 @@
-import { weldBevel } from '@/lib/drawing/pipe-ends';
+import { bottomWeldBevel } from '@/lib/drawing/pipe-ends';
 import { bothSides, circle, placed, placedShapes, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
 import { isIron } from '@/lib/flange-joint/flange';
@@ -12,8 +12,7 @@ const atPorts = (frame: Frame, points: readonly Point[]) =>
 /** A flange plate or a weld bevel, from the axis out and back to the neck. */
 function jointProfile({ face, rim, endLength, port, wall }: Frame): Point[] {
   if (face) return [...face.points, [rim, face.height], [rim, endLength], [port + wall, endLength]];
-  const bevel = weldBevel(port + wall, port, 0).map(([x, y]): Point => [x, -y]);
-  return [...bevel.reverse(), [port + wall, endLength]];
+  return [...bottomWeldBevel(port + wall, port), [port + wall, endLength]];
 }
 
 function boltHoles({ flange, face, endLength }: Frame) {
@@ -70,7 +69,7 @@ export function neighbors(frame: Frame): Shape[] {
   return frame.ports.flatMap(({ at, turn }) => placedShapes(placedShapes(shapes, 180, [0, -gap]), turn, at));
 }
 
-/** An arrow along the inlet's axis, with its tip at `tip` in the inlet's own frame. */
+/** An arrow along the inlet's axis, set just short of (x, y) in the inlet's own frame. */
 export function flowArrow({ ports: [inlet], size }: Frame, [x, y]: Point): Shape[] {
   const unit = size * 0.11;
   const arrow = revolve([
