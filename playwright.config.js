@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/programs');
 
-const PORT = 8090;
+const PORT = Number(process.env.PORT ?? 8090);
 
 module.exports = defineConfig({
   testDir: 'test/e2e',

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { amountText } from '@/lib/calculator/entry';
-import { displayOf } from '@/lib/calculator/keypad';
+import { amountText } from '@/lib/tools/calculator/entry';
+import { displayOf } from '@/lib/tools/calculator/keypad';
 import { keyPressed } from '@/lib/store/calculator';
 import { fixed, MM_PER_INCH } from '@/lib/units/numbers';
 import { useAppDispatch, useAppSelector } from './use-store';

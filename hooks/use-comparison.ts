@@ -5,7 +5,7 @@ import { findItem } from '@/lib/catalog/links';
 import type { Choice } from '@/lib/catalog/types';
 import { findPipeSize } from '@/lib/data/pipe';
 import { pipe } from '@/lib/modules/pipe/catalog';
-import { comparisonAt } from '@/lib/modules/pipe/comparison';
+import { comparisonAt } from '@/lib/tools/compare/comparison';
 import { comparisonChanged } from '@/lib/store/comparison';
 import type { AppStore } from '@/lib/store/store';
 import { toastShown } from '@/lib/store/view';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { furtherChecks, identify } from '@/lib/modules/valves/identify';
-import { BLANK_FORM, readForm, type Form } from '@/lib/modules/valves/identify-form';
+import { furtherChecks, identify } from '@/lib/tools/identify/identify';
+import { BLANK_FORM, readForm, type Form } from '@/lib/tools/identify/identify-form';
 import { useNotation, useUnit } from './use-display';
 
 export function useIdentify() {

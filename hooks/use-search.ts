@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { CATALOGS } from '@/lib/catalog/registry';
+import { CATALOGS } from '@/lib/modules/registry';
 import { once } from '@/lib/memoize';
 import { createSearch, LONGEST_QUERY } from '@/lib/search/search';
 import { useSizeLabel } from './use-display';

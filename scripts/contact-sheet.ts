@@ -2,10 +2,10 @@
 // Paints items side by side at phone size. After # comes the title of a section with its own drawing.
 import fs from 'node:fs';
 import { findItem, splitLink } from '@/lib/catalog/links';
-import { findCatalog } from '@/lib/catalog/registry';
-import { sceneOf } from '@/lib/catalog/scene';
+import { findCatalog } from '@/lib/modules/registry';
+import { sceneOf } from '@/lib/figures/captions';
 import { itemTitle } from '@/lib/catalog/title';
-import { allValues } from '@/lib/catalog/value';
+import { allValues } from '@/lib/figures/value';
 import { createPainter } from '@/lib/device/painter';
 import { LIGHT } from '@/lib/theme/palette';
 import { headlessSkia } from './headless-skia';

@@ -1,7 +1,7 @@
 // Paints the module pictures, the app icon and the splash from the app's own drawings, into assets/.
 import fs from 'node:fs';
 import { findItem, splitLink } from '@/lib/catalog/links';
-import { findCatalog } from '@/lib/catalog/registry';
+import { findCatalog } from '@/lib/modules/registry';
 import { createPainter } from '@/lib/device/painter';
 import { layOut } from '@/lib/drawing/layout';
 import { DARK, LIGHT } from '@/lib/theme/palette';

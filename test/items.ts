@@ -1,6 +1,6 @@
 import { findItem, splitLink } from '@/lib/catalog/links';
-import { findCatalog } from '@/lib/catalog/registry';
-import { allValues } from '@/lib/catalog/value';
+import { findCatalog } from '@/lib/modules/registry';
+import { allValues } from '@/lib/figures/value';
 import { formatReading } from '@/lib/units/reading';
 
 export function itemAt(link) {

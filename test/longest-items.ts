@@ -1,6 +1,6 @@
 // Prints the link of each module's fullest datasheet, for the browser tests.
 import { itemLink } from '@/lib/catalog/links';
-import { CATALOGS } from '@/lib/catalog/registry';
+import { CATALOGS } from '@/lib/modules/registry';
 import { buildDatasheet } from '@/lib/datasheet/datasheet';
 
 const press = { measure: () => 1, pngBase64: () => '' };

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Controls } from '@/components/catalog/controls';
+import { Controls } from '@/components/item/controls';
 import { Beside } from '@/components/ui/beside';
 import { Button, ButtonRow, IconButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
@@ -12,7 +12,7 @@ import { useNotation, useSizeLabel } from '@/hooks/use-display';
 import { scheduleText } from '@/lib/catalog/axes';
 import { controlsFor } from '@/lib/catalog/select';
 import { pipe } from '@/lib/modules/pipe/catalog';
-import { comparisonTable, FEWEST_COMPARED, MOST_COMPARED, schedulesAt } from '@/lib/modules/pipe/comparison';
+import { comparisonTable, FEWEST_COMPARED, MOST_COMPARED, schedulesAt } from '@/lib/tools/compare/comparison';
 import { sizeText } from '@/lib/units/size';
 import { NoSuchItem } from './dead-ends';
 

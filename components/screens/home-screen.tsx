@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
-import { ListStrip } from '@/components/catalog/list-strip';
-import { ModuleGrid } from '@/components/catalog/module-grid';
+import { ListStrip } from '@/components/lists/list-strip';
+import { ModuleGrid } from '@/components/lists/module-grid';
 import { BarButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { ItemButtons } from '@/components/catalog/item-buttons';
-import { ItemView } from '@/components/catalog/item-view';
+import { ItemButtons } from '@/components/item/item-buttons';
+import { ItemView } from '@/components/item/item-view';
 import { Screen } from '@/components/ui/screen';
 import { useAssumptions, useSizeLabel } from '@/hooks/use-display';
 import { useSelection } from '@/hooks/use-selection';
-import { findCatalog } from '@/lib/catalog/registry';
+import { findCatalog } from '@/lib/modules/registry';
 import { capitalized, sizeAndRating } from '@/lib/catalog/title';
 import type { Catalog } from '@/lib/catalog/types';
 import { NoSuchItem, NoSuchPage } from './dead-ends';

@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 test('Home builds no item list, even with a favorite to title', async () => {
-  const { CATALOGS } = jest.requireActual('@/lib/catalog/registry');
+  const { CATALOGS } = jest.requireActual('@/lib/modules/registry');
   const lists = CATALOGS.map((catalog) => jest.spyOn(catalog, 'items'));
   const data = [{ itemKey: '/olets?nps=8&nps2=2&type=weld&schedule=STD', at: '' }];
   new File(Paths.document, 'favorites.json').writeSync(JSON.stringify({ version: 1, data }));

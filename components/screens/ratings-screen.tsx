@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { Confidence } from '@/components/catalog/confidence';
+import { Confidence } from '@/components/figures/confidence';
 import { Beside } from '@/components/ui/beside';
 import { Column } from '@/components/ui/column';
 import { Group, useRowStyles } from '@/components/ui/group';
@@ -17,7 +17,7 @@ import {
   ratedClasses,
   ratingNotes,
   ratingValues,
-} from '@/lib/bolt-up/ratings';
+} from '@/lib/tools/ratings/ratings';
 import { STANDARDS } from '@/lib/data/standards';
 import { formatReading } from '@/lib/units/reading';
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { ItemLabel, useItemRowStyles } from '@/components/catalog/item-label';
+import { ItemLabel, useItemRowStyles } from '@/components/lists/item-label';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Field } from '@/components/ui/field';

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { BoltRing } from '@/components/catalog/bolt-ring';
+import { BoltRing } from '@/components/tools/bolt-ring';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { Wheel } from '@/components/ui/wheel';
 import { useLinkedState } from '@/hooks/use-linked-state';
-import { boltCounts, tighteningSequence } from '@/lib/bolt-up/sequence';
+import { boltCounts, tighteningSequence } from '@/lib/tools/bolt-up/sequence';
 import { NoSuchPage } from './dead-ends';
 
 const paramsOf = (bolts: string) => ({ bolts });

@@ -3,7 +3,7 @@ import { required } from '@/lib/data/table';
 import type { Drawing } from '@/lib/drawing/types';
 import { inches } from '@/lib/units/reading';
 import type { Basis, Detail, Value } from './types';
-import { cited, value } from './value';
+import { cited, value } from '@/lib/figures/value';
 
 export type Column = Pick<Value, 'label' | 'caption' | 'note'> & { decimals?: number; basis?: Basis };
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { itemAt } from '@/test/items';
 import { findItem, itemLink, splitLink } from './links';
-import { CATALOGS, findCatalog } from './registry';
+import { CATALOGS, findCatalog } from '@/lib/modules/registry';
 import { controlsFor, fallbackMessage, turn } from './select';
 import { itemTitle } from './title';
 

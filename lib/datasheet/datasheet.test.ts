@@ -1,4 +1,4 @@
-import { CATALOGS } from '@/lib/catalog/registry';
+import { CATALOGS } from '@/lib/modules/registry';
 import { itemTitle } from '@/lib/catalog/title';
 import { itemAt } from '@/test/items';
 import { buildDatasheet, fileNameOf } from './datasheet';

@@ -1,8 +1,8 @@
 import escape from 'escape-html';
-import { sceneOf, spokenCaptions } from '@/lib/catalog/scene';
+import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
 import type { Detail, Grid, Section, Value } from '@/lib/catalog/types';
-import { allValues } from '@/lib/catalog/value';
-import { confidenceOf, isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/catalog/wording';
+import { allValues } from '@/lib/figures/value';
+import { confidenceOf, isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/figures/wording';
 import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
 import { DATA_VERSION } from '@/lib/data/table';
 import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';

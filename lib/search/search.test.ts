@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import * as fc from 'fast-check';
 import { CLASSES } from '@/lib/catalog/axes';
 import { itemLink } from '@/lib/catalog/links';
-import { CATALOGS } from '@/lib/catalog/registry';
+import { CATALOGS } from '@/lib/modules/registry';
 import { itemTitle } from '@/lib/catalog/title';
 import { table } from '@/lib/data/table';
 import samples from '@/test/fixtures/search-queries.json';

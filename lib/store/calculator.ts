@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { MOST_SIXTEENTHS } from '@/lib/calculator/evaluate';
-import { pressKey, STORED_KEY } from '@/lib/calculator/keypad';
+import { MOST_SIXTEENTHS } from '@/lib/tools/calculator/evaluate';
+import { pressKey, STORED_KEY } from '@/lib/tools/calculator/keypad';
 import { salvagedObject } from './stored-file';
 
 const isKeyList = (text: string) => text === '' || text.split(' ').every((key) => STORED_KEY.test(key));

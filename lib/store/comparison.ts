@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { MOST_COMPARED, type Comparison } from '@/lib/modules/pipe/comparison';
+import { MOST_COMPARED, type Comparison } from '@/lib/tools/compare/comparison';
 import { salvagedList, salvagedObject } from './stored-file';
 
 export const storedComparison = salvagedObject({

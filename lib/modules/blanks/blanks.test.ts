@@ -1,5 +1,5 @@
 import { table } from '@/lib/data/table';
-import { findFlange } from '@/lib/flange-joint/flange';
+import { findFlange } from '@/lib/parts/flange';
 import { figuresAt, itemAt } from '@/test/items';
 import { breaking, byClass, falling, figureColumns, near } from '@/test/rows';
 

@@ -1,7 +1,7 @@
 import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Catalog, Detail } from '@/lib/catalog/types';
-import { cited } from '@/lib/catalog/value';
+import { cited } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { table } from '@/lib/data/table';
 import { once } from '@/lib/memoize';

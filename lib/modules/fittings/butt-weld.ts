@@ -1,6 +1,6 @@
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail, Value } from '@/lib/catalog/types';
-import { calculated, cited, value } from '@/lib/catalog/value';
+import { calculated, cited, value } from '@/lib/figures/value';
 import { pipeSize } from '@/lib/data/pipe';
 import { inches, NOT_TABULATED } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';

@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '@/lib/catalog/wording';
+import { isUnconfirmed } from '@/lib/figures/wording';
 import { findPipeWall, pipeSize } from '@/lib/data/pipe';
 import { table } from '@/lib/data/table';
 import { npsValue } from '@/lib/units/size';

@@ -1,6 +1,6 @@
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail } from '@/lib/catalog/types';
-import { cited } from '@/lib/catalog/value';
+import { cited } from '@/lib/figures/value';
 import { forgedDrawing, type Forged } from './forged-drawing';
 
 const SOCKET_NOTE =

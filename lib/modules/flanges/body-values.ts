@@ -1,5 +1,5 @@
 import type { Value } from '@/lib/catalog/types';
-import { sum, term, value } from '@/lib/catalog/value';
+import { sum, term, value } from '@/lib/figures/value';
 import type { Row } from '@/lib/data/schemas';
 import {
   faceHeight,
@@ -14,7 +14,7 @@ import {
   type FlangeType,
   type IronFlange,
   type SteelFlange,
-} from '@/lib/flange-joint/flange';
+} from '@/lib/parts/flange';
 import { inches, inchesOrGap, NOT_IN_APP, NOT_TABULATED } from '@/lib/units/reading';
 
 type Body = { main: Value; values: Value[] };

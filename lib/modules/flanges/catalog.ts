@@ -1,7 +1,7 @@
 import { classAxis, isIronClass, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import type { Catalog, Choice, Item } from '@/lib/catalog/types';
 import { table } from '@/lib/data/table';
-import { isIron, isLarge, type Facing, type Flange, type FlangeType } from '@/lib/flange-joint/flange';
+import { isIron, isLarge, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
 import { once } from '@/lib/memoize';
 import { flangeDetail } from './detail';
 

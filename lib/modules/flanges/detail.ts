@@ -1,6 +1,6 @@
 import { href } from '@/lib/catalog/links';
 import type { Choice, Detail, Section } from '@/lib/catalog/types';
-import { boltingValues } from '@/lib/flange-joint/bolting';
+import { boltingValues } from '@/lib/parts/bolting';
 import {
   borrowedDimensions,
   drillingValues,
@@ -10,8 +10,8 @@ import {
   type Facing,
   type Flange,
   type FlangeType,
-} from '@/lib/flange-joint/flange';
-import { grooveValues } from '@/lib/flange-joint/ring-joint';
+} from '@/lib/parts/flange';
+import { grooveValues } from '@/lib/parts/ring-joint';
 import { bodyValues } from './body-values';
 import { flangeFace, flangeSection } from './drawing';
 import { flangeWeight } from './weight';

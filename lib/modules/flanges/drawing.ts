@@ -13,8 +13,8 @@ import {
   thinnest,
 } from '@/lib/drawing/shapes';
 import type { Drawing } from '@/lib/drawing/types';
-import { isIron, ringOf, type Facing, type Flange, type FlangeType } from '@/lib/flange-joint/flange';
-import { faceProfile } from '@/lib/flange-joint/ring-joint';
+import { isIron, ringOf, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
+import { faceProfile } from '@/lib/parts/ring-joint';
 import { drawnPipeBore, profileOf } from './profile';
 
 /** A section through the axis, standing on its gasket face. */

@@ -1,6 +1,6 @@
 import { pipeSize } from '@/lib/data/pipe';
 import { table } from '@/lib/data/table';
-import { findFlange } from '@/lib/flange-joint/flange';
+import { findFlange } from '@/lib/parts/flange';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, near } from '@/test/rows';
 import { flanges } from './catalog';

@@ -3,7 +3,7 @@ import { required } from '@/lib/data/table';
 import { femaleThread, threadCrests, weldBevel } from '@/lib/drawing/pipe-ends';
 import { across, arc, line } from '@/lib/drawing/shapes';
 import type { Dimension, Point } from '@/lib/drawing/types';
-import { isIron, isLarge, type Flange, type FlangeType } from '@/lib/flange-joint/flange';
+import { isIron, isLarge, type Flange, type FlangeType } from '@/lib/parts/flange';
 
 /** Heights run up from the gasket face. `hub` and `bore` are half-sections, from the bottom up. */
 type Profile = {

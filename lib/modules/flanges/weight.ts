@@ -1,7 +1,7 @@
 import type { Basis, Value } from '@/lib/catalog/types';
-import { value } from '@/lib/catalog/value';
+import { value } from '@/lib/figures/value';
 import { lookup, required } from '@/lib/data/table';
-import { isLarge, standardOf, type Facing, type Flange, type FlangeType } from '@/lib/flange-joint/flange';
+import { isLarge, standardOf, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
 import { quantity } from '@/lib/units/reading';
 
 const findWeight = lookup('flange-weights', (row) => [row.standard, row.class, row.nps, row.type]);

@@ -1,7 +1,7 @@
 import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
-import { cited, value } from '@/lib/catalog/value';
+import { cited, value } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { table } from '@/lib/data/table';
 import { once } from '@/lib/memoize';

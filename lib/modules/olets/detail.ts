@@ -1,7 +1,7 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail, Value } from '@/lib/catalog/types';
-import { cited, fromMemory, value } from '@/lib/catalog/value';
+import { cited, fromMemory, value } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { required } from '@/lib/data/table';
 import { inches, NOT_TABULATED, plain } from '@/lib/units/reading';

@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '@/lib/catalog/wording';
+import { isUnconfirmed } from '@/lib/figures/wording';
 import { table } from '@/lib/data/table';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, figureColumns } from '@/test/rows';

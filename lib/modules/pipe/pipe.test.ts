@@ -3,8 +3,8 @@ import { table } from '@/lib/data/table';
 import { formatReading } from '@/lib/units/reading';
 import { figuresAt, valuesAt } from '@/test/items';
 import { breaking, falling } from '@/test/rows';
-import { comparisonAt } from './comparison';
-import { lengthTotals } from './length-totals';
+import { comparisonAt } from '@/lib/tools/compare/comparison';
+import { lengthTotals } from '@/lib/tools/pipe-length/length-totals';
 
 const walls = table('pipe-walls');
 

@@ -1,4 +1,4 @@
-import { calculated, cited, value } from '@/lib/catalog/value';
+import { calculated, cited, value } from '@/lib/figures/value';
 import { pipeSize } from '@/lib/data/pipe';
 import type { Row } from '@/lib/data/schemas';
 import { inches, quantity } from '@/lib/units/reading';

@@ -9,7 +9,7 @@ import {
   outsideDiameter,
   type Facing,
   type Flange,
-} from '@/lib/flange-joint/flange';
+} from '@/lib/parts/flange';
 import { valveDrawing } from './drawing/views';
 import { fitUp } from './fit-up';
 import { kitFor } from './kit';

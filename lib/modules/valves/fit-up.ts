@@ -1,8 +1,8 @@
 import type { Assumptions, Basis, Section, Term, Value } from '@/lib/catalog/types';
-import { fromMemory, sum, term } from '@/lib/catalog/value';
+import { fromMemory, sum, term } from '@/lib/figures/value';
 import { lookup } from '@/lib/data/table';
-import { isIron, weldNeckLength, type Flange } from '@/lib/flange-joint/flange';
-import { ringGap } from '@/lib/flange-joint/ring-joint';
+import { isIron, weldNeckLength, type Flange } from '@/lib/parts/flange';
+import { ringGap } from '@/lib/parts/ring-joint';
 import { inches } from '@/lib/units/reading';
 import { numberValue } from '@/lib/units/typed-text';
 import { fitUpDrawing } from './drawing/views';

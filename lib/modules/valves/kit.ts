@@ -1,8 +1,8 @@
 import type { Section, Value } from '@/lib/catalog/types';
-import { calculated, value } from '@/lib/catalog/value';
-import { boltDiameter, fastenerName, studLength, wrenchSize } from '@/lib/flange-joint/bolting';
-import { flangeBasis, isIron, type Facing, type Flange } from '@/lib/flange-joint/flange';
-import { ringNumber } from '@/lib/flange-joint/ring-joint';
+import { calculated, value } from '@/lib/figures/value';
+import { boltDiameter, fastenerName, studLength, wrenchSize } from '@/lib/parts/bolting';
+import { flangeBasis, isIron, type Facing, type Flange } from '@/lib/parts/flange';
+import { ringNumber } from '@/lib/parts/ring-joint';
 import { NOT_IN_APP, plain } from '@/lib/units/reading';
 import { isWafer, type Valve } from './patterns';
 

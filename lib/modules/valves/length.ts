@@ -1,5 +1,5 @@
 import type { Basis, Grid, Value } from '@/lib/catalog/types';
-import { cited, fromMemory, value } from '@/lib/catalog/value';
+import { cited, fromMemory, value } from '@/lib/figures/value';
 import { table } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';

@@ -1,6 +1,6 @@
-import { isUnconfirmed, termsText } from '@/lib/catalog/wording';
+import { isUnconfirmed, termsText } from '@/lib/figures/wording';
 import { lookup, table } from '@/lib/data/table';
-import { findFlange, ringOf } from '@/lib/flange-joint/flange';
+import { findFlange, ringOf } from '@/lib/parts/flange';
 import { npsValue } from '@/lib/units/size';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, byClass, falling, nameOf, near } from '@/test/rows';

@@ -1,7 +1,7 @@
 import { bottomWeldBevel } from '@/lib/drawing/pipe-ends';
 import { bothSides, circle, placed, placedShapes, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
-import { isIron } from '@/lib/flange-joint/flange';
+import { isIron } from '@/lib/parts/flange';
 import type { Frame } from './frame';
 
 // Everything here is drawn with the joint at y = 0 and the part above it, then placed at each port.

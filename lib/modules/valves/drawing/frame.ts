@@ -1,7 +1,7 @@
 import { pipeSize } from '@/lib/data/pipe';
 import type { Outline, Point, Shape } from '@/lib/drawing/types';
-import { isIron, type Flange } from '@/lib/flange-joint/flange';
-import { faceProfile } from '@/lib/flange-joint/ring-joint';
+import { isIron, type Flange } from '@/lib/parts/flange';
+import { faceProfile } from '@/lib/parts/ring-joint';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
 
 /** Where a joint is, and the turn that takes "up" to "into the valve". The first port is the inlet. */

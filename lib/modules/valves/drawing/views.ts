@@ -1,7 +1,7 @@
 import { required } from '@/lib/data/table';
 import { line, rect, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point, Shape } from '@/lib/drawing/types';
-import type { Flange } from '@/lib/flange-joint/flange';
+import type { Flange } from '@/lib/parts/flange';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
 import { ballValve } from './ball';
 import { swingCheck, waferCheck } from './check';

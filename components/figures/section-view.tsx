@@ -1,0 +1,56 @@
+import { Group } from '@/components/ui/group';
+import { Notes } from '@/components/ui/notes';
+import { LabeledSegments } from '@/components/ui/segments';
+import { useTheme } from '@/components/ui/theme';
+import { useAssume, useUnit } from '@/hooks/use-display';
+import type { Action, Choice, Section, Value } from '@/lib/catalog/types';
+import { thicknessLabel } from '@/lib/units/reading';
+import { Actions } from '@/components/item/actions';
+import { DrawingView } from './drawing-view';
+import { GridView } from './grid-view';
+import { ValueRows } from './value-row';
+
+const DRAWING_HEIGHT = 260;
+
+function AssumptionControl({ id, label, fractions, value }: NonNullable<Section['assumption']>) {
+  const assume = useAssume();
+  const unit = useUnit();
+  const options = fractions.map((fraction) => ({ id: fraction, label: thicknessLabel(fraction, unit) }));
+  return (
+    <LabeledSegments label={label} options={options} value={value} onChange={(next) => assume(id, next)} />
+  );
+}
+
+type Props = {
+  section: Section;
+  allValues: Value[];
+  width: number;
+  paintsDrawings: boolean;
+  onAction(action: Action): void;
+  onChoose(choice: Choice): void;
+};
+
+export function SectionView({ section, allValues, width, paintsDrawings, onAction, onChoose }: Props) {
+  const { title, grid, drawing, assumption, values, notes = [], actions = [] } = section;
+  const height = Math.round(DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, width / 480, 1), 1.4));
+  return (
+    <>
+      <Group title={title}>
+        {grid && <GridView label={title} grid={grid} onChoose={onChoose} />}
+        {drawing && (
+          <DrawingView
+            drawing={drawing}
+            values={allValues}
+            width={width}
+            height={height}
+            isPainted={paintsDrawings}
+          />
+        )}
+        {assumption && <AssumptionControl {...assumption} />}
+        <ValueRows values={values} />
+      </Group>
+      <Notes notes={notes} />
+      <Actions actions={actions} onAction={onAction} />
+    </>
+  );
+}

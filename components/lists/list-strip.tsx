@@ -1,0 +1,74 @@
+import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { LinkTap } from '@/components/ui/tap';
+import { Heading, Text } from '@/components/ui/text';
+import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
+import { useSizeLabel } from '@/hooks/use-display';
+import { useAddRecent, useEntries } from '@/hooks/use-lists';
+import { readSavedLink } from '@/lib/store/saved-link';
+import { capitalized, sizeAndRating } from '@/lib/catalog/title';
+import type { ListName } from '@/lib/store/lists';
+
+const SHOWN = 8;
+
+export const EMPTY_LIST: Record<ListName, string> = {
+  favorites: 'No favorites yet — tap ☆ on any item',
+  recents: 'Items that you open will appear here',
+};
+
+function Chip({ link }: { link: string }) {
+  const sizeLabel = useSizeLabel();
+  const addRecent = useAddRecent();
+  const saved = readSavedLink(link);
+  return (
+    <LinkTap href={link} onPress={() => addRecent(link)} look={useStyles().chip}>
+      <Text variant="strong">{saved ? sizeAndRating(saved.choice, sizeLabel) : 'Unknown item'}</Text>
+      <Text variant="small" tone="muted">
+        {saved && capitalized(saved.catalog.name(saved.choice))}
+      </Text>
+    </LinkTap>
+  );
+}
+
+export function ListStrip({ name }: { name: ListName }) {
+  const styles = useStyles();
+  const entries = useEntries(name);
+  return (
+    <View testID={`${name}-strip`}>
+      <LinkTap href={`/${name}`} look={styles.head}>
+        <Heading level={2} variant="strong" style={styles.title}>
+          {capitalized(name)}
+        </Heading>
+        <Text variant="label" tone="accent">
+          See all
+        </Text>
+        <Icon name="chevron-forward" color="accent" size={18} />
+      </LinkTap>
+      {entries.length === 0 ? (
+        <Text tone="muted" style={styles.track}>
+          {EMPTY_LIST[name]}
+        </Text>
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.track}>
+          {entries.slice(0, SHOWN).map(({ itemKey }) => (
+            <Chip key={itemKey} link={itemKey} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
+  title: { flex: 1 },
+  track: { gap: 8, paddingHorizontal: GUTTER },
+  chip: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.sheet,
+  },
+}));

@@ -1,0 +1,68 @@
+import { STATUSES, type Status } from '@/lib/data/schemas';
+import { STANDARDS, type Standard } from '@/lib/data/standards';
+import { trueFraction } from '@/lib/units/numbers';
+import { inches, type Reading } from '@/lib/units/reading';
+import type { Basis, Detail, Term, Value } from '@/lib/catalog/types';
+
+export const cited = (
+  standard: Standard,
+  row: { status: Status; sources: string },
+  status = row.status,
+  rule?: string,
+): Basis => ({
+  cite: STANDARDS[standard].cite,
+  status,
+  sources: row.sources,
+  rule: status === 'derived' ? rule : undefined,
+});
+
+/** A figure that no opened table backs. */
+export const fromMemory = (standard: Standard) => cited(standard, { status: 'recalled', sources: 'memory' });
+
+/** A figure of ours. It is never cited to a standard, and is no firmer than its weakest input. */
+export function calculated(rule: string, ...inputs: Basis[]): Basis {
+  const weakest = Math.max(0, ...inputs.map((input) => STATUSES.indexOf(input.status)));
+  const sources = inputs.map((input) => input.sources).join(' ');
+  return { cite: 'Calculated', status: STATUSES[weakest] ?? 'derived', sources, rule };
+}
+
+export const value = (
+  id: string,
+  label: string,
+  reading: Reading,
+  basis: Basis,
+  extra?: Pick<Value, 'caption' | 'note' | 'terms'>,
+): Value => ({ id, label, reading, basis, ...extra });
+
+export const term = (label: string, of: Pick<Value, 'reading' | 'basis'>, times = 1): Term => ({
+  label,
+  reading: of.reading,
+  basis: of.basis,
+  times,
+});
+
+export const joinTerms = (terms: Term[], text: (term: Term) => string) =>
+  terms
+    .map((each) => `${each.times < 0 ? '−' : '+'} ${each.times > 1 ? `${each.times} × ` : ''}${text(each)}`)
+    .join(' ')
+    .slice(2);
+
+/** Adds lengths as the fractions they stand for. Where a term is missing, so is the sum. */
+export function sum(
+  id: string,
+  label: string,
+  terms: Term[],
+  extra?: Pick<Value, 'caption' | 'note'>,
+): Value {
+  const rule = joinTerms(terms, (each) => each.label);
+  const basis = calculated(rule, ...terms.map((each) => each.basis));
+  let total = 0;
+  for (const { reading, times, label: name } of terms) {
+    if (reading.kind !== 'length')
+      return value(id, label, reading, basis, { ...extra, terms, note: `Needs the ${name}` });
+    total += times * trueFraction(reading.inches);
+  }
+  return value(id, label, inches(total), basis, { ...extra, terms });
+}
+
+export const allValues = (detail: Detail) => [detail.main, ...detail.sections.flatMap((each) => each.values)];
