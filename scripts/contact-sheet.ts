@@ -5,7 +5,7 @@ import { findItem, splitLink } from '@/lib/catalog/links';
 import { findCatalog } from '@/lib/modules/registry';
 import { sceneOf } from '@/lib/figures/captions';
 import { itemTitle } from '@/lib/catalog/title';
-import { allValues } from '@/lib/figures/value';
+import { allValues } from '@/lib/catalog/detail';
 import { createPainter } from '@/lib/device/painter';
 import { LIGHT } from '@/lib/theme/palette';
 import { headlessSkia } from './headless-skia';

@@ -1,6 +1,6 @@
 import { findItem, splitLink } from '@/lib/catalog/links';
 import { findCatalog } from '@/lib/modules/registry';
-import { allValues } from '@/lib/figures/value';
+import { allValues } from '@/lib/catalog/detail';
 import { formatReading } from '@/lib/units/reading';
 
 export function itemAt(link) {

@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
 import { provenance } from '@/lib/figures/provenance';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { confidenceOf, isUnconfirmed } from '@/lib/figures/wording';
 import { DATA_ORIGIN } from '@/lib/data/standards';
 

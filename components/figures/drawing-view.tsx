@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles, useTheme } from '@/components/ui/theme';
 import { useFractionToggle, useNotation } from '@/hooks/use-display';
 import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import type { Drawing, MeasureText } from '@/lib/drawing/types';
 import { MISSING_NOTES } from '@/lib/units/reading';
 

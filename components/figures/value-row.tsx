@@ -4,7 +4,7 @@ import { useRowStyles } from '@/components/ui/group';
 import { Text } from '@/components/ui/text';
 import { RADIUS, themedStyles } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/use-display';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/figures/wording';
 import { formatReading } from '@/lib/units/reading';
 

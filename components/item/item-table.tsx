@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { Notes } from '@/components/ui/notes';
 import { useNotation } from '@/hooks/use-display';
 import type { Action, Choice, Detail } from '@/lib/catalog/types';
-import { allValues } from '@/lib/figures/value';
+import { allValues } from '@/lib/catalog/detail';
 import { CONVERTED_NOTE } from '@/lib/units/reading';
 import { Confidence } from '@/components/figures/confidence';
 import { SectionView } from '@/components/figures/section-view';

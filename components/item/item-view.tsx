@@ -8,7 +8,7 @@ import { useRoom } from '@/hooks/use-room';
 import type { useSelection } from '@/hooks/use-selection';
 import { controlsFor } from '@/lib/catalog/select';
 import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';
-import { allValues } from '@/lib/figures/value';
+import { allValues } from '@/lib/catalog/detail';
 import { Actions } from './actions';
 import { Controls } from './controls';
 import { DrawingView } from '@/components/figures/drawing-view';

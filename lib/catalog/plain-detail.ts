@@ -2,7 +2,8 @@ import { pipeSize } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
 import type { Drawing } from '@/lib/drawing/types';
 import { inches } from '@/lib/units/reading';
-import type { Basis, Detail, Value } from './types';
+import type { Detail } from './types';
+import type { Basis, Value } from '@/lib/figures/types';
 import { cited, value } from '@/lib/figures/value';
 
 export type Column = Pick<Value, 'label' | 'caption' | 'note'> & { decimals?: number; basis?: Basis };

@@ -1,6 +1,5 @@
-import type { Status } from '@/lib/data/schemas';
 import type { Drawing } from '@/lib/drawing/types';
-import type { Reading } from '@/lib/units/reading';
+import type { Value } from '@/lib/figures/types';
 
 export type ModuleId = 'pipe' | 'flanges' | 'valves' | 'fittings' | 'olets' | 'blanks' | 'gaskets';
 
@@ -51,23 +50,6 @@ export type Catalog = {
   whyAbsent?(asked: Choice): string | undefined;
   /** Every offered combination. Built on the first call. */
   items(): Item[];
-};
-
-/** What a figure rests on. */
-export type Basis = { cite: string; status: Status; sources: string; rule?: string };
-
-export type Term = { label: string; reading: Reading; times: number; basis: Basis };
-
-export type Value = {
-  id: string;
-  label: string;
-  /** A shorter label for the drawing. */
-  caption?: string;
-  /** What it is measured from, or what it leaves out. */
-  note?: string;
-  reading: Reading;
-  basis: Basis;
-  terms?: Term[];
 };
 
 export type Action = { label: string } & ({ href: string } | { sheet: 'pipe-length' });

@@ -1,12 +1,20 @@
 import escape from 'escape-html';
 import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
-import type { Detail, Grid, Section, Value } from '@/lib/catalog/types';
-import { allValues } from '@/lib/figures/value';
-import { confidenceOf, isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/figures/wording';
+import type { Detail, Grid, Section } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
+import { allValues } from '@/lib/catalog/detail';
+import {
+  confidenceSummary,
+  convertedNote,
+  isUnconfirmed,
+  smallPrint,
+  termsText,
+  UNCONFIRMED,
+} from '@/lib/figures/wording';
 import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
 import { DATA_VERSION } from '@/lib/data/table';
 import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';
-import { CONVERTED_NOTE, formatReading, type Notation } from '@/lib/units/reading';
+import { formatReading, type Notation } from '@/lib/units/reading';
 import { DATASHEET_CSS } from './style';
 
 export type Datasheet = { fileName: string; html: string; paper: { width: number; height: number } };
@@ -19,7 +27,7 @@ const DRAWING_OF_TWO = { width: 400, height: 300 };
 const UNIT_LINES: Record<Notation, string> = {
   decimal: 'Units: inches, as tabulated.',
   fraction: 'Units: inches, to the nearest 1/16.',
-  mm: `Units: millimeters. ${CONVERTED_NOTE}`,
+  mm: 'Units: millimeters.',
 };
 
 /** `1-1/2" Class 300 …` becomes "1-1_2in Class 300 …", which every file system takes. */
@@ -81,7 +89,7 @@ export function buildDatasheet(title: string, detail: Detail, notation: Notation
   const fileName = fileNameOf(title);
   const html = `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escape(fileName)}</title>
 <style>${DATASHEET_CSS}</style></head><body>
-<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${confidenceOf(detail.main)}.`])}
+<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${notation === 'mm' ? `${convertedNote(values)} ` : ''}${confidenceSummary(values)}.`])}
 <figure>${drawings.map(imageHtml).join('')}</figure>
 <div class="main">${rowsHtml([detail.main], notation)}</div>
 <div class="sections">${columnsOf(detail.sections).map(columnHtml).join('')}</div>

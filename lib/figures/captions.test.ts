@@ -2,7 +2,7 @@ import { tighteningSequence } from '@/lib/tools/bolt-up/sequence';
 import { itemLink } from '@/lib/catalog/links';
 import { CATALOGS } from '@/lib/modules/registry';
 import { sceneOf } from './captions';
-import { allValues } from './value';
+import { allValues } from '@/lib/catalog/detail';
 import { createPainter } from '@/lib/device/painter';
 import { headlessSkia } from '@/scripts/headless-skia';
 import { itemAt } from '@/test/items';

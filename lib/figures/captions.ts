@@ -2,7 +2,7 @@ import type { Caption } from '@/lib/drawing/captions';
 import { layOut, type Frame } from '@/lib/drawing/layout';
 import type { Drawing } from '@/lib/drawing/types';
 import { formatReading, type Notation } from '@/lib/units/reading';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from './types';
 import { isUnconfirmed, UNCONFIRMED } from './wording';
 
 const AFTER_TAP: Record<Notation, Notation> = { decimal: 'fraction', fraction: 'decimal', mm: 'mm' };

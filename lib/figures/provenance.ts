@@ -1,5 +1,5 @@
 import { sourceNames } from '@/lib/data/sources';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from './types';
 import { confidenceLine } from './wording';
 
 type Entry = { confidence: string; cite: string; sources: string[]; labels: string[] };

@@ -2,7 +2,7 @@ import { STATUSES, type Status } from '@/lib/data/schemas';
 import { STANDARDS, type Standard } from '@/lib/data/standards';
 import { trueFraction } from '@/lib/units/numbers';
 import { inches, type Reading } from '@/lib/units/reading';
-import type { Basis, Detail, Term, Value } from '@/lib/catalog/types';
+import type { Basis, Term, Value } from './types';
 
 export const cited = (
   standard: Standard,
@@ -64,5 +64,3 @@ export function sum(
   }
   return value(id, label, inches(total), basis, { ...extra, terms });
 }
-
-export const allValues = (detail: Detail) => [detail.main, ...detail.sections.flatMap((each) => each.values)];

@@ -1,6 +1,6 @@
 import type { Status } from '@/lib/data/schemas';
-import { formatReading, MISSING_NOTES, type Notation } from '@/lib/units/reading';
-import type { Basis, Value } from '@/lib/catalog/types';
+import { CONVERTED_NOTE, formatReading, MISSING_NOTES, type Notation } from '@/lib/units/reading';
+import type { Basis, Value } from './types';
 import { joinTerms } from './value';
 
 export const isInDoubt = ({ status }: Basis) => status === 'recalled' || status === 'disputed';
@@ -28,6 +28,18 @@ export function confidenceOf({ reading, basis }: Pick<Value, 'reading' | 'basis'
   if (reading.kind === 'missing') return `This figure is ${MISSING_NOTES[reading.reason]}`;
   return basis.status === 'derived' ? confidenceLine(basis) : STATUS_LINES[basis.status];
 }
+
+/** What a set of figures rests on, in one line: the first one's footing, and whether any other differs. */
+export function confidenceSummary(values: readonly Value[]): string {
+  const [main] = values;
+  if (!main) return '';
+  return (
+    confidenceOf(main) + (!isUnconfirmed(main) && values.some(isUnconfirmed) ? ', except where marked' : '')
+  );
+}
+
+/** Said once under a table in millimeters. */
+export const convertedNote = (_values: readonly Value[]) => CONVERTED_NOTE;
 
 /** The small print under a label: the datum, then the citation or the reason for a blank. */
 export const smallPrint = ({ note, reading, basis }: Value) =>

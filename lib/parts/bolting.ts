@@ -1,19 +1,19 @@
-import type { Basis, Value } from '@/lib/catalog/types';
+import type { Basis, Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
 import { lookup, required } from '@/lib/data/table';
 import { trueFraction } from '@/lib/units/numbers';
 import { inches, NOT_IN_APP, NOT_TABULATED, plain, type Reading } from '@/lib/units/reading';
-import { flangeBasis, isIron, isLarge, type Facing, type Flange, type FlangeType } from './flange';
+import { flangeBasis, isIron, isLarge, type Facing, type FlangeRow, type FlangeType } from './flange';
 
 const findBolt = lookup('bolts', (row) => [row.bolt_dia]);
-export const boltOf = (flange: Flange) => required(findBolt(flange.bolt_dia));
+export const boltOf = (flange: FlangeRow) => required(findBolt(flange.bolt_dia));
 
 const studInches = (length: number | undefined): Reading =>
   length === undefined ? NOT_IN_APP : { ...inches(length), staysInInches: true };
 
-export const fastenerName = (flange: Flange) => (isIron(flange) ? 'Bolt' : 'Stud');
+export const fastenerName = (flange: FlangeRow) => (isIron(flange) ? 'Bolt' : 'Stud');
 
-export function boltDiameter(flange: Flange): Value {
+export function boltDiameter(flange: FlangeRow): Value {
   const bolt = boltOf(flange);
   return value(
     'bolt_dia',
@@ -26,20 +26,20 @@ export function boltDiameter(flange: Flange): Value {
   );
 }
 
-export function wrenchSize(flange: Flange): Value {
+export function wrenchSize(flange: FlangeRow): Value {
   const bolt = boltOf(flange);
   return value('wrench_size', 'Wrench', plain(`${bolt.wrench_size} in`), cited('B18.2.2', bolt), {
     note: 'Across the flats of a heavy hex nut',
   });
 }
 
-export function nutThickness(flange: Flange): Value {
+export function nutThickness(flange: FlangeRow): Value {
   const bolt = boltOf(flange);
   const basis = cited('B18.2.2', bolt, bolt.nut_thickness_status);
   return value('nut_thickness', 'Nut thickness', plain(`${bolt.nut_thickness} in`), basis);
 }
 
-export function studLength(flange: Flange, facing: Facing, type: FlangeType): Value {
+export function studLength(flange: FlangeRow, facing: Facing, type: FlangeType): Value {
   const id = facing === 'RTJ' ? 'stud_rtj' : 'stud_rf';
   const stud = (reading: Reading, basis: Basis, note?: string) =>
     value(id, 'Stud length', reading, basis, { note });
@@ -70,7 +70,7 @@ export function studLength(flange: Flange, facing: Facing, type: FlangeType): Va
   );
 }
 
-export function boltingValues(flange: Flange, facing: Facing, type: FlangeType): Value[] {
+export function boltingValues(flange: FlangeRow, facing: Facing, type: FlangeType): Value[] {
   const machineBolt = isIron(flange)
     ? value(
         'machine_bolt_length',

@@ -1,19 +1,20 @@
 import { isIronClass } from '@/lib/catalog/axes';
-import type { Basis, Choice } from '@/lib/catalog/types';
+import type { Choice } from '@/lib/catalog/types';
+import type { Basis } from '@/lib/figures/types';
 import { cited, sum, term, value } from '@/lib/figures/value';
 import type { Row, Status } from '@/lib/data/schemas';
 import { lookup } from '@/lib/data/table';
 import { inches, inchesOrGap, plain } from '@/lib/units/reading';
 
-export type SteelFlange = Row<'flanges-b16-5'> | Row<'flanges-b16-47'>;
-export type IronFlange = Row<'flanges-b16-1'>;
-export type Flange = SteelFlange | IronFlange;
-export type FlangeType = Flange['types'][number];
+export type SteelFlangeRow = Row<'flanges-b16-5'> | Row<'flanges-b16-47'>;
+export type IronFlangeRow = Row<'flanges-b16-1'>;
+export type FlangeRow = SteelFlangeRow | IronFlangeRow;
+export type FlangeType = FlangeRow['types'][number];
 export type Facing = 'RF' | 'RTJ' | 'FF';
 
-export const isIron = (flange: Flange): flange is IronFlange => 'bolts_up_to' in flange;
-export const isLarge = (flange: Flange): flange is Row<'flanges-b16-47'> => 'series' in flange;
-export const standardOf = (flange: Flange) =>
+export const isIron = (flange: FlangeRow): flange is IronFlangeRow => 'bolts_up_to' in flange;
+export const isLarge = (flange: FlangeRow): flange is Row<'flanges-b16-47'> => 'series' in flange;
+export const standardOf = (flange: FlangeRow) =>
   isIron(flange) ? 'B16.1' : isLarge(flange) ? 'B16.47' : 'B16.5';
 
 const findB165 = lookup('flanges-b16-5', (row) => [row.class, row.nps]);
@@ -26,16 +27,16 @@ export function findFlange({
   nps = '',
   class: pressureClass = '',
   series = 'A',
-}: Choice): Flange | undefined {
+}: Choice): FlangeRow | undefined {
   if (isIronClass(pressureClass)) return findB161(pressureClass, nps);
   return findB165(pressureClass, nps) ?? findB1647(pressureClass, nps, series);
 }
 
 /** Ring grooves are in the data for B16.5 only. */
-export const ringOf = (flange: Flange) => findRing(flange.class, flange.nps);
+export const ringOf = (flange: FlangeRow) => findRing(flange.class, flange.nps);
 
 /** Why a row repeats another's figures, where it does. */
-export function borrowedDimensions(flange: Flange): string | undefined {
+export function borrowedDimensions(flange: FlangeRow): string | undefined {
   if (isIron(flange))
     return flange.status === 'derived' ? `drilled as the ${flange.bolts_up_to} flange` : undefined;
   if (isLarge(flange)) return flange.dims_from_series && `takes Series ${flange.dims_from_series} dimensions`;
@@ -43,7 +44,7 @@ export function borrowedDimensions(flange: Flange): string | undefined {
 }
 
 export function flangeBasis(
-  flange: Flange,
+  flange: FlangeRow,
   row: { status: Status; sources: string } = flange,
   status?: Status,
 ): Basis {
@@ -51,10 +52,10 @@ export function flangeBasis(
   return isLarge(flange) ? { ...basis, cite: `${basis.cite} Series ${flange.series}` } : basis;
 }
 
-export const outsideDiameter = (flange: Flange, label: string) =>
+export const outsideDiameter = (flange: FlangeRow, label: string) =>
   value('od', label, inches(flange.od), flangeBasis(flange), { caption: 'OD' });
 
-export function drillingValues(flange: Flange) {
+export function drillingValues(flange: FlangeRow) {
   const basis = flangeBasis(flange);
   return [
     value('bolt_circle', 'Bolt circle', inches(flange.bolt_circle), basis, {
@@ -70,7 +71,7 @@ export function drillingValues(flange: Flange) {
 }
 
 /** How far the sealing face stands from the front of the flange. */
-export function faceHeight(flange: SteelFlange, facing: Facing) {
+export function faceHeight(flange: SteelFlangeRow, facing: Facing) {
   if (facing !== 'RTJ')
     return term('raised face', { reading: inches(flange.rf_height), basis: flangeBasis(flange) });
   const ring = ringOf(flange);
@@ -82,7 +83,7 @@ export function faceHeight(flange: SteelFlange, facing: Facing) {
 
 export const faceName = (facing: Facing) => (facing === 'RTJ' ? 'Top of land' : 'Gasket face');
 
-export const weldNeckLength = (flange: SteelFlange, facing: Facing) =>
+export const weldNeckLength = (flange: SteelFlangeRow, facing: Facing) =>
   sum(
     'overall_length',
     'Overall length',
@@ -97,5 +98,5 @@ export const IRON_WARNING =
   "Gray iron flange, ASME B16.1. Steel ratings do not apply; its rating depends on size, iron grade and temperature, and is not in this app's data. Iron cracks if overtightened: use the maker's torque.";
 const FLAT_FACE_WARNING =
   'Class 125 is flat-faced and needs a flat-faced mate: it can crack against a raised face.';
-export const ironWarnings = (flange: IronFlange) =>
+export const ironWarnings = (flange: IronFlangeRow) =>
   flange.class === '125' ? [IRON_WARNING, FLAT_FACE_WARNING] : [IRON_WARNING];

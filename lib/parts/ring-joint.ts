@@ -1,10 +1,10 @@
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { value } from '@/lib/figures/value';
 import type { Point } from '@/lib/drawing/types';
 import { inchesOrGap, NOT_IN_APP, plain } from '@/lib/units/reading';
-import { flangeBasis, ringOf, type Flange } from './flange';
+import { flangeBasis, ringOf, type FlangeRow } from './flange';
 
-export function ringNumber(flange: Flange): Value {
+export function ringNumber(flange: FlangeRow): Value {
   const ring = ringOf(flange);
   return value(
     'ring_number',
@@ -14,14 +14,14 @@ export function ringNumber(flange: Flange): Value {
   );
 }
 
-export function ringGap(flange: Flange): Value {
+export function ringGap(flange: FlangeRow): Value {
   const ring = ringOf(flange);
   return value('gap', 'Ring gap', inchesOrGap(ring?.gap), flangeBasis(flange, ring, ring?.gap_status), {
     note: 'Approximate, between the lands when made up',
   });
 }
 
-export function grooveValues(flange: Flange): Value[] {
+export function grooveValues(flange: FlangeRow): Value[] {
   const ring = ringOf(flange);
   const basis = flangeBasis(flange, ring);
   const detail = flangeBasis(flange, ring, ring?.detail_status);
@@ -49,7 +49,7 @@ const GROOVE_SLOPE = Math.tan((23 * Math.PI) / 180);
  * The sealing face in half-section, from the axis out to the front of the flange, with the face at y = 0.
  * Nothing is drawn smaller than `least`. Where the groove is not in the data, it is only suggested.
  */
-export function faceProfile(flange: Flange, grooved: boolean, least: number) {
+export function faceProfile(flange: FlangeRow, grooved: boolean, least: number) {
   const ring = grooved ? ringOf(flange) : undefined;
   const trueHeight = ring?.groove_depth ?? flange.rf_height ?? 0;
   const height = trueHeight && Math.max(trueHeight, grooved ? least * 1.4 : least);

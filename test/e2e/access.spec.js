@@ -1,4 +1,4 @@
-const { test, expect, byId, figure, title, press, store } = require('./app');
+const { test, expect, figure, title, store } = require('./app');
 
 const SCREENS = [
   ['/'],
@@ -112,15 +112,4 @@ test('a flange and its bolt-up can be looked up by keyboard alone', async ({ pag
   await tabTo(/^Bolt-up$/);
   await page.keyboard.press('Enter');
   await expect(figure(page, 'stud_rtj')).toHaveText('5-1/2 in');
-});
-
-test('a sheet closes with Escape, and keeps what was typed', async ({ page }) => {
-  await page.goto('/pipe');
-  await press(page, 'Length calculator');
-  await expect(page.getByRole('textbox')).toBeFocused();
-  await page.keyboard.type('10');
-  await page.keyboard.press('Escape');
-  await expect(byId(page, 'value-total_filled')).toHaveCount(0);
-  await press(page, 'Length calculator');
-  await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
 });

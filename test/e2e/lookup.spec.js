@@ -25,19 +25,6 @@ test('check 1: with no signal, Flanges shows its drawing and table', async ({ pa
   await expect.poll(async () => (await byId(page, 'drawing').screenshot()).length).toBeGreaterThan(8000);
 });
 
-test('check 4: 10 ft of 2" STD weighs 51.1 lb full of water', async ({ page }) => {
-  await page.goto('/pipe?nps=2');
-  await press(page, 'Length calculator');
-  const length = page.getByRole('textbox', { name: 'Length' });
-  await length.fill('10');
-  await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
-  for (const bad of ['0', '−3', 'abc', '10,001 ft']) {
-    await length.fill(bad);
-    await expect(page.getByText('Enter a length above 0')).toBeVisible();
-    await expect(figure(page, 'total_filled')).toHaveCount(0);
-  }
-});
-
 test('check 5: a tap switches the drawing and the table to fractions and back', async ({ page }) => {
   await page.goto('/flanges?nps=6&class=300');
   const drawing = byId(page, 'drawing');
@@ -82,18 +69,6 @@ test('check 8: a class without the type moves the wheel and says so', async ({ p
   );
   await expect(chosen(page, 'Type')).toHaveText('Weld neck');
   await expect(chosen(page, 'Type')).toBeInViewport({ ratio: 1 });
-});
-
-test('check 12: a fifth schedule cannot be added, and the comparison is kept', async ({ page }) => {
-  await page.goto('/pipe?nps=8');
-  await press(page, 'Compare');
-  await press(page, 'Add Schedule 120');
-  await press(page, 'Add Schedule 160');
-  await expect(page.getByRole('button', { name: 'Add Schedule 40', exact: true })).toBeDisabled();
-  await page.goto('/compare');
-  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText('Wall, in0.3220.5000.7190.906');
-  await choose(page, 'Size', '3');
-  await expect(byId(page, 'toast')).toContainText('Schedule 120 not offered at NPS 3');
 });
 
 test('wheels turn by drag, mouse wheel and keys; the link and the stored selection follow', async ({

@@ -1,5 +1,6 @@
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
-import type { Detail, Value } from '@/lib/catalog/types';
+import type { Detail } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
 import { pipeSize } from '@/lib/data/pipe';
 import { inches, NOT_TABULATED } from '@/lib/units/reading';

@@ -1,4 +1,4 @@
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { sum, term, value } from '@/lib/figures/value';
 import type { Row } from '@/lib/data/schemas';
 import {
@@ -10,10 +10,10 @@ import {
   outsideDiameter,
   weldNeckLength,
   type Facing,
-  type Flange,
+  type FlangeRow,
   type FlangeType,
-  type IronFlange,
-  type SteelFlange,
+  type IronFlangeRow,
+  type SteelFlangeRow,
 } from '@/lib/parts/flange';
 import { inches, inchesOrGap, NOT_IN_APP, NOT_TABULATED } from '@/lib/units/reading';
 
@@ -22,7 +22,7 @@ type Body = { main: Value; values: Value[] };
 const NOT_A_TAKE_OFF = 'not a take-off';
 const THICKNESS = 'Thickness';
 
-function raisedFace(flange: Flange, facing: Facing): Value[] {
+function raisedFace(flange: FlangeRow, facing: Facing): Value[] {
   if (facing !== 'RF') return [];
   const basis = flangeBasis(flange);
   return [
@@ -31,7 +31,7 @@ function raisedFace(flange: Flange, facing: Facing): Value[] {
   ];
 }
 
-const hubBase = (flange: SteelFlange) =>
+const hubBase = (flange: SteelFlangeRow) =>
   value('hub_base_dia', 'Hub diameter', inches(flange.hub_base_dia), flangeBasis(flange), {
     caption: 'Hub',
     note: 'At its base',
@@ -39,21 +39,21 @@ const hubBase = (flange: SteelFlange) =>
 
 const withoutFace = (facing: Facing) => `without the ${facing === 'RTJ' ? 'land' : 'raised face'}`;
 
-const ringThickness = (flange: SteelFlange, facing: Facing, id = 'thickness', figure = flange.thickness) =>
+const ringThickness = (flange: SteelFlangeRow, facing: Facing, id = 'thickness', figure = flange.thickness) =>
   value(id, THICKNESS, inches(figure), flangeBasis(flange), { note: `Minimum, ${withoutFace(facing)}` });
 
-const hubLength = (flange: SteelFlange, facing: Facing, id: string, figure: number | undefined) =>
+const hubLength = (flange: SteelFlangeRow, facing: Facing, id: string, figure: number | undefined) =>
   value(id, 'Length through hub', inchesOrGap(figure), flangeBasis(flange), {
     note: `The standard’s figure, ${withoutFace(facing)}`,
   });
 
-const overallOf = (flange: SteelFlange, facing: Facing, body: Value, name: string, end: string) =>
+const overallOf = (flange: SteelFlangeRow, facing: Facing, body: Value, name: string, end: string) =>
   sum('overall_length', 'Overall length', [term(name, body), faceHeight(flange, facing)], {
     caption: 'Overall',
     note: `${faceName(facing)} to ${end}; ${NOT_A_TAKE_OFF}`,
   });
 
-function weldNeck(flange: SteelFlange, facing: Facing): Body {
+function weldNeck(flange: SteelFlangeRow, facing: Facing): Body {
   const basis = flangeBasis(flange);
   return {
     main: weldNeckLength(flange, facing),
@@ -70,7 +70,7 @@ function weldNeck(flange: SteelFlange, facing: Facing): Body {
   };
 }
 
-function blind(flange: SteelFlange, facing: Facing): Body {
+function blind(flange: SteelFlangeRow, facing: Facing): Body {
   const thickness = isLarge(flange)
     ? ringThickness(flange, facing, 'blind_thickness', flange.blind_thickness)
     : ringThickness(flange, facing);
@@ -128,7 +128,7 @@ function shortHub(flange: Row<'flanges-b16-5'>, type: FlangeType, facing: Facing
   return { main, values };
 }
 
-function iron(flange: IronFlange, type: FlangeType): Body {
+function iron(flange: IronFlangeRow, type: FlangeType): Body {
   const basis = flangeBasis(flange);
   const from = flange.rf_dia ? 'Raised face included' : 'From the flat face';
   const overall = type === 'BL' ? flange.thickness_incl_rf : flange.hub_length_incl_rf;
@@ -151,14 +151,14 @@ function iron(flange: IronFlange, type: FlangeType): Body {
   };
 }
 
-function bodyOf(flange: Flange, type: FlangeType, facing: Facing): Body {
+function bodyOf(flange: FlangeRow, type: FlangeType, facing: Facing): Body {
   if (isIron(flange)) return iron(flange, type);
   if (type === 'BL') return blind(flange, facing);
   if (type === 'WN' || isLarge(flange)) return weldNeck(flange, facing);
   return type === 'LJ' ? lapJoint(flange) : shortHub(flange, type, facing);
 }
 
-export function bodyValues(flange: Flange, type: FlangeType, facing: Facing): Body {
+export function bodyValues(flange: FlangeRow, type: FlangeType, facing: Facing): Body {
   const { main, values } = bodyOf(flange, type, facing);
   const face = type === 'LJ' ? [] : raisedFace(flange, facing);
   return { main, values: [outsideDiameter(flange, 'Outside diameter'), ...values, ...face] };

@@ -1,7 +1,7 @@
 import { classAxis, isIronClass, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import type { Catalog, Choice, Item } from '@/lib/catalog/types';
 import { table } from '@/lib/data/table';
-import { isIron, isLarge, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
+import { isIron, isLarge, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
 import { once } from '@/lib/memoize';
 import { flangeDetail } from './detail';
 
@@ -14,7 +14,7 @@ const TYPES: Record<string, string> = {
   TH: 'Threaded',
 };
 
-function facingsOf(flange: Flange, type: FlangeType): Facing[] {
+function facingsOf(flange: FlangeRow, type: FlangeType): Facing[] {
   if (isIron(flange)) return [flange.rf_dia ? 'RF' : 'FF'];
   // A lap joint's facing is on its stub end.
   if (type === 'LJ') return ['RF'];
@@ -24,7 +24,7 @@ function facingsOf(flange: Flange, type: FlangeType): Facing[] {
   return hasRingJoint ? ['RF', 'RTJ'] : ['RF'];
 }
 
-function itemsOf(flange: Flange): Item[] {
+function itemsOf(flange: FlangeRow): Item[] {
   const series: Choice = isLarge(flange) ? { series: flange.series } : {};
   return flange.types.flatMap((type) =>
     facingsOf(flange, type).map((ends) => {

@@ -8,7 +8,7 @@ import {
   isIron,
   isLarge,
   type Facing,
-  type Flange,
+  type FlangeRow,
   type FlangeType,
 } from '@/lib/parts/flange';
 import { grooveValues } from '@/lib/parts/ring-joint';
@@ -16,7 +16,7 @@ import { bodyValues } from './body-values';
 import { flangeFace, flangeSection } from './drawing';
 import { flangeWeight } from './weight';
 
-function notesFor(flange: Flange, type: FlangeType): string[] {
+function notesFor(flange: FlangeRow, type: FlangeType): string[] {
   if (isIron(flange)) return [...ironWarnings(flange), `Drilled to match ASME ${flange.bolts_up_to}.`];
   const borrowed = borrowedDimensions(flange);
   return [
@@ -27,7 +27,7 @@ function notesFor(flange: Flange, type: FlangeType): string[] {
   ].filter((note) => typeof note === 'string');
 }
 
-export function flangeDetail(flange: Flange, type: FlangeType, facing: Facing, choice: Choice): Detail {
+export function flangeDetail(flange: FlangeRow, type: FlangeType, facing: Facing, choice: Choice): Detail {
   const { main, values } = bodyValues(flange, type, facing);
   const sections: Section[] = [
     { title: 'Dimensions', values },

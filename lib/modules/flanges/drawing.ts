@@ -13,12 +13,12 @@ import {
   thinnest,
 } from '@/lib/drawing/shapes';
 import type { Drawing } from '@/lib/drawing/types';
-import { isIron, ringOf, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
+import { isIron, ringOf, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
 import { faceProfile } from '@/lib/parts/ring-joint';
 import { drawnPipeBore, profileOf } from './profile';
 
 /** A section through the axis, standing on its gasket face. */
-export function flangeSection(flange: Flange, type: FlangeType, facing: Facing): Drawing {
+export function flangeSection(flange: FlangeRow, type: FlangeType, facing: Facing): Drawing {
   const least = thinnest(flange.od);
   const rim = flange.od / 2;
   const face = type === 'LJ' || facing === 'FF' ? undefined : faceProfile(flange, facing === 'RTJ', least);
@@ -70,7 +70,7 @@ export function flangeSection(flange: Flange, type: FlangeType, facing: Facing):
 }
 
 /** The gasket side, with every bolt hole. */
-export function flangeFace(flange: Flange, type: FlangeType, facing: Facing): Drawing {
+export function flangeFace(flange: FlangeRow, type: FlangeType, facing: Facing): Drawing {
   const ring = facing === 'RTJ' ? ringOf(flange) : undefined;
   const raisedFace = type === 'LJ' ? undefined : flange.rf_dia;
   const steps = ring

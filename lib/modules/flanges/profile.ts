@@ -3,7 +3,7 @@ import { required } from '@/lib/data/table';
 import { femaleThread, threadCrests, weldBevel } from '@/lib/drawing/pipe-ends';
 import { across, arc, line } from '@/lib/drawing/shapes';
 import type { Dimension, Point } from '@/lib/drawing/types';
-import { isIron, isLarge, type Flange, type FlangeType } from '@/lib/parts/flange';
+import { isIron, isLarge, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
 
 /** Heights run up from the gasket face. `hub` and `bore` are half-sections, from the bottom up. */
 type Profile = {
@@ -22,12 +22,12 @@ const straight = (radius: number, from: number, to: number): Point[] => [
 ];
 
 /** The bore is ordered by schedule and is not captioned: the wall drawn only suits the class. */
-export function drawnPipeBore(flange: Flange, least: number): number {
+export function drawnPipeBore(flange: FlangeRow, least: number): number {
   const wall = standardWall(flange.nps) * (Number(flange.class) >= 900 ? 1.8 : 1);
   return pipeSize(flange.nps).od / 2 - Math.max(wall, least * 1.3);
 }
 
-function threadedBore(flange: Flange, top: number, least: number, counterbore?: number) {
+function threadedBore(flange: FlangeRow, top: number, least: number, counterbore?: number) {
   const radius = pipeSize(flange.nps).od / 2;
   const mouth = counterbore ? top - Math.min(top * 0.2, least * 3) : top;
   const thread = femaleThread(radius, 0, mouth, least * 0.8);
@@ -37,7 +37,7 @@ function threadedBore(flange: Flange, top: number, least: number, counterbore?: 
   };
 }
 
-export function profileOf(flange: Flange, type: FlangeType, front: number, least: number): Profile {
+export function profileOf(flange: FlangeRow, type: FlangeType, front: number, least: number): Profile {
   const plate = (thicknessId: string, ringTop: number): Profile => ({
     thicknessId,
     ringTop,

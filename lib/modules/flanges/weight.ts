@@ -1,7 +1,7 @@
-import type { Basis, Value } from '@/lib/catalog/types';
+import type { Basis, Value } from '@/lib/figures/types';
 import { value } from '@/lib/figures/value';
 import { lookup, required } from '@/lib/data/table';
-import { isLarge, standardOf, type Facing, type Flange, type FlangeType } from '@/lib/parts/flange';
+import { isLarge, standardOf, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
 import { quantity } from '@/lib/units/reading';
 
 const findWeight = lookup('flange-weights', (row) => [row.standard, row.class, row.nps, row.type]);
@@ -14,7 +14,7 @@ const FROM_VOLUME: Basis = {
 };
 
 /** No standard prints a weight, and no catalog in the data weighs a ring-joint flange. */
-export function flangeWeight(flange: Flange, type: FlangeType, facing: Facing): Value {
+export function flangeWeight(flange: FlangeRow, type: FlangeType, facing: Facing): Value {
   const standard = standardOf(flange) + (isLarge(flange) ? flange.series : '');
   const row = required(findWeight(standard, flange.class, flange.nps, type));
   if (row.catalogue_lb !== undefined && facing !== 'RTJ') {

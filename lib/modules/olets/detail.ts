@@ -1,6 +1,7 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
-import type { Detail, Value } from '@/lib/catalog/types';
+import type { Detail } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { cited, fromMemory, value } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { required } from '@/lib/data/table';

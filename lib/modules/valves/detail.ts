@@ -8,7 +8,7 @@ import {
   isLarge,
   outsideDiameter,
   type Facing,
-  type Flange,
+  type FlangeRow,
 } from '@/lib/parts/flange';
 import { valveDrawing } from './drawing/views';
 import { fitUp } from './fit-up';
@@ -16,7 +16,7 @@ import { kitFor } from './kit';
 import { lengthValue, otherLengths, toleranceValue } from './length';
 import { isSourced, isWafer, kindDescription, type Valve } from './patterns';
 
-function endFlange(valve: Valve, flange: Flange, facing: Facing): Section {
+function endFlange(valve: Valve, flange: FlangeRow, facing: Facing): Section {
   const link = {
     nps: flange.nps,
     class: flange.class,

@@ -1,7 +1,8 @@
-import type { Assumptions, Basis, Section, Term, Value } from '@/lib/catalog/types';
+import type { Assumptions, Section } from '@/lib/catalog/types';
+import type { Basis, Term, Value } from '@/lib/figures/types';
 import { fromMemory, sum, term } from '@/lib/figures/value';
 import { lookup } from '@/lib/data/table';
-import { isIron, weldNeckLength, type Flange } from '@/lib/parts/flange';
+import { isIron, weldNeckLength, type FlangeRow } from '@/lib/parts/flange';
 import { ringGap } from '@/lib/parts/ring-joint';
 import { inches } from '@/lib/units/reading';
 import { numberValue } from '@/lib/units/typed-text';
@@ -18,7 +19,7 @@ const ROOT_GAP = { id: 'rootGap', label: 'Root gap', fractions: ['1/8', '3/32', 
 const CHOSEN: Basis = { cite: 'Your choice', status: 'agreed', sources: '' };
 
 /** Where the flange table has no gap, the valve table's is only recalled. */
-function ringGapFor(valve: SourcedValve, flange: Flange): Pick<Value, 'reading' | 'basis'> {
+function ringGapFor(valve: SourcedValve, flange: FlangeRow): Pick<Value, 'reading' | 'basis'> {
   const fromFlange = ringGap(flange);
   const recalled = findValveRing(valve.class, valve.nps)?.gap;
   if (fromFlange.reading.kind !== 'missing' || recalled === undefined) return fromFlange;
@@ -26,7 +27,12 @@ function ringGapFor(valve: SourcedValve, flange: Flange): Pick<Value, 'reading' 
 }
 
 /** What lies between the valve and its neighbor at each joint. */
-function jointOf(valve: SourcedValve, flange: Flange | undefined, assumptions: Assumptions, joints: number) {
+function jointOf(
+  valve: SourcedValve,
+  flange: FlangeRow | undefined,
+  assumptions: Assumptions,
+  joints: number,
+) {
   if (valve.ends === 'RTJ' && flange) return { spacing: term('ring gap', ringGapFor(valve, flange), joints) };
   const setting = valve.ends === 'BW' ? ROOT_GAP : GASKET;
   const chosen = assumptions[setting.id] ?? '1/8';
@@ -37,7 +43,7 @@ function jointOf(valve: SourcedValve, flange: Flange | undefined, assumptions: A
   };
 }
 
-export function fitUp(valve: SourcedValve, flange: Flange | undefined, assumptions: Assumptions): Section {
+export function fitUp(valve: SourcedValve, flange: FlangeRow | undefined, assumptions: Assumptions): Section {
   const perLeg = isAngle(valve);
   const joints = perLeg ? 1 : 2;
   const { spacing, assumption } = jointOf(valve, flange, assumptions, joints);

@@ -1,12 +1,13 @@
-import type { Section, Value } from '@/lib/catalog/types';
+import type { Section } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { calculated, value } from '@/lib/figures/value';
 import { boltDiameter, fastenerName, studLength, wrenchSize } from '@/lib/parts/bolting';
-import { flangeBasis, isIron, type Facing, type Flange } from '@/lib/parts/flange';
+import { flangeBasis, isIron, type Facing, type FlangeRow } from '@/lib/parts/flange';
 import { ringNumber } from '@/lib/parts/ring-joint';
 import { NOT_IN_APP, plain } from '@/lib/units/reading';
 import { isWafer, type Valve } from './patterns';
 
-function fastenerLength(valve: Valve, flange: Flange, facing: Facing): Value {
+function fastenerLength(valve: Valve, flange: FlangeRow, facing: Facing): Value {
   const ofFlange = studLength(flange, facing, 'WN');
   if (isIron(flange)) return { ...ofFlange, label: 'Bolt length', note: 'Depends on the mating flange' };
   if (!isWafer(valve)) return ofFlange;
@@ -16,7 +17,7 @@ function fastenerLength(valve: Valve, flange: Flange, facing: Facing): Value {
 }
 
 /** What to take to the job for both joints of a flanged or wafer valve. */
-export function kitFor(valve: Valve, flange: Flange, facing: Facing): Section {
+export function kitFor(valve: Valve, flange: FlangeRow, facing: Facing): Section {
   const count = (id: string, label: string, total: number, rule: string) =>
     value(id, label, plain(total), calculated(rule, flangeBasis(flange)), { note: rule });
   const studs = flange.bolt_count * (isWafer(valve) ? 1 : 2);

@@ -1,4 +1,5 @@
-import type { Basis, Grid, Value } from '@/lib/catalog/types';
+import type { Grid } from '@/lib/catalog/types';
+import type { Basis, Value } from '@/lib/figures/types';
 import { cited, fromMemory, value } from '@/lib/figures/value';
 import { table } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';

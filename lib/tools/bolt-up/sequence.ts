@@ -1,4 +1,4 @@
-import type { Basis } from '@/lib/catalog/types';
+import type { Basis } from '@/lib/figures/types';
 import { cited } from '@/lib/figures/value';
 import { lookup, table } from '@/lib/data/table';
 

@@ -1,7 +1,7 @@
 import { isIronClass } from '@/lib/catalog/axes';
 import { pipeSize } from '@/lib/data/pipe';
 import { table } from '@/lib/data/table';
-import { findFlange, type Flange } from '@/lib/parts/flange';
+import { findFlange, type FlangeRow } from '@/lib/parts/flange';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';
 import { trueFraction } from '@/lib/units/numbers';
@@ -17,7 +17,7 @@ const SLACK = 1e-6;
 
 /** In inches. Anything left out may be anything. */
 export type Clues = { length: number; type?: string; ends?: string; boltCount?: number; flangeOd?: number };
-export type Match = { valve: SourcedValve; flange?: Flange; off: number };
+export type Match = { valve: SourcedValve; flange?: FlangeRow; off: number };
 
 const valvesByLength = once(() => [
   ...groupBy(table('valves').filter(isSourced), ({ length }) => trueFraction(length)),

@@ -1,4 +1,4 @@
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
 import { feetInchesText, fixed, MM_PER_INCH, roundHalfAway } from '@/lib/units/numbers';
 import { parseLength, type LengthUnit } from '@/lib/units/parse-length';

@@ -1,5 +1,5 @@
 import { isIronClass } from '@/lib/catalog/axes';
-import type { Value } from '@/lib/catalog/types';
+import type { Value } from '@/lib/figures/types';
 import { cited, value } from '@/lib/figures/value';
 import { table } from '@/lib/data/table';
 import { IRON_WARNING } from '@/lib/parts/flange';

@@ -1,6 +1,6 @@
 import { pipeSize } from '@/lib/data/pipe';
 import type { Outline, Point, Shape } from '@/lib/drawing/types';
-import { isIron, type Flange } from '@/lib/parts/flange';
+import { isIron, type FlangeRow } from '@/lib/parts/flange';
 import { faceProfile } from '@/lib/parts/ring-joint';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
 
@@ -20,7 +20,7 @@ export type Body = {
  * The proportions that every body is drawn from, with the origin where the centerlines cross. Only the
  * length and the end flanges are true; B16.10 fixes nothing else.
  */
-export function frameOf(valve: SourcedValve, flange: Flange | undefined) {
+export function frameOf(valve: SourcedValve, flange: FlangeRow | undefined) {
   const half = isAngle(valve) ? valve.length : valve.length / 2;
   const pipe = pipeSize(valve.nps).od / 2;
   const plateFlange = valve.ends === 'BW' ? undefined : flange;

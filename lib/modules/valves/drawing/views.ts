@@ -1,7 +1,7 @@
 import { required } from '@/lib/data/table';
 import { line, rect, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point, Shape } from '@/lib/drawing/types';
-import type { Flange } from '@/lib/parts/flange';
+import type { FlangeRow } from '@/lib/parts/flange';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
 import { ballValve } from './ball';
 import { swingCheck, waferCheck } from './check';
@@ -81,7 +81,7 @@ const downLeg = (valueId: string, _: SourcedValve, { half }: Frame, beyond: numb
 
 const faceRadius = ({ face, port }: Frame) => (face ? face.diameter / 2 : port);
 
-export function valveDrawing(valve: SourcedValve, flange: Flange | undefined): Drawing {
+export function valveDrawing(valve: SourcedValve, flange: FlangeRow | undefined): Drawing {
   const frame = frameOf(valve, flange);
   const plateFront = frame.room + frame.plate;
   const dimensions = [alongRun('length', valve, frame, 0, faceRadius(frame))];
@@ -94,7 +94,7 @@ export function valveDrawing(valve: SourcedValve, flange: Flange | undefined): D
 /** The valve between its mating flanges or pipes. */
 export function fitUpDrawing(
   valve: SourcedValve,
-  flange: Flange | undefined,
+  flange: FlangeRow | undefined,
   hasWeldNecks: boolean,
 ): Drawing {
   const frame = frameOf(valve, flange);

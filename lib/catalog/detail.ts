@@ -1,0 +1,3 @@
+import type { Detail } from './types';
+
+export const allValues = (detail: Detail) => [detail.main, ...detail.sections.flatMap((each) => each.values)];

@@ -1,0 +1,48 @@
+const { test, expect, byId, figure, press, follow } = require('./app');
+
+const results = (page) => byId(page, 'search-result');
+const box = (page) => page.getByRole('searchbox');
+
+test('check 2: "2 300 wn" finds the weld neck, and opening it adds it to Recents', async ({ page }) => {
+  await page.goto('/');
+  await follow(page, /^Search/);
+  await expect(box(page)).toBeFocused();
+  await page.keyboard.type('2 300 wn');
+  await expect(results(page).first()).toHaveAttribute('href', '/flanges?nps=2&class=300&type=WN&ends=RF');
+  await expect(page.getByText('Read as: NPS 2 · Class 300 · weld neck')).toBeVisible();
+  await results(page).first().click();
+  await expect(figure(page, 'od')).toHaveText('6.50 in');
+  await page.goBack();
+  await expect(box(page)).toHaveValue('2 300 wn');
+  await press(page, 'Back');
+  await expect(byId(page, 'recents-strip')).toContainText('2" Class 300Weld neck flange');
+});
+
+test('check 3: "sch 80 6" finds 6", not 16"', async ({ page }) => {
+  await page.goto('/search?q=sch%2080%206');
+  await expect(results(page)).toHaveText([/^6" Schedule 80 pipe/]);
+});
+
+test('a query survives a reload, marks and all', async ({ page }) => {
+  await page.goto('/search');
+  await box(page).fill('1½" 300# gate 100% & RTJ');
+  await expect(page).toHaveURL(/RTJ/);
+  await page.reload();
+  await expect(box(page)).toHaveValue('1½" 300# gate 100% & RTJ');
+  await expect(results(page).first()).toContainText('1-1/2" Class 300 wedge gate valve, RTJ');
+});
+
+test('odd queries get a calm answer', async ({ page }) => {
+  await page.goto('/search');
+  for (const [query, answer] of [
+    ['🔧', "No match — try '6 150 wn' or 'sch 40 2'"],
+    ['1/0', 'No match'],
+    ['NPS 7', 'NPS 7 is not offered'],
+    ['6 '.repeat(5000), 'Too long'],
+    ['', 'Type, or paste'],
+  ]) {
+    await box(page).fill(query);
+    await expect(page.getByText(answer)).toBeVisible();
+    await expect(results(page)).toHaveCount(0);
+  }
+});
