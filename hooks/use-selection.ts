@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findItem, itemLink, linkParams, namesAnItem, splitLink, type LinkParams } from '@/lib/catalog/links';
-import { fallbackMessage, turn } from '@/lib/catalog/select';
+import { turn, turnMessage } from '@/lib/catalog/turn';
 import type { Axis, Catalog, Choice, Item } from '@/lib/catalog/types';
 import { itemSelected } from '@/lib/store/selections';
 import { toastCleared, toastShown } from '@/lib/store/view';
@@ -40,18 +40,19 @@ export function useSelection(catalog: Catalog) {
 
   const show = useCallback((next: Item | undefined) => setItem((current.current = next)), [setItem]);
 
-  // Quick turns of one wheel all start from the same item, so passing NPS 22 does not lose Class 900.
-  const run = useRef<{ axis: Axis; from: Choice; last?: Item; at: number; toast: string }>(undefined);
+  // All turns of one wheel start from the same item, so passing NPS 22 does not lose Class 900.
+  const run = useRef<{ axis: Axis; from: Choice; last?: Item; toast: string }>(undefined);
   const onTurn = useCallback(
     (axis: Axis, value: string) => {
       const before = run.current;
       const now = current.current;
       if (!now) return;
-      const goesOn = before?.axis === axis && before.last === now && Date.now() - before.at < DWELL_MS;
+      const goesOn = before?.axis === axis && before.last === now;
       const from = goesOn ? before.from : now.choice;
-      const { item: next, fallbacks } = turn(catalog, from, axis, value);
-      const toast = fallbacks.map((fallback) => fallbackMessage(fallback, sizeLabel)).join('\n');
-      run.current = { axis, from, last: next, at: Date.now(), toast };
+      const turned = turn(catalog, from, axis, value);
+      const next = turned.item;
+      const toast = turnMessage(catalog, turned, sizeLabel);
+      run.current = { axis, from, last: next, toast };
       show(next);
       if (toast) dispatch(toastShown(toast));
       else if (before?.toast) dispatch(toastCleared());

@@ -6,18 +6,19 @@ import { Sheet } from '@/components/ui/sheet';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
-import { provenance } from '@/lib/figures/provenance';
-import type { Value } from '@/lib/figures/types';
-import { confidenceOf, isUnconfirmed } from '@/lib/figures/wording';
+import { useNotation } from '@/hooks/use-display';
 import { DATA_ORIGIN } from '@/lib/data/standards';
+import { provenance, SOURCES_NOTE } from '@/lib/figures/provenance';
+import type { Value } from '@/lib/figures/types';
+import { confidenceSummary } from '@/lib/figures/wording';
 
 const SourceList = ({ values }: { values: Value[] }) =>
-  provenance(values).map(({ labels, confidence, cite, sources }, index) => (
+  provenance(values, useNotation()).map(({ labels, confidence, cite, sources }, index) => (
     <TextRow
       key={index}
       title={confidence}
       text={labels.join(', ')}
-      small={sources.length > 0 ? `${cite}. Sources: ${sources.join('; ')}` : cite}
+      small={sources.length > 0 ? `${cite}. Read for this row: ${sources.join('; ')}` : cite}
     />
   ));
 
@@ -25,16 +26,13 @@ const SourceList = ({ values }: { values: Value[] }) =>
 export function Confidence({ values }: { values: Value[] }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const [main] = values;
-  if (!main) return null;
-  const othersInDoubt = !isUnconfirmed(main) && values.some(isUnconfirmed);
+  const notation = useNotation();
   return (
     <>
       <Tap testID="confidence" look={styles.line} onPress={() => setOpen(true)}>
         <Icon name="information-circle-outline" color="muted" size={20} />
         <Text variant="small" tone="muted" style={styles.text}>
-          {confidenceOf(main)}
-          {othersInDoubt && ', except where marked'}
+          {confidenceSummary(values, notation)}
         </Text>
         <Text variant="label" tone="accent">
           Sources
@@ -43,7 +41,7 @@ export function Confidence({ values }: { values: Value[] }) {
       {isOpen && (
         <Sheet title="Sources" onClose={() => setOpen(false)}>
           <SourceList values={values} />
-          <Notes notes={[DATA_ORIGIN]} />
+          <Notes notes={[SOURCES_NOTE, DATA_ORIGIN]} />
         </Sheet>
       )}
     </>

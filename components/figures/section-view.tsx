@@ -1,12 +1,14 @@
+import { Actions } from '@/components/item/actions';
 import { Group } from '@/components/ui/group';
 import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
 import { useTheme } from '@/components/ui/theme';
-import { useAssume, useUnit } from '@/hooks/use-display';
+import { useAssume, useNotation } from '@/hooks/use-display';
 import type { Action, Choice, Section } from '@/lib/catalog/types';
 import type { Value } from '@/lib/figures/types';
-import { thicknessLabel } from '@/lib/units/reading';
-import { Actions } from '@/components/item/actions';
+import { exactInches } from '@/lib/units/reading';
+import { numberValue } from '@/lib/units/typed-text';
+import { measured, wordsIn } from '@/lib/units/words';
 import { DrawingView } from './drawing-view';
 import { GridView } from './grid-view';
 import { ValueRows } from './value-row';
@@ -15,8 +17,11 @@ const DRAWING_HEIGHT = 260;
 
 function AssumptionControl({ id, label, fractions, value }: NonNullable<Section['assumption']>) {
   const assume = useAssume();
-  const unit = useUnit();
-  const options = fractions.map((fraction) => ({ id: fraction, label: thicknessLabel(fraction, unit) }));
+  const notation = useNotation();
+  const options = fractions.map((fraction) => ({
+    id: fraction,
+    label: fraction === '0' ? 'None' : wordsIn(measured`${exactInches(numberValue(fraction))}`, notation),
+  }));
   return (
     <LabeledSegments label={label} options={options} value={value} onChange={(next) => assume(id, next)} />
   );

@@ -61,7 +61,7 @@ export function ValueRows({ values, isMain }: { values: readonly Value[]; isMain
       id={value.id}
       label={value.label}
       figure={formatReading(value.reading, notation)}
-      small={smallPrint(value)}
+      small={smallPrint(value, notation)}
       working={isMain ? '' : termsText(value, notation)}
       isMarked={isUnconfirmed(value)}
       isMain={isMain}

@@ -6,7 +6,7 @@ import { themedStyles } from '@/components/ui/theme';
 import { Wheel } from '@/components/ui/wheel';
 import { useSizeLabel } from '@/hooks/use-display';
 import { optionLabel } from '@/lib/catalog/axes';
-import type { Control } from '@/lib/catalog/select';
+import type { Control } from '@/lib/catalog/controls';
 import type { Axis } from '@/lib/catalog/types';
 
 type OnTurn = (axis: Axis, value: string) => void;

@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
-import { Notes } from '@/components/ui/notes';
-import { useNotation } from '@/hooks/use-display';
-import type { Action, Choice, Detail } from '@/lib/catalog/types';
-import { allValues } from '@/lib/catalog/detail';
-import { CONVERTED_NOTE } from '@/lib/units/reading';
 import { Confidence } from '@/components/figures/confidence';
 import { SectionView } from '@/components/figures/section-view';
+import { Notes } from '@/components/ui/notes';
+import { useNotation } from '@/hooks/use-display';
+import { allValues } from '@/lib/catalog/detail';
+import type { Action, Choice, Detail } from '@/lib/catalog/types';
+import { convertedNote } from '@/lib/figures/wording';
 
 type Props = {
   detail: Detail;
@@ -23,7 +23,7 @@ export const ItemTable = memo(function ItemTable({ detail, ...props }: Props) {
   return (
     <>
       <Confidence values={values} />
-      <Notes notes={isMetric ? [...detail.notes, CONVERTED_NOTE] : detail.notes} />
+      <Notes notes={isMetric ? [...detail.notes, convertedNote(values)] : detail.notes} />
       {detail.sections.map((section) => (
         <SectionView key={section.title} section={section} allValues={values} {...props} />
       ))}

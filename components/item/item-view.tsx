@@ -1,20 +1,20 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DrawingView } from '@/components/figures/drawing-view';
+import { ValueRows } from '@/components/figures/value-row';
+import { PipeLengthSheet } from '@/components/tools/pipe-length-sheet';
 import { Column } from '@/components/ui/column';
 import { Notes } from '@/components/ui/notes';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { useRoom } from '@/hooks/use-room';
 import type { useSelection } from '@/hooks/use-selection';
-import { controlsFor } from '@/lib/catalog/select';
-import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';
+import { controlsFor } from '@/lib/catalog/controls';
 import { allValues } from '@/lib/catalog/detail';
+import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';
 import { Actions } from './actions';
 import { Controls } from './controls';
-import { DrawingView } from '@/components/figures/drawing-view';
 import { ItemTable } from './item-table';
-import { PipeLengthSheet } from '@/components/tools/pipe-length-sheet';
-import { ValueRows } from '@/components/figures/value-row';
 
 const LEAST_DRAWING_HEIGHT = 244;
 const FOUR_WHEELS_WIDTH = 312;

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useComparison } from '@/hooks/use-comparison';
 import { useNotation, useSizeLabel } from '@/hooks/use-display';
 import { scheduleText } from '@/lib/catalog/axes';
-import { controlsFor } from '@/lib/catalog/select';
+import { controlsFor } from '@/lib/catalog/controls';
 import { pipe } from '@/lib/modules/pipe/catalog';
 import { comparisonTable, FEWEST_COMPARED, MOST_COMPARED, schedulesAt } from '@/lib/tools/compare/comparison';
 import { sizeText } from '@/lib/units/size';

@@ -38,9 +38,7 @@ export function NoSuchItem({ catalog }: { catalog: Catalog }) {
   const asked = Object.fromEntries(
     Object.entries(useLocalSearchParams()).map(([name, given]) => [name, String(given)]),
   );
-  const text =
-    catalog.whyAbsent?.(asked) ??
-    "This link names a combination that is not offered, or is not in this app's data.";
+  const text = `${catalog.whyAbsent?.(asked) ?? "This link names a combination that is not offered, or is not in this app's data"}.`;
   return <DeadEnd title={catalog.title} heading="No such item" text={text} catalog={catalog} />;
 }
 

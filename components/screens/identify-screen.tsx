@@ -17,11 +17,11 @@ import { itemLink } from '@/lib/catalog/links';
 import { itemTitle } from '@/lib/catalog/title';
 import { isUnconfirmed } from '@/lib/figures/wording';
 import { valves } from '@/lib/modules/valves/catalog';
-import type { Match } from '@/lib/tools/identify/identify';
-import { ANY } from '@/lib/tools/identify/identify-form';
 import { lengthValue } from '@/lib/modules/valves/length';
 import { choiceOf, TYPE_LABELS } from '@/lib/modules/valves/patterns';
-import { formatReading, inches } from '@/lib/units/reading';
+import type { Match } from '@/lib/tools/identify/identify';
+import { ANY } from '@/lib/tools/identify/identify-form';
+import { exactInches, formatReading, roundedFraction } from '@/lib/units/reading';
 
 const TYPES = optionsOf({ [ANY]: 'Any', ...TYPE_LABELS });
 const ENDS = optionsOf({ [ANY]: 'Any', RF: 'RF', RTJ: 'RTJ', BW: 'BW', FF: 'FF' });
@@ -33,7 +33,7 @@ const MatchRow = memo(function MatchRow({ valve, flange }: Omit<Match, 'off'>) {
   const choice = choiceOf(valve);
   const length = lengthValue(valve);
   const drilling = flange
-    ? ` · ${flange.bolt_count} bolts · OD ${formatReading(inches(flange.od), notation)}`
+    ? ` · ${flange.bolt_count} bolts · OD ${formatReading(roundedFraction(flange.od), notation)}`
     : '';
   return (
     <LinkTap testID="identify-result" href={itemLink(valves, choice)} look={styles.row}>
@@ -86,7 +86,7 @@ export function IdentifyScreen() {
           error={errors.length}
           hint={
             clues
-              ? `Read as ${formatReading(inches(clues.length, 3), notation)}. Valves that fit: ${matches.length}`
+              ? `Read as ${formatReading(exactInches(clues.length, 3), notation)}. Valves that fit: ${matches.length}`
               : EXAMPLES[unit]
           }
         />

@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/text';
 import { Wheel } from '@/components/ui/wheel';
 import { useUnit } from '@/hooks/use-display';
 import { useLinkedState } from '@/hooks/use-linked-state';
+import { STANDARDS } from '@/lib/data/standards';
+import { citation } from '@/lib/figures/wording';
 import {
   noRatingsReason,
   RATED_MATERIALS,
@@ -18,8 +20,8 @@ import {
   ratingNotes,
   ratingValues,
 } from '@/lib/tools/ratings/ratings';
-import { STANDARDS } from '@/lib/data/standards';
 import { formatReading } from '@/lib/units/reading';
+import { wordsIn } from '@/lib/units/words';
 
 const paramsOf = (pressureClass: string) => ({ class: pressureClass });
 
@@ -41,13 +43,16 @@ export function RatingsScreen() {
         ) : (
           <>
             <Group title={`Class ${pressureClass}: greatest working pressure`}>
-              {values.map(({ id, label, note, reading }) => (
+              {values.map(({ id, label, note, reading, basis }) => (
                 <View key={id} style={styles.row}>
                   <View style={styles.words}>
                     <Text>{label}</Text>
+                    <Text variant="small" tone="muted">
+                      {citation(basis)}
+                    </Text>
                     {note && (
                       <Text variant="label" tone="accent">
-                        {note}
+                        {wordsIn(note, 'decimal')}
                       </Text>
                     )}
                   </View>

@@ -34,7 +34,7 @@ export function BoltRing({ sequence: { name, order, text, basis } }: { sequence:
           <Text testID="bolt-order" variant="figure">
             {text}
           </Text>
-          <Text variant="small" tone="muted">{`${basis.cite} · ${confidenceLine(basis)}`}</Text>
+          <Text variant="small" tone="muted">{`${basis.cite} · ${confidenceLine(basis, 'decimal')}`}</Text>
         </View>
         {isInDoubt(basis) && <UnconfirmedMark />}
       </View>

@@ -1,5 +1,6 @@
+import { findPipeWall } from '@/lib/data/pipe';
 import { npsValue, sizeNumber, sizePhrase, type SizeLabel } from '@/lib/units/size';
-import type { Axis, Option } from './types';
+import type { Axis, Choice, Option } from './types';
 
 export const optionsOf = (labels: Record<string, string>): Option[] =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
@@ -16,10 +17,26 @@ const axis = (base: Pick<Axis, 'id' | 'label' | 'kind'> & Partial<Axis>): Axis =
   options: [],
   defaults: [],
   within: [],
+  dimmedBy: ['nps'],
   ...base,
 });
 
-export const sizeAxis = (own?: Partial<Axis>) => axis({ id: 'nps', label: 'Size', kind: 'size', ...own });
+export const sizeAxis = ({ id = 'nps', ...own }: Partial<Axis> = {}) =>
+  axis({
+    id,
+    label: 'Size',
+    kind: 'size',
+    dimmedBy: ['class'],
+    distance: (wanted, offered) => Math.abs(npsValue(offered[id] ?? '') - npsValue(wanted[id] ?? '')),
+    ...own,
+  });
+
+/** A branch or a small end. The everyday reduction is one size down. */
+export const secondSizeAxis = (own: Partial<Axis>) =>
+  sizeAxis({ id: 'nps2', startsLast: true, dimmedBy: [], ...own });
+
+/** Farther than any two classes are apart, so that steel gives way to iron only when nothing else is made. */
+const STEEL_TO_IRON = 10_000;
 
 export const classAxis = (own?: Partial<Axis>) =>
   axis({
@@ -27,19 +44,30 @@ export const classAxis = (own?: Partial<Axis>) =>
     label: 'Class',
     kind: 'class',
     options: CLASSES.map((id) => ({ id, label: isIronClass(id) ? `${id} iron` : id })),
+    distance: (wanted, offered) =>
+      Math.abs(Number(offered.class) - Number(wanted.class)) +
+      (isIronClass(offered.class) && !isIronClass(wanted.class) ? STEEL_TO_IRON : 0),
     ...own,
   });
 
-export const scheduleAxis = (own?: Partial<Axis>) =>
-  axis({
+export const isStainlessSchedule = (schedule = '') => /\dS$/.test(schedule);
+
+/** The nearest wall on the pipe that `sizeId` names; among equal walls, stainless stays stainless. */
+export function scheduleAxis(sizeId: string, own?: Partial<Axis>) {
+  const wallOf = (choice: Choice) => findPipeWall(choice[sizeId] ?? '', choice.schedule ?? '')?.wall ?? 0;
+  return axis({
     id: 'schedule',
     label: 'Schedule',
     kind: 'schedule',
     options: SCHEDULES.map((id) => ({ id, label: id })),
     defaults: ['STD'],
     within: ['nps'],
+    distance: (wanted, offered) =>
+      Math.round(Math.abs(wallOf(offered) - wallOf(wanted)) * 1000) +
+      (isStainlessSchedule(offered.schedule) === isStainlessSchedule(wanted.schedule) ? 0 : 0.5),
     ...own,
   });
+}
 
 export const wordAxis = (id: string, label: string, labels: Record<string, string>, own?: Partial<Axis>) =>
   axis({ id, label, kind: 'word', options: optionsOf(labels), ...own });
@@ -60,8 +88,7 @@ export function preference(of: Axis, value: string | undefined): number {
   if (value === undefined) return -100;
   const place = of.defaults.indexOf(value);
   if (place >= 0) return place - 100;
-  // The everyday reduction is one size down, so a second size starts from the largest.
-  return of.id === 'nps2' ? -npsValue(value) : displayRank(of, value);
+  return displayRank(of, value) * (of.startsLast ? -1 : 1);
 }
 
 export const optionLabel = (of: Axis, value: string, sizeLabel: SizeLabel) =>
@@ -71,9 +98,10 @@ export const optionLabel = (of: Axis, value: string, sizeLabel: SizeLabel) =>
 
 export const scheduleText = (schedule: string) => (/^\d/.test(schedule) ? `Schedule ${schedule}` : schedule);
 
-/** A value as a sentence names it: "NPS 6", "Class 300", "Weld neck". */
+/** A value as a sentence names it: "NPS 6", "Class 300", "RTJ ends". */
 export function optionPhrase(of: Axis, value: string, sizeLabel: SizeLabel): string {
   if (of.kind === 'class') return `Class ${value}`;
   if (of.kind === 'schedule') return scheduleText(value);
-  return of.kind === 'size' ? sizePhrase(value, sizeLabel) : optionLabel(of, value, sizeLabel);
+  const label = of.kind === 'size' ? sizePhrase(value, sizeLabel) : optionLabel(of, value, sizeLabel);
+  return of.phrase?.(label) ?? label;
 }

@@ -56,5 +56,5 @@ export function findItem(catalog: Catalog, params: LinkParams): Item | undefined
   const defaultsFirst = [...catalog.axes].sort(
     (a, b) => Number(!a.defaults.length) - Number(!b.defaults.length),
   );
-  return closestItem(defaultsFirst, items, {});
+  return closestItem(defaultsFirst, items);
 }

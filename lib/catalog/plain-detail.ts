@@ -1,12 +1,18 @@
 import { pipeSize } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
 import type { Drawing } from '@/lib/drawing/types';
-import { inches } from '@/lib/units/reading';
-import type { Detail } from './types';
 import type { Basis, Value } from '@/lib/figures/types';
 import { cited, value } from '@/lib/figures/value';
+import { exactInches, roundedFraction } from '@/lib/units/reading';
+import type { Words } from '@/lib/units/words';
+import type { Detail } from './types';
 
-export type Column = Pick<Value, 'label' | 'caption' | 'note'> & { decimals?: number; basis?: Basis };
+/** A column holds rounded fractions unless it `isDecimal`. */
+export type Column = Pick<Value, 'label' | 'caption' | 'note'> & {
+  decimals?: number;
+  isDecimal?: boolean;
+  basis?: Basis;
+};
 
 /** A value for each of these columns that the row has a figure in. */
 export function columnValues<Row extends object>(
@@ -17,21 +23,22 @@ export function columnValues<Row extends object>(
   return (Object.entries(columns) as [keyof Row & string, Column][]).flatMap(([id, column]): Value[] => {
     const figure = row[id];
     if (typeof figure !== 'number') return [];
-    const { label, caption, note, decimals } = column;
-    return [value(id, label, inches(figure, decimals), column.basis ?? basis, { caption, note })];
+    const { label, caption, note, decimals, isDecimal } = column;
+    const reading = (isDecimal ? exactInches : roundedFraction)(figure, decimals);
+    return [value(id, label, reading, column.basis ?? basis, { caption, note })];
   });
 }
 
 export function pipeOdValue(id: string, label: string, nps: string, caption = label): Value {
   const size = pipeSize(nps);
-  return value(id, label, inches(size.od, 3), cited('B36.10M', size), { caption });
+  return value(id, label, exactInches(size.od, 3), cited('B36.10M', size), { caption });
 }
 
 /** An item that is one drawing and one table. The first value is its main figure. */
 export const plainDetail = (
   [main, ...values]: Value[],
   drawing: Drawing,
-  notes: (string | false)[] = [],
+  notes: (Words | false)[] = [],
 ): Detail => ({
   main: required(main),
   drawing,

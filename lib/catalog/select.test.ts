@@ -1,15 +1,18 @@
 import * as fc from 'fast-check';
-import { itemAt } from '@/test/items';
-import { findItem, itemLink, splitLink } from './links';
+import { memoize } from '@/lib/memoize';
 import { CATALOGS, findCatalog } from '@/lib/modules/registry';
-import { controlsFor, fallbackMessage, turn } from './select';
+import { itemAt } from '@/test/items';
+import { optionPhrase } from './axes';
+import { controlsFor } from './controls';
+import { findItem, itemLink, splitLink } from './links';
 import { itemTitle } from './title';
+import { turn, turnMessage } from './turn';
 
 function turned(link, axisId, value) {
   const catalog = findCatalog(splitLink(link).path);
   const axis = catalog.axes.find(({ id }) => id === axisId);
-  const { item, fallbacks } = turn(catalog, itemAt(link).choice, axis, value);
-  return [itemLink(catalog, item.choice), ...fallbacks.map((fallback) => fallbackMessage(fallback, 'NPS'))];
+  const result = turn(catalog, itemAt(link).choice, axis, value);
+  return [itemLink(catalog, result.item.choice), turnMessage(catalog, result, 'NPS')].filter(Boolean);
 }
 
 test.each(
@@ -40,22 +43,22 @@ test.each(
       '/pipe?nps=20&schedule=40',
       'nps',
       '22',
-      '/pipe?nps=22&schedule=STD',
-      'Schedule 40 not offered at NPS 22 — showing STD',
+      '/pipe?nps=22&schedule=30',
+      'Schedule 40 not offered at NPS 22 — showing Schedule 30',
     ],
     [
       '/valves?nps=1&class=150&type=gate&ends=RTJ',
       'nps',
       '3/4',
       '/valves?nps=3%2F4&class=150&type=gate&ends=RF&pattern=wedge',
-      'Type RTJ not offered at this size/class — showing RF',
+      'RTJ ends not offered at this size/class — showing RF',
     ],
     [
       '/valves?nps=2&class=150&type=ball&ends=BW',
       'nps',
       '1',
       '/valves?nps=1&class=150&type=ball&ends=BW&pattern=short',
-      'Type Long not offered at this size/class — showing Short',
+      'Long pattern not offered with Class 150 and BW ends at NPS 1 — showing Short',
     ],
     [
       '/valves?nps=6&class=150&type=ball&pattern=short',
@@ -75,10 +78,68 @@ test.each(
       'nps',
       '3',
       '/fittings?nps=3&ends=SW&class=3000&type=tee',
-      'Class 6000 not offered at NPS 3 — showing Class 3000',
+      'Class 6000 not offered with socket weld ends at NPS 3 — showing Class 3000',
     ],
     ['/fittings?nps=8&type=tee', 'type', 'tee_reducing', '/fittings?nps=8&ends=BW&type=tee_reducing&nps2=6'],
     ['/olets?nps=8&nps2=2', 'type', 'socket', '/olets?nps=8&nps2=2&type=socket&class=3000'],
+    [
+      '/valves?nps=6&class=600&type=gate',
+      'pattern',
+      'short',
+      '/valves?nps=6&class=600&type=gate&ends=BW&pattern=short',
+      'Short pattern has butt-weld ends only — showing BW',
+    ],
+    [
+      '/valves?nps=6&class=300&type=check&ends=RTJ',
+      'pattern',
+      'wafer_long',
+      '/valves?nps=6&class=300&type=check&ends=RF&pattern=wafer_long',
+      'Wafer long pattern is listed for raised faces only — showing RF',
+    ],
+    [
+      '/flanges?nps=6&class=300&ends=RTJ',
+      'type',
+      'LJ',
+      '/flanges?nps=6&class=300&type=LJ&ends=RF',
+      'Lap joint has no RTJ face of its own: the stub end carries it — showing RF',
+    ],
+    [
+      '/gaskets?nps=36&class=600&series=B',
+      'nps',
+      '38',
+      '/gaskets?nps=38&class=600&type=ring&series=A',
+      'Series B is not offered here: its flange takes the Series A gasket — showing Series A',
+    ],
+    [
+      '/olets?nps=10&nps2=8',
+      'nps',
+      '4',
+      '/olets?nps=4&nps2=4&type=weld&schedule=STD',
+      'A branch larger than its run is not offered — showing branch NPS 4',
+    ],
+    ['/fittings?nps=1&ends=SW&type=elbow_45', 'ends', 'BW', '/fittings?nps=1&ends=BW&type=elbow_45_lr'],
+    ['/fittings?nps=1&type=elbow_45_lr', 'ends', 'TH', '/fittings?nps=1&ends=TH&class=3000&type=elbow_45'],
+    [
+      '/fittings?nps=2&type=tee_reducing',
+      'ends',
+      'SW',
+      '/fittings?nps=2&ends=SW&class=3000&type=elbow_90',
+      'Reducing tee not offered with socket weld ends — showing 90° elbow',
+    ],
+    [
+      '/pipe?nps=1/2&schedule=5S',
+      'nps',
+      '3/8',
+      '/pipe?nps=3%2F8&schedule=10S',
+      'Schedule 5S not offered at NPS 3/8 — showing Schedule 10S',
+    ],
+    [
+      '/flanges?nps=26&class=75',
+      'nps',
+      '24',
+      '/flanges?nps=24&class=150&type=WN&ends=RF',
+      'Class 75 not offered at NPS 24 — showing Class 150',
+    ],
   ].map((row) => [row]),
 )('turning %j', ([link, axis, value, ...expected]) => expect(turned(link, axis, value)).toEqual(expected));
 
@@ -115,6 +176,56 @@ describe.each(CATALOGS.map((catalog) => [catalog.id, catalog]))('%s', (_, catalo
     for (const label of ['NPS', 'DN'])
       expect(new Set(items.map(({ choice }) => itemTitle(catalog, choice, label))).size).toBe(items.length);
     expect(items.filter((item) => itemAt(itemLink(catalog, item.choice)) !== item)).toEqual([]);
+  });
+
+  test('whatever a toast denies is really absent', () => {
+    const keysOn = memoize(
+      (ids) =>
+        new Set(
+          catalog.items().map(({ choice }) =>
+            ids
+              .split(' ')
+              .map((id) => choice[id])
+              .join(),
+          ),
+        ),
+    );
+    const isOffered = (wanted) => keysOn(Object.keys(wanted).join(' ')).has(Object.values(wanted).join());
+    const untrue = new Set();
+    let denials = 0;
+    for (const { choice } of catalog.items())
+      for (const { axis: moved, value, values } of controlsFor(catalog, choice)) {
+        // Every row of a short list; of the sizes, the neighbors and the two ends.
+        const at = values.indexOf(value);
+        const rows =
+          moved.kind === 'size' ? [values[0], values[at - 1], values[at + 1], values.at(-1)] : values;
+        for (const row of rows.filter((each) => each && each !== value)) {
+          const result = turn(catalog, choice, moved, row);
+          const shown = result.item.choice;
+          const lines = turnMessage(catalog, result, 'NPS').split('\n');
+          result.fallbacks.forEach(({ axis, wanted }, index) => {
+            const [claim] = lines[index].split(' — ');
+            // What the sentence itself names, read back from its words.
+            const named = catalog.axes.filter((each) => {
+              if (each === axis || !shown[each.id]) return false;
+              if (catalog.whyAbsent?.({ ...shown, [axis.id]: wanted }))
+                return each.kind !== 'word' || ['type', 'ends', moved.id].includes(each.id);
+              if (claim.endsWith('this size/class')) return each.kind !== 'word';
+              return claim
+                .split('not offered')[1]
+                .toLowerCase()
+                .includes(optionPhrase(each, shown[each.id], 'NPS').toLowerCase());
+            });
+            denials++;
+            if (
+              isOffered({ [axis.id]: wanted, ...Object.fromEntries(named.map(({ id }) => [id, shown[id]])) })
+            )
+              untrue.add(`${itemLink(catalog, shown)}: ${claim}`);
+          });
+        }
+      }
+    expect([...untrue].slice(0, 10)).toEqual([]);
+    expect(denials).toBeGreaterThan(0);
   });
 
   test('any turn lands on the value turned to, and announces each change of size or class', () =>

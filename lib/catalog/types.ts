@@ -1,5 +1,6 @@
 import type { Drawing } from '@/lib/drawing/types';
 import type { Value } from '@/lib/figures/types';
+import type { Words } from '@/lib/units/words';
 
 export type ModuleId = 'pipe' | 'flanges' | 'valves' | 'fittings' | 'olets' | 'blanks' | 'gaskets';
 
@@ -20,6 +21,16 @@ export type Axis = {
   defaults: string[];
   /** The axes whose current values narrow this one's list. */
   within: string[];
+  /** The axes, beyond those, at whose current values a row that has no figure is dimmed. */
+  dimmedBy: string[];
+  /** Left open, it takes its last value, as a reducer's small end starts one size down. */
+  startsLast?: boolean;
+  /** How far a substitute is from what was wanted. Without it, the default or the first is taken. */
+  distance?(wanted: Choice, offered: Choice): number;
+  /** Values that name one part under different ends, so that moving between them is no fallback. */
+  synonyms?: string[][];
+  /** A value's label as a sentence has it: "RTJ" is "RTJ ends". */
+  phrase?(label: string): string;
   /** An axis whose every change resets this one without a toast, as a valve's type does its pattern. */
   ownedBy?: string;
   /** The least width of the wheel, in points. */
@@ -46,7 +57,7 @@ export type Catalog = {
   start: Choice;
   /** The part of a title after size and rating, such as "weld neck flange, RF". */
   name(choice: Choice): string;
-  /** A particular reason why a link names no item, where there is one. */
+  /** A particular reason why a link or a turn names no item, where there is one. It has no full stop. */
   whyAbsent?(asked: Choice): string | undefined;
   /** Every offered combination. Built on the first call. */
   items(): Item[];
@@ -64,7 +75,7 @@ export type Grid = {
 export type Section = {
   title: string;
   values: Value[];
-  notes?: string[];
+  notes?: Words[];
   drawing?: Drawing;
   grid?: Grid;
   /** A thickness that the user picks, as fractions of an inch. */
@@ -79,7 +90,7 @@ export type Detail = {
   description?: string;
   /** Absent when there is nothing to draw. */
   drawing?: Drawing;
-  notes: string[];
+  notes: Words[];
   actions: Action[];
   sections: Section[];
 };

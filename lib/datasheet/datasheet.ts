@@ -1,8 +1,11 @@
 import escape from 'escape-html';
-import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
-import type { Detail, Grid, Section } from '@/lib/catalog/types';
-import type { Value } from '@/lib/figures/types';
 import { allValues } from '@/lib/catalog/detail';
+import type { Detail, Grid, Section } from '@/lib/catalog/types';
+import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
+import { DATA_VERSION } from '@/lib/data/table';
+import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';
+import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
+import type { Value } from '@/lib/figures/types';
 import {
   confidenceSummary,
   convertedNote,
@@ -11,10 +14,8 @@ import {
   termsText,
   UNCONFIRMED,
 } from '@/lib/figures/wording';
-import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
-import { DATA_VERSION } from '@/lib/data/table';
-import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';
 import { formatReading, type Notation } from '@/lib/units/reading';
+import { wordsIn, type Words } from '@/lib/units/words';
 import { DATASHEET_CSS } from './style';
 
 export type Datasheet = { fileName: string; html: string; paper: { width: number; height: number } };
@@ -44,7 +45,7 @@ const figureHtml = (value: Value, notation: Notation) =>
 
 function rowsHtml(values: Value[], notation: Notation): string {
   const rows = values.map((value) => {
-    const small = [termsText(value, notation), smallPrint(value)].filter(Boolean).join(' · ');
+    const small = [termsText(value, notation), smallPrint(value, notation)].filter(Boolean).join(' · ');
     return `<tr><td>${escape(value.label)}<small>${escape(small)}</small></td><th>${figureHtml(value, notation)}</th></tr>`;
   });
   return `<table>${rows.join('')}</table>`;
@@ -59,10 +60,11 @@ function gridHtml({ columns, rows }: Grid, notation: Notation): string {
   return `<table><tr><td></td>${head}</tr>${body.join('')}</table>`;
 }
 
-const notesHtml = (notes: string[] = []) => notes.map((note) => `<p>${escape(note)}</p>`).join('');
+const notesHtml = (notes: Words[], notation: Notation) =>
+  notes.map((note) => `<p>${escape(wordsIn(note, notation))}</p>`).join('');
 
-const sectionHtml = ({ title, grid, values, notes }: Section, notation: Notation) =>
-  `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${rowsHtml(values, notation)}${notesHtml(notes)}</section>`;
+const sectionHtml = ({ title, grid, values, notes = [] }: Section, notation: Notation) =>
+  `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${rowsHtml(values, notation)}${notesHtml(notes, notation)}</section>`;
 
 /** Each section goes to the shorter of two columns. CSS columns are not relied on, as iOS prints through WebKit. */
 function columnsOf(sections: Section[]): Section[][] {
@@ -89,11 +91,11 @@ export function buildDatasheet(title: string, detail: Detail, notation: Notation
   const fileName = fileNameOf(title);
   const html = `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escape(fileName)}</title>
 <style>${DATASHEET_CSS}</style></head><body>
-<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${notation === 'mm' ? `${convertedNote(values)} ` : ''}${confidenceSummary(values)}.`])}
+<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${notation === 'mm' ? `${convertedNote(values)} ` : ''}${confidenceSummary(values, notation)}.`], notation)}
 <figure>${drawings.map(imageHtml).join('')}</figure>
 <div class="main">${rowsHtml([detail.main], notation)}</div>
 <div class="sections">${columnsOf(detail.sections).map(columnHtml).join('')}</div>
-${notesHtml(detail.notes)}
+${notesHtml(detail.notes, notation)}
 <footer><b>${escape(VERIFY_WARNING)}</b> ${escape(DATA_ORIGIN)} Pipe Fitting Reference, data version ${DATA_VERSION}.</footer>
 </body></html>`;
   return { fileName, html, paper: notation === 'mm' ? A4 : LETTER };

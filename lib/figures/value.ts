@@ -1,14 +1,14 @@
 import { STATUSES, type Status } from '@/lib/data/schemas';
 import { STANDARDS, type Standard } from '@/lib/data/standards';
-import { trueFraction } from '@/lib/units/numbers';
-import { inches, type Reading } from '@/lib/units/reading';
+import { exactInches, type Reading } from '@/lib/units/reading';
+import type { Words } from '@/lib/units/words';
 import type { Basis, Term, Value } from './types';
 
 export const cited = (
   standard: Standard,
   row: { status: Status; sources: string },
   status = row.status,
-  rule?: string,
+  rule?: Words,
 ): Basis => ({
   cite: STANDARDS[standard].cite,
   status,
@@ -20,7 +20,7 @@ export const cited = (
 export const fromMemory = (standard: Standard) => cited(standard, { status: 'recalled', sources: 'memory' });
 
 /** A figure of ours. It is never cited to a standard, and is no firmer than its weakest input. */
-export function calculated(rule: string, ...inputs: Basis[]): Basis {
+export function calculated(rule: Words, ...inputs: Basis[]): Basis {
   const weakest = Math.max(0, ...inputs.map((input) => STATUSES.indexOf(input.status)));
   const sources = inputs.map((input) => input.sources).join(' ');
   return { cite: 'Calculated', status: STATUSES[weakest] ?? 'derived', sources, rule };
@@ -43,24 +43,28 @@ export const term = (label: string, of: Pick<Value, 'reading' | 'basis'>, times 
 
 export const joinTerms = (terms: Term[], text: (term: Term) => string) =>
   terms
-    .map((each) => `${each.times < 0 ? '−' : '+'} ${each.times > 1 ? `${each.times} × ` : ''}${text(each)}`)
+    .map(
+      (each) =>
+        `${each.times < 0 ? '−' : '+'} ${Math.abs(each.times) > 1 ? `${Math.abs(each.times)} × ` : ''}${text(each)}`,
+    )
     .join(' ')
     .slice(2);
 
-/** Adds lengths as the fractions they stand for. Where a term is missing, so is the sum. */
+/** Adds the exact values of lengths, and leaves out those that are zero. Where a term is missing, so is the sum. */
 export function sum(
   id: string,
   label: string,
-  terms: Term[],
+  allTerms: Term[],
   extra?: Pick<Value, 'caption' | 'note'>,
 ): Value {
+  const terms = allTerms.filter(({ reading }) => reading.kind !== 'length' || reading.inches !== 0);
   const rule = joinTerms(terms, (each) => each.label);
   const basis = calculated(rule, ...terms.map((each) => each.basis));
   let total = 0;
   for (const { reading, times, label: name } of terms) {
     if (reading.kind !== 'length')
       return value(id, label, reading, basis, { ...extra, terms, note: `Needs the ${name}` });
-    total += times * trueFraction(reading.inches);
+    total += times * reading.inches;
   }
-  return value(id, label, inches(total), basis, { ...extra, terms });
+  return value(id, label, exactInches(total), basis, { ...extra, terms });
 }

@@ -1,5 +1,7 @@
-import type { Status } from '@/lib/data/schemas';
-import { CONVERTED_NOTE, formatReading, MISSING_NOTES, type Notation } from '@/lib/units/reading';
+import { STATUSES, type Status } from '@/lib/data/schemas';
+import { isMultipleOf } from '@/lib/units/numbers';
+import { formatUnrounded, MISSING_NOTES, type Notation } from '@/lib/units/reading';
+import { wordsIn } from '@/lib/units/words';
 import type { Basis, Value } from './types';
 import { joinTerms } from './value';
 
@@ -14,40 +16,54 @@ const STATUS_LINES: Record<Status, string> = {
   agreed: 'Matches two or more published tables',
   single: 'From one published table',
   derived: 'Calculated',
-  recalled: `${UNCONFIRMED}: recalled, with no published table`,
-  disputed: `${UNCONFIRMED}: published tables differ`,
+  recalled: `${UNCONFIRMED}: not checked against a published table`,
+  disputed: `${UNCONFIRMED}: its sources differ`,
 };
 
-export function confidenceLine({ status, rule }: Basis): string {
+export function confidenceLine({ status, rule }: Basis, notation: Notation): string {
   if (!rule) return STATUS_LINES[status];
-  return status === 'derived' ? `Calculated: ${rule}` : `${STATUS_LINES[status]}. Calculated: ${rule}`;
+  const calculation = `Calculated: ${wordsIn(rule, notation)}`;
+  return status === 'derived' ? calculation : `${STATUS_LINES[status]}. ${calculation}`;
 }
 
-/** The one-line form. A sum of firm figures leaves its rule to the list of sources. */
-export function confidenceOf({ reading, basis }: Pick<Value, 'reading' | 'basis'>): string {
-  if (reading.kind === 'missing') return `This figure is ${MISSING_NOTES[reading.reason]}`;
-  return basis.status === 'derived' ? confidenceLine(basis) : STATUS_LINES[basis.status];
-}
-
-/** What a set of figures rests on, in one line: the first one's footing, and whether any other differs. */
-export function confidenceSummary(values: readonly Value[]): string {
+/** What a set of figures rests on, in one line: the first one's footing, and whether any other's is weaker. */
+export function confidenceSummary(values: readonly Value[], notation: Notation): string {
   const [main] = values;
   if (!main) return '';
-  return (
-    confidenceOf(main) + (!isUnconfirmed(main) && values.some(isUnconfirmed) ? ', except where marked' : '')
-  );
+  if (main.reading.kind === 'missing') return `${main.label}: ${MISSING_NOTES[main.reading.reason]}`;
+  const { status } = main.basis;
+  const line = status === 'derived' ? confidenceLine(main.basis, notation) : STATUS_LINES[status];
+  const isWeaker = ({ reading, basis }: Value) =>
+    reading.kind !== 'missing' && STATUSES.indexOf(basis.status) > STATUSES.indexOf(status);
+  return !isUnconfirmed(main) && values.some(isWeaker) ? `${line}, except where marked` : line;
 }
 
 /** Said once under a table in millimeters. */
-export const convertedNote = (_values: readonly Value[]) => CONVERTED_NOTE;
+export const convertedNote = (values: readonly Value[]) =>
+  'Millimeters are converted from inches.' +
+  (values.some(({ reading }) => reading.kind === 'length' && reading.style === 'thread')
+    ? ' Bolting keeps its inch sizes.'
+    : '');
+
+/** The citation, with the mark of a figure that is calculated or has a single source. */
+export function citation({ cite, status }: Basis): string {
+  if (status === 'single') return `${cite}, one source`;
+  return status === 'derived' && !cite.toLowerCase().includes('calculated') ? `${cite}, calculated` : cite;
+}
 
 /** The small print under a label: the datum, then the citation or the reason for a blank. */
-export const smallPrint = ({ note, reading, basis }: Value) =>
-  (note ? `${note} · ` : '') + (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : basis.cite);
+export const smallPrint = ({ note, reading, basis }: Value, notation: Notation) =>
+  (note ? `${wordsIn(note, notation)} · ` : '') +
+  (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : citation(basis));
 
-/** A sum term by term: "length 22.12 in + 2 × ring gap 0.19 in". */
-export const termsText = ({ terms = [] }: Value, notation: Notation) =>
-  joinTerms(terms, (each) => {
+/** A sum term by term: "valve 22.12 in + 2 × ring gap 0.19 in". */
+export function termsText({ reading, terms = [] }: Value, notation: Notation): string {
+  const working = joinTerms(terms, (each) => {
     const flag = isUnconfirmed(each) ? ` (${UNCONFIRMED})` : '';
-    return `${each.label} ${formatReading(each.reading, notation)}${flag}`;
+    return `${each.label} ${formatUnrounded(each.reading, notation)}${flag}`;
   });
+  // A total that is no 32nd is shown rounded, so the working ends on its decimal.
+  const isRounded =
+    notation === 'fraction' && reading.kind === 'length' && !isMultipleOf(1 / 32, reading.inches);
+  return working && isRounded ? `${working} = ${formatUnrounded(reading, notation)}` : working;
+}

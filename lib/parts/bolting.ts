@@ -1,15 +1,15 @@
+import { lookup, required } from '@/lib/data/table';
 import type { Basis, Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
-import { lookup, required } from '@/lib/data/table';
 import { trueFraction } from '@/lib/units/numbers';
-import { inches, NOT_IN_APP, NOT_TABULATED, plain, type Reading } from '@/lib/units/reading';
+import { ifKnown, NOT_IN_APP, NOT_TABULATED, stockSize, threadSize, type Reading } from '@/lib/units/reading';
+import { numberValue } from '@/lib/units/typed-text';
 import { flangeBasis, isIron, isLarge, type Facing, type FlangeRow, type FlangeType } from './flange';
 
 const findBolt = lookup('bolts', (row) => [row.bolt_dia]);
 export const boltOf = (flange: FlangeRow) => required(findBolt(flange.bolt_dia));
 
-const studInches = (length: number | undefined): Reading =>
-  length === undefined ? NOT_IN_APP : { ...inches(length), staysInInches: true };
+const studInches = (length: number | undefined) => ifKnown(length, stockSize);
 
 export const fastenerName = (flange: FlangeRow) => (isIron(flange) ? 'Bolt' : 'Stud');
 
@@ -18,7 +18,7 @@ export function boltDiameter(flange: FlangeRow): Value {
   return value(
     'bolt_dia',
     `${fastenerName(flange)} diameter`,
-    plain(`${bolt.size} in`),
+    threadSize(bolt.bolt_dia),
     flangeBasis(flange),
     {
       note: `${bolt.threads_per_in} threads per inch, ${bolt.thread_series}`,
@@ -28,7 +28,7 @@ export function boltDiameter(flange: FlangeRow): Value {
 
 export function wrenchSize(flange: FlangeRow): Value {
   const bolt = boltOf(flange);
-  return value('wrench_size', 'Wrench', plain(`${bolt.wrench_size} in`), cited('B18.2.2', bolt), {
+  return value('wrench_size', 'Wrench', stockSize(numberValue(bolt.wrench_size)), cited('B18.2.2', bolt), {
     note: 'Across the flats of a heavy hex nut',
   });
 }
@@ -36,7 +36,7 @@ export function wrenchSize(flange: FlangeRow): Value {
 export function nutThickness(flange: FlangeRow): Value {
   const bolt = boltOf(flange);
   const basis = cited('B18.2.2', bolt, bolt.nut_thickness_status);
-  return value('nut_thickness', 'Nut thickness', plain(`${bolt.nut_thickness} in`), basis);
+  return value('nut_thickness', 'Nut thickness', stockSize(numberValue(bolt.nut_thickness)), basis);
 }
 
 export function studLength(flange: FlangeRow, facing: Facing, type: FlangeType): Value {

@@ -1,10 +1,10 @@
 import { isIronClass } from '@/lib/catalog/axes';
 import type { Choice } from '@/lib/catalog/types';
-import type { Basis } from '@/lib/figures/types';
-import { cited, sum, term, value } from '@/lib/figures/value';
 import type { Row, Status } from '@/lib/data/schemas';
 import { lookup } from '@/lib/data/table';
-import { inches, inchesOrGap, plain } from '@/lib/units/reading';
+import type { Basis } from '@/lib/figures/types';
+import { cited, sum, term, value } from '@/lib/figures/value';
+import { count, ifKnown, roundedFraction } from '@/lib/units/reading';
 
 export type SteelFlangeRow = Row<'flanges-b16-5'> | Row<'flanges-b16-47'>;
 export type IronFlangeRow = Row<'flanges-b16-1'>;
@@ -53,18 +53,18 @@ export function flangeBasis(
 }
 
 export const outsideDiameter = (flange: FlangeRow, label: string) =>
-  value('od', label, inches(flange.od), flangeBasis(flange), { caption: 'OD' });
+  value('od', label, roundedFraction(flange.od), flangeBasis(flange), { caption: 'OD' });
 
 export function drillingValues(flange: FlangeRow) {
   const basis = flangeBasis(flange);
   return [
-    value('bolt_circle', 'Bolt circle', inches(flange.bolt_circle), basis, {
+    value('bolt_circle', 'Bolt circle', roundedFraction(flange.bolt_circle), basis, {
       note: 'Through the hole centers',
     }),
-    value('bolt_count', 'Bolt holes', plain(flange.bolt_count), basis, {
+    value('bolt_count', 'Bolt holes', count(flange.bolt_count), basis, {
       note: 'Straddling the centerlines',
     }),
-    value('hole_dia', 'Hole diameter', inches(flange.hole_dia, 3), basis, {
+    value('hole_dia', 'Hole diameter', roundedFraction(flange.hole_dia, 3), basis, {
       caption: `${flange.bolt_count} holes`,
     }),
   ];
@@ -73,10 +73,10 @@ export function drillingValues(flange: FlangeRow) {
 /** How far the sealing face stands from the front of the flange. */
 export function faceHeight(flange: SteelFlangeRow, facing: Facing) {
   if (facing !== 'RTJ')
-    return term('raised face', { reading: inches(flange.rf_height), basis: flangeBasis(flange) });
+    return term('raised face', { reading: roundedFraction(flange.rf_height), basis: flangeBasis(flange) });
   const ring = ringOf(flange);
   return term('ring-joint land', {
-    reading: inchesOrGap(ring?.groove_depth, 3),
+    reading: ifKnown(ring?.groove_depth, roundedFraction, 3),
     basis: flangeBasis(flange, ring),
   });
 }
@@ -88,7 +88,7 @@ export const weldNeckLength = (flange: SteelFlangeRow, facing: Facing) =>
     'overall_length',
     'Overall length',
     [
-      term('hub length', { reading: inches(flange.wn_length), basis: flangeBasis(flange) }),
+      term('hub length', { reading: roundedFraction(flange.wn_length), basis: flangeBasis(flange) }),
       faceHeight(flange, facing),
     ],
     { caption: 'Overall', note: `${faceName(facing)} to weld end: take-off` },

@@ -1,7 +1,7 @@
+import type { Point } from '@/lib/drawing/types';
 import type { Value } from '@/lib/figures/types';
 import { value } from '@/lib/figures/value';
-import type { Point } from '@/lib/drawing/types';
-import { inchesOrGap, NOT_IN_APP, plain } from '@/lib/units/reading';
+import { exactInches, ifKnown, NOT_IN_APP, plain } from '@/lib/units/reading';
 import { flangeBasis, ringOf, type FlangeRow } from './flange';
 
 export function ringNumber(flange: FlangeRow): Value {
@@ -16,7 +16,7 @@ export function ringNumber(flange: FlangeRow): Value {
 
 export function ringGap(flange: FlangeRow): Value {
   const ring = ringOf(flange);
-  return value('gap', 'Ring gap', inchesOrGap(ring?.gap), flangeBasis(flange, ring, ring?.gap_status), {
+  return value('gap', 'Ring gap', ifKnown(ring?.gap), flangeBasis(flange, ring, ring?.gap_status), {
     note: 'Approximate, between the lands when made up',
   });
 }
@@ -27,18 +27,18 @@ export function grooveValues(flange: FlangeRow): Value[] {
   const detail = flangeBasis(flange, ring, ring?.detail_status);
   return [
     ringNumber(flange),
-    value('pitch_dia', 'Groove pitch diameter', inchesOrGap(ring?.pitch_dia, 3), basis, {
+    value('pitch_dia', 'Groove pitch diameter', ifKnown(ring?.pitch_dia, exactInches, 3), basis, {
       caption: 'Groove pitch',
       note: 'Through the groove’s center',
     }),
-    value('groove_depth', 'Groove depth', inchesOrGap(ring?.groove_depth, 3), basis, {
+    value('groove_depth', 'Groove depth', ifKnown(ring?.groove_depth, exactInches, 3), basis, {
       note: 'Also the height of the land',
     }),
-    value('groove_width', 'Groove width', inchesOrGap(ring?.groove_width, 3), basis, {
+    value('groove_width', 'Groove width', ifKnown(ring?.groove_width, exactInches, 3), basis, {
       note: 'Across the top',
     }),
-    value('groove_radius', 'Groove corner radius', inchesOrGap(ring?.groove_radius), detail),
-    value('rtj_face_dia', 'Land diameter', inchesOrGap(ring?.rtj_face_dia), detail),
+    value('groove_radius', 'Groove corner radius', ifKnown(ring?.groove_radius, exactInches), detail),
+    value('rtj_face_dia', 'Land diameter', ifKnown(ring?.rtj_face_dia), detail),
     ringGap(flange),
   ];
 }

@@ -16,18 +16,27 @@ export function fixedAsTabulated(value: number, decimals: number): string {
 export const withThousands = (digits: string) =>
   digits.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
-/** The fraction that a tabulated figure stands for: 0.62 is 5/8 and 0.16 is 5/32. */
-export const trueFraction = (inches: number) => Math.round(inches * 32) / 32;
+/** What a rounded fraction stands for: 0.62 is 5/8 and 0.16 is 5/32. With no 32nd within 0.01, it is as printed. */
+export function trueFraction(printed: number): number {
+  const nearest = Math.round(printed * 32) / 32;
+  return Math.abs(nearest - printed) <= 0.01 + 1e-9 ? nearest : printed;
+}
 
-/** A count of sixteenths, reduced: 24 is "1-1/2". */
-export function sixteenthsText(sixteenths: number): string {
-  const whole = Math.floor(sixteenths / 16);
-  const part = sixteenths % 16;
+export const isMultipleOf = (step: number, inches: number) =>
+  Math.abs(inches / step - Math.round(inches / step)) < 1e-6;
+
+/** To the nearest 1/64, reduced: 1.5 is "1-1/2". */
+export function fractionText(inches: number): string {
+  const count = Math.round(inches * 64);
+  const whole = Math.floor(count / 64);
+  const part = count % 64;
   if (part === 0) return String(whole);
   const commonFactor = part & -part;
-  const fraction = `${part / commonFactor}/${16 / commonFactor}`;
+  const fraction = `${part / commonFactor}/${64 / commonFactor}`;
   return whole === 0 ? fraction : `${whole}-${fraction}`;
 }
+
+export const sixteenthsText = (sixteenths: number) => fractionText(sixteenths / 16);
 
 export const SIXTEENTHS_PER_FOOT = 192;
 

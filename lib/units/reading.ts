@@ -1,12 +1,13 @@
 import {
   fixed,
   fixedAsTabulated,
+  fractionText,
+  isMultipleOf,
   MM_PER_INCH,
   roundHalfAway,
-  sixteenthsText,
+  trueFraction,
   withThousands,
 } from './numbers';
-import { numberValue } from './typed-text';
 
 export type Unit = 'in' | 'mm';
 export type Notation = 'decimal' | 'fraction' | 'mm';
@@ -27,73 +28,154 @@ export const MISSING_NOTES = {
   'not-in-app': "not in this app's data",
 };
 
-export const CONVERTED_NOTE = 'Millimeters are converted from inches. Studs and wrenches stay in inches.';
-
 export type Length = {
   kind: 'length';
+  /** The one exact value, which fractions, millimeters and sums come from. */
   inches: number;
+  /** What decimals show: the table's own figure, to `decimals` places. */
+  printed: number;
   decimals: number;
-  /** Studs are bought in inches whatever the display unit. */
-  staysInInches?: boolean;
-  prefix?: '±';
+  /** Hardware is bought by its inch fraction. `stock` adds millimeters after it; a `thread` has none. */
+  style?: 'stock' | 'thread' | 'tolerance';
 };
+export type Missing = { kind: 'missing'; reason: keyof typeof MISSING_NOTES };
+/** The standard prints ratings in both systems, so these keep the unit of their table. */
+export type Pressure = { kind: 'pressure'; amount: number; unit: 'psig' | 'bar' };
+export type Temperature = { kind: 'temperature'; amount: number; unit: '°F' | '°C' };
 export type Reading =
   | Length
+  | Pressure
+  | Temperature
   | { kind: Quantity; amount: number; decimals: number }
+  | { kind: 'count'; amount: number }
   | { kind: 'text'; text: string }
-  | { kind: 'missing'; reason: keyof typeof MISSING_NOTES };
+  | Missing;
 
-export const NOT_TABULATED: Reading = { kind: 'missing', reason: 'not-tabulated' };
-export const NOT_IN_APP: Reading = { kind: 'missing', reason: 'not-in-app' };
+export const NOT_TABULATED: Missing = { kind: 'missing', reason: 'not-tabulated' };
+export const NOT_IN_APP: Missing = { kind: 'missing', reason: 'not-in-app' };
 
-export const inches = (figure: number, decimals = 2): Length => ({
+/** A true decimal, such as a wall or a bore; also a sum, and whatever the user types. */
+export const exactInches = (inches: number, decimals = 2): Length => ({
   kind: 'length',
-  inches: figure,
+  inches,
+  printed: inches,
   decimals,
 });
-export const inchesOrGap = (figure: number | undefined, decimals = 2): Reading =>
-  figure === undefined ? NOT_IN_APP : inches(figure, decimals);
-export const plain = (text: string | number): Reading => ({ kind: 'text', text: String(text) });
+
+/** A figure from a column of rounded fractions, where 0.62 stands for 5/8. */
+export const roundedFraction = (printed: number, decimals = 2): Length => ({
+  kind: 'length',
+  inches: trueFraction(printed),
+  printed,
+  decimals,
+});
+
+export const stockSize = (inches: number): Length => ({ ...exactInches(inches), style: 'stock' });
+export const threadSize = (inches: number): Length => ({ ...exactInches(inches), style: 'thread' });
+export const plusOrMinus = (printed: number): Length => ({ ...roundedFraction(printed), style: 'tolerance' });
+
+/** Reads a figure that the data may lack. */
+export const ifKnown = (
+  figure: number | undefined,
+  read: (figure: number, decimals?: number) => Length = roundedFraction,
+  decimals?: number,
+) => (figure === undefined ? NOT_IN_APP : read(figure, decimals));
+
+export const count = (amount: number): Reading => ({ kind: 'count', amount });
+export const pressure = (amount: number, unit: Pressure['unit']): Pressure => ({
+  kind: 'pressure',
+  amount,
+  unit,
+});
+export const temperature = (amount: number, unit: Temperature['unit']): Temperature => ({
+  kind: 'temperature',
+  amount,
+  unit,
+});
+export const plain = (text: string): Reading => ({ kind: 'text', text });
 export const quantity = (kind: Quantity, amount: number, decimals: number): Reading => ({
   kind,
   amount,
   decimals,
 });
 
-function formatLength(length: Length, notation: Notation): string {
-  if (notation === 'mm' && !length.staysInInches) return `${fixed(length.inches * MM_PER_INCH, 1)} mm`;
-  const sixteenths = notation === 'fraction' ? roundHalfAway(length.inches * 16) : 0;
-  if (sixteenths === 0) return `${fixedAsTabulated(length.inches, length.decimals)} in`;
-  const moved = Math.abs(sixteenths / 16 - length.inches) - 1e-9;
-  const misleads = moved > 0.006 && moved > 0.02 * length.inches;
-  const decimal = misleads ? ` (${fixedAsTabulated(length.inches, length.decimals)})` : '';
-  return `${sixteenthsText(sixteenths)} in${decimal}`;
+/** `aside` is what follows in brackets. */
+export type Parts = { figure: string; unit: string; aside?: string };
+
+const decimalText = ({ printed, decimals }: Length) => fixedAsTabulated(printed, decimals);
+
+function toSixteenths(length: Length): Parts {
+  const { inches } = length;
+  const rounded = roundHalfAway(inches * 16) / 16;
+  if (rounded === 0) return { figure: decimalText(length), unit: 'in' };
+  const moved = Math.abs(rounded - inches) - 1e-9;
+  const figure = fractionText(rounded);
+  if (moved > 0 && isMultipleOf(1 / 32, inches)) return { figure, unit: 'in', aside: fractionText(inches) };
+  return moved > 0.006 && moved > 0.02 * inches
+    ? { figure, unit: 'in', aside: decimalText(length) }
+    : { figure, unit: 'in' };
+}
+
+/** With no rounding to 1/16: a 32nd as that fraction, and anything else as its decimal. */
+function unrounded(length: Length, notation: Notation): Parts {
+  if (notation === 'mm') return { figure: fixed(length.inches * MM_PER_INCH, 1), unit: 'mm' };
+  const isFraction = notation === 'fraction' && isMultipleOf(1 / 32, length.inches);
+  return { figure: isFraction ? fractionText(length.inches) : decimalText(length), unit: 'in' };
+}
+
+function lengthParts(length: Length, notation: Notation): Parts {
+  const { inches, style } = length;
+  if (style === 'tolerance') {
+    const { figure, unit } = unrounded(length, notation);
+    return { figure: `±${figure}`, unit };
+  }
+  if (!style) return notation === 'fraction' ? toSixteenths(length) : unrounded(length, notation);
+  const parts = { figure: fractionText(inches), unit: 'in' };
+  return style === 'stock' && notation === 'mm'
+    ? { ...parts, aside: `${fixed(inches * MM_PER_INCH, 0)} mm` }
+    : parts;
 }
 
 /** A real amount never reads as zero: small ones get the places that show two digits. */
 const placesFor = (amount: number, decimals: number) =>
   amount > 0 && amount < 10 ** -decimals ? Math.min(8, 1 - Math.floor(Math.log10(amount))) : decimals;
 
-/** The one formatter behind tables, captions, screen-reader text and the datasheet. */
-export function formatReading(reading: Reading, notation: Notation): string {
+export function formatParts(reading: Reading, notation: Notation): Parts {
   switch (reading.kind) {
     case 'length':
-      return (reading.prefix ?? '') + formatLength(reading, notation);
+      return lengthParts(reading, notation);
+    case 'count':
+      return { figure: String(reading.amount), unit: '' };
+    case 'pressure':
+      return {
+        figure: withThousands(fixed(reading.amount, reading.unit === 'bar' ? 1 : 0)),
+        unit: reading.unit,
+      };
+    case 'temperature':
+      return { figure: String(reading.amount).replace('-', '−'), unit: reading.unit };
     case 'text':
-      return reading.text;
+      return { figure: reading.text, unit: '' };
     case 'missing':
-      return '—';
+      return { figure: '—', unit: '' };
     default: {
       const { us, metric, factor } = QUANTITIES[reading.kind];
       const amount = notation === 'mm' ? reading.amount * factor : reading.amount;
-      const digits = withThousands(fixed(amount, placesFor(amount, reading.decimals)));
-      return `${digits} ${notation === 'mm' ? metric : us}`;
+      return {
+        figure: withThousands(fixed(amount, placesFor(amount, reading.decimals))),
+        unit: notation === 'mm' ? metric : us,
+      };
     }
   }
 }
 
-/** A gasket or gap that is known by its inch fraction. */
-export function thicknessLabel(fraction: string, unit: Unit): string {
-  if (fraction === '0') return 'None';
-  return unit === 'mm' ? formatLength(inches(numberValue(fraction)), 'mm') : `${fraction} in`;
-}
+const joined = ({ figure, unit, aside }: Parts) =>
+  figure + (unit && ` ${unit}`) + (aside ? ` (${aside})` : '');
+
+/** The one formatter behind tables, captions, screen-reader text and the datasheet. */
+export const formatReading = (reading: Reading, notation: Notation) => joined(formatParts(reading, notation));
+
+/** For a sum's terms and for lengths inside a sentence, which must not be rounded to 1/16. */
+export const formatUnrounded = (reading: Reading, notation: Notation) =>
+  reading.kind === 'length' && !reading.style
+    ? joined(unrounded(reading, notation))
+    : formatReading(reading, notation);

@@ -187,7 +187,7 @@ test('corrupt stored files give the defaults', async ({ page }) => {
 test.describe('a render fault', () => {
   test.use({ expectedErrors: /not a function/ });
   test('shows a way back to Home', async ({ page }) => {
-    await patchScript(page, '.toFixed(1)} bar', '.broken(1)} bar');
+    await patchScript(page, /\.toFixed\(/g, '.broken(');
     await store(page, 'settings', { unit: 'mm', sizeLabel: 'NPS', fractionDefault: false });
     await page.goto('/');
     await follow(page, /^Flanges/);

@@ -11,7 +11,7 @@ test('replacing a 6 in Class 300 RTJ gate', async ({ page }) => {
   await expect(figure(page, 'stud_count')).toHaveText('24');
   await expect(figure(page, 'bolt_dia')).toHaveText('3/4 in');
   await press(page, 'Bolt-up');
-  await expect(figure(page, 'stud_rtj')).toHaveText('5.50 in');
+  await expect(figure(page, 'stud_rtj')).toHaveText('5-1/2 in');
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: 'Open flange' })).toBeInViewport();
   await press(page, 'Open flange');
@@ -47,7 +47,7 @@ test('turning a 1 in RTJ gate to 3/4 falls back to RF', async ({ page }) => {
   await page.goto('/valves?nps=1&class=150&type=gate&ends=RTJ');
   await expect(figure(page, 'length')).toHaveText('5.50 in');
   await choose(page, 'Size', '3/4');
-  await expect(byId(page, 'toast')).toHaveText('Type RTJ not offered at this size/class — showing RF');
+  await expect(byId(page, 'toast')).toHaveText('RTJ ends not offered at this size/class — showing RF');
   await expect(chosen(page, 'Ends')).toHaveText('RF');
 });
 

@@ -23,7 +23,9 @@ function blankDetail(row: Blank, type: string): Detail {
       note: 'Across one disc',
       basis: cited('B16.48', row, row.od_status, 'bolt circle − bolt hole'),
     },
-    ...(type !== 'paddle' && { id: { label: 'Inside diameter', caption: 'ID', note: 'Across the opening' } }),
+    ...(type !== 'paddle' && {
+      id: { label: 'Inside diameter', caption: 'ID', note: 'Across the opening', isDecimal: true },
+    }),
     ...(isSpectacle && {
       centerline: { label: 'Center to center', note: 'Between the two discs' },
       web_width: { label: 'Web width', note: 'Across the tie bar' },

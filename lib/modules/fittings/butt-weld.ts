@@ -1,9 +1,9 @@
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail } from '@/lib/catalog/types';
+import { pipeSize } from '@/lib/data/pipe';
 import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
-import { pipeSize } from '@/lib/data/pipe';
-import { inches, NOT_TABULATED } from '@/lib/units/reading';
+import { exactInches, NOT_TABULATED } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
 import { buttWeldDrawing, type ButtWeld } from './butt-weld-drawing';
 
@@ -21,7 +21,7 @@ function endValues({ kind, nps, nps_branch }: ButtWeld): Value[] {
   const large = pipeOdValue('od', isTee ? 'Run OD' : 'Large end OD', nps);
   const small = pipeOdValue('od2', isTee ? 'Branch OD' : 'Small end OD', nps_branch);
   if (kind !== 'reducer_eccentric') return [large, small];
-  const offset = inches((pipeSize(nps).od - pipeSize(nps_branch).od) / 2, 3);
+  const offset = exactInches((pipeSize(nps).od - pipeSize(nps_branch).od) / 2, 3);
   const basis = calculated('half the difference of the two ODs', large.basis, small.basis);
   return [large, small, value('offset', 'Offset', offset, basis, { note: 'Between the two centerlines' })];
 }
@@ -38,7 +38,12 @@ export function buttWeldDetail(row: ButtWeld): Detail {
     back_to_face: { label: 'Back to face', note: 'Outside of the bend to the plane of the ends' },
     length: lengthColumn(kind),
     length_heavy: { label: 'Length, heavy wall', note: 'End to crown, above the limiting wall' },
-    limiting_wall: { label: 'Limiting wall', note: 'The XS wall, rounded', basis: detail },
+    limiting_wall: {
+      label: 'Limiting wall',
+      note: 'The thickest wall for the plain length',
+      isDecimal: true,
+      basis: detail,
+    },
     lap_dia: { label: 'Lap diameter', caption: 'Lap' },
     fillet_radius: { label: 'Fillet radius', note: 'Behind the lap', basis: detail },
   });

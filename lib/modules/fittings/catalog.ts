@@ -1,4 +1,4 @@
-import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { classAxis, secondSizeAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import type { Catalog, Choice } from '@/lib/catalog/types';
 import { table } from '@/lib/data/table';
 import { once } from '@/lib/memoize';
@@ -28,13 +28,13 @@ const KINDS: Record<string, [label: string, name: string]> = {
   stub_end_short: ['Short stub end', 'short stub end'],
 };
 const ENDS: Record<string, string> = { BW: 'Butt weld', SW: 'Socket weld', TH: 'Threaded' };
-const GAP_REDUCERS = ['28 22', '30 22', '34 28', '36 28'];
+const REDUCERS_NOT_IN_DATA = ['28 22', '30 22', '34 28', '36 28'];
 
 function whyAbsent({ nps, nps2, type = '', ends, class: pressureClass }: Choice) {
-  const isGap =
-    (type.startsWith('reducer') && GAP_REDUCERS.includes(`${nps} ${nps2}`)) ||
+  const isLacking =
+    (type.startsWith('reducer') && REDUCERS_NOT_IN_DATA.includes(`${nps} ${nps2}`)) ||
     `${nps} ${pressureClass} ${type} ${ends}` === '1/8 6000 cap TH';
-  return isGap ? "This fitting is not in this app's data." : undefined;
+  return isLacking ? "That fitting is not in this app's data" : undefined;
 }
 
 export const fittings: Catalog = {
@@ -43,7 +43,11 @@ export const fittings: Catalog = {
   standards: 'B16.9, B16.11',
   axes: [
     sizeAxis({ within: ['ends'] }),
-    wordAxis('ends', 'Ends', ENDS, { control: 'segments', defaults: ['BW'] }),
+    wordAxis('ends', 'Ends', ENDS, {
+      control: 'segments',
+      defaults: ['BW'],
+      phrase: (ends) => `${ends} ends`,
+    }),
     classAxis({ defaults: ['3000'], within: ['ends'] }),
     wordAxis(
       'type',
@@ -52,10 +56,19 @@ export const fittings: Catalog = {
       {
         defaults: ['elbow_90_lr', 'elbow_90', 'reducer_concentric'],
         within: ['nps', 'ends', 'class'],
+        synonyms: [
+          ['elbow_90_lr', 'elbow_90'],
+          ['elbow_45_lr', 'elbow_45'],
+        ],
         width: 130,
       },
     ),
-    sizeAxis({ id: 'nps2', label: 'Small', within: ['nps', 'type'] }),
+    secondSizeAxis({
+      label: 'Small end',
+      phrase: (size) => `small end ${size}`,
+      width: 76,
+      within: ['nps', 'type'],
+    }),
   ],
   start: { nps: '6' },
   name: ({ type = '', ends }) => `${KINDS[type]?.[1]}, ${ENDS[ends ?? '']?.toLowerCase()}`,

@@ -117,7 +117,7 @@ test('every row is an item that shows each of its figures', () => {
   const showsAll = (row) => {
     const { main, sections } = fittings.items()[rows.indexOf(row)].detail({});
     const shown = Object.fromEntries(
-      [main, ...sections[0].values].map(({ id, reading }) => [id, reading.inches]),
+      [main, ...sections[0].values].map(({ id, reading }) => [id, reading.printed]),
     );
     return figureColumns([row]).every((column) => shown[column] === row[column]);
   };

@@ -1,10 +1,11 @@
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail } from '@/lib/catalog/types';
 import { cited } from '@/lib/figures/value';
+import { exactInches } from '@/lib/units/reading';
+import { measured } from '@/lib/units/words';
 import { forgedDrawing, type Forged } from './forged-drawing';
 
-const SOCKET_NOTE =
-  'Leave about 1/16 in between the pipe and the socket bottom. The standard gives no outside size or overall length.';
+const SOCKET_NOTE = measured`Leave about ${exactInches(1 / 16)} between the pipe and the socket bottom. The standard gives no outside size or overall length.`;
 const THREAD_NOTE = 'Not a take-out: subtract the thread engagement.';
 
 export function forgedDetail(row: Forged): Detail {
@@ -23,18 +24,25 @@ export function forgedDetail(row: Forged): Detail {
     length: { label: row.kind === 'cap' ? 'Face to back' : 'Face to face', decimals: isHalf ? 3 : 2 },
     end_wall: { label: 'End wall', note: 'Minimum, behind the pipe end', basis: isSocket ? basis : detail },
     socket_depth: { label: 'Socket depth', note: 'Minimum, from the face' },
-    socket_bore_max: { label: 'Socket bore', note: 'Maximum', decimals: 3 },
-    socket_wall_avg: { label: 'Socket wall', note: 'Least average', decimals: 3, basis: detail },
-    bore_max: { label: 'Flow bore', note: 'Maximum', decimals: 3, basis: detail },
+    socket_bore_max: { label: 'Socket bore', note: 'Maximum', decimals: 3, isDecimal: true },
+    socket_wall_avg: {
+      label: 'Socket wall',
+      note: 'Least average',
+      decimals: 3,
+      isDecimal: true,
+      basis: detail,
+    },
+    bore_max: { label: 'Flow bore', note: 'Maximum', decimals: 3, isDecimal: true, basis: detail },
     band_od: { label: row.center_to_end ? 'Band OD' : 'Body OD', basis: shared },
-    thread_perfect: { label: 'Perfect thread', note: 'Least length', basis: detail },
+    thread_perfect: { label: 'Perfect thread', isDecimal: true, note: 'Least length', basis: detail },
     thread_useful: {
       label: 'Useful thread',
       note: 'Least length',
       decimals: row.nps === '2-1/2' ? 3 : 4,
+      isDecimal: true,
       basis: detail,
     },
-    body_wall: { label: 'Body wall', note: 'Minimum', decimals: 3, basis: detail },
+    body_wall: { label: 'Body wall', note: 'Minimum', decimals: 3, isDecimal: true, basis: detail },
   });
   return plainDetail(values, forgedDrawing(row), [isSocket ? SOCKET_NOTE : THREAD_NOTE]);
 }

@@ -1,6 +1,6 @@
+import type { Row } from '@/lib/data/schemas';
 import type { Value } from '@/lib/figures/types';
 import { sum, term, value } from '@/lib/figures/value';
-import type { Row } from '@/lib/data/schemas';
 import {
   faceHeight,
   faceName,
@@ -15,7 +15,8 @@ import {
   type IronFlangeRow,
   type SteelFlangeRow,
 } from '@/lib/parts/flange';
-import { inches, inchesOrGap, NOT_IN_APP, NOT_TABULATED } from '@/lib/units/reading';
+import { exactInches, ifKnown, NOT_IN_APP, NOT_TABULATED, roundedFraction } from '@/lib/units/reading';
+import { measured } from '@/lib/units/words';
 
 type Body = { main: Value; values: Value[] };
 
@@ -26,13 +27,13 @@ function raisedFace(flange: FlangeRow, facing: Facing): Value[] {
   if (facing !== 'RF') return [];
   const basis = flangeBasis(flange);
   return [
-    value('rf_dia', 'Raised face diameter', inchesOrGap(flange.rf_dia), basis, { caption: 'Raised face' }),
-    value('rf_height', 'Raised face height', inchesOrGap(flange.rf_height), basis),
+    value('rf_dia', 'Raised face diameter', ifKnown(flange.rf_dia), basis, { caption: 'Raised face' }),
+    value('rf_height', 'Raised face height', ifKnown(flange.rf_height), basis),
   ];
 }
 
 const hubBase = (flange: SteelFlangeRow) =>
-  value('hub_base_dia', 'Hub diameter', inches(flange.hub_base_dia), flangeBasis(flange), {
+  value('hub_base_dia', 'Hub diameter', roundedFraction(flange.hub_base_dia), flangeBasis(flange), {
     caption: 'Hub',
     note: 'At its base',
   });
@@ -40,10 +41,12 @@ const hubBase = (flange: SteelFlangeRow) =>
 const withoutFace = (facing: Facing) => `without the ${facing === 'RTJ' ? 'land' : 'raised face'}`;
 
 const ringThickness = (flange: SteelFlangeRow, facing: Facing, id = 'thickness', figure = flange.thickness) =>
-  value(id, THICKNESS, inches(figure), flangeBasis(flange), { note: `Minimum, ${withoutFace(facing)}` });
+  value(id, THICKNESS, roundedFraction(figure), flangeBasis(flange), {
+    note: `Minimum, ${withoutFace(facing)}`,
+  });
 
 const hubLength = (flange: SteelFlangeRow, facing: Facing, id: string, figure: number | undefined) =>
-  value(id, 'Length through hub', inchesOrGap(figure), flangeBasis(flange), {
+  value(id, 'Length through hub', ifKnown(figure), flangeBasis(flange), {
     note: `The standard’s figure, ${withoutFace(facing)}`,
   });
 
@@ -61,7 +64,7 @@ function weldNeck(flange: SteelFlangeRow, facing: Facing): Body {
       ringThickness(flange, facing),
       hubLength(flange, facing, 'wn_length', flange.wn_length),
       hubBase(flange),
-      value('hub_bevel_dia', 'Neck diameter', inches(flange.hub_bevel_dia), basis, {
+      value('hub_bevel_dia', 'Neck diameter', exactInches(flange.hub_bevel_dia), basis, {
         caption: 'Neck',
         note: 'At the weld bevel',
       }),
@@ -80,20 +83,20 @@ function blind(flange: SteelFlangeRow, facing: Facing): Body {
 function lapJoint(flange: Row<'flanges-b16-5'>): Body {
   const basis = flangeBasis(flange, flange, flange.detail_status);
   return {
-    main: value('overall_length', 'Overall length', inches(flange.lj_length), basis, {
+    main: value('overall_length', 'Overall length', roundedFraction(flange.lj_length), basis, {
       caption: 'Overall',
       note: `Flat front to hub end; ${NOT_A_TAKE_OFF}`,
     }),
     values: [
-      value('lj_thickness', THICKNESS, inches(flange.lj_thickness), basis, {
+      value('lj_thickness', THICKNESS, roundedFraction(flange.lj_thickness), basis, {
         note: 'Minimum, from the flat front',
       }),
-      value('lj_length', 'Length through hub', inches(flange.lj_length), basis, {
+      value('lj_length', 'Length through hub', roundedFraction(flange.lj_length), basis, {
         note: 'From the flat front',
       }),
       hubBase(flange),
-      value('lj_bore', 'Bore', inches(flange.lj_bore), basis, { note: 'Minimum' }),
-      value('lj_corner_radius', 'Corner radius', inches(flange.lj_corner_radius), basis, {
+      value('lj_bore', 'Bore', exactInches(flange.lj_bore), basis, { note: 'Minimum' }),
+      value('lj_corner_radius', 'Corner radius', roundedFraction(flange.lj_corner_radius), basis, {
         note: 'Where the bore meets the front',
       }),
     ],
@@ -108,21 +111,25 @@ function shortHub(flange: Row<'flanges-b16-5'>, type: FlangeType, facing: Facing
   const values = [ringThickness(flange, facing), length, hubBase(flange)];
   if (type === 'TH') {
     const note = flange.th_counterbore ? 'Minimum, below the counterbore' : 'Minimum, raised face included';
-    values.push(value('thread_length', 'Thread length', inchesOrGap(flange.thread_length), basis, { note }));
+    values.push(value('thread_length', 'Thread length', ifKnown(flange.thread_length), basis, { note }));
     if (flange.th_counterbore)
       values.push(
-        value('th_counterbore', 'Counterbore', inches(flange.th_counterbore), basis, { note: 'Diameter' }),
+        value('th_counterbore', 'Counterbore', exactInches(flange.th_counterbore), basis, {
+          note: 'Diameter',
+        }),
       );
   } else {
     const label = type === 'SW' ? 'Socket bore' : 'Bore';
-    values.push(value('so_sw_bore', label, inchesOrGap(flange.so_sw_bore), basis, { note: 'Minimum' }));
+    values.push(
+      value('so_sw_bore', label, ifKnown(flange.so_sw_bore, exactInches), basis, { note: 'Minimum' }),
+    );
   }
   if (type === 'SW') {
-    const depth = value('socket_depth', 'Socket depth', inchesOrGap(flange.socket_depth), basis, {
+    const depth = value('socket_depth', 'Socket depth', ifKnown(flange.socket_depth), basis, {
       note: 'From the hub end',
     });
     const terms = [term('overall length', main), term('socket depth', depth, -1)];
-    const note = 'The pipe stops about 1/16 in short of it';
+    const note = measured`The pipe stops about ${exactInches(1 / 16)} short of it`;
     values.push(depth, sum('face_to_socket_bottom', 'Face to socket bottom', terms, { note }));
   }
   return { main, values };
@@ -133,19 +140,19 @@ function iron(flange: IronFlangeRow, type: FlangeType): Body {
   const from = flange.rf_dia ? 'Raised face included' : 'From the flat face';
   const overall = type === 'BL' ? flange.thickness_incl_rf : flange.hub_length_incl_rf;
   const hub = [
-    value('hub_length_incl_rf', 'Length through hub', inchesOrGap(flange.hub_length_incl_rf), basis, {
+    value('hub_length_incl_rf', 'Length through hub', ifKnown(flange.hub_length_incl_rf), basis, {
       note: from,
     }),
-    value('hub_dia', 'Hub diameter', inchesOrGap(flange.hub_dia), basis, { caption: 'Hub' }),
+    value('hub_dia', 'Hub diameter', ifKnown(flange.hub_dia), basis, { caption: 'Hub' }),
     value('thread_length', 'Thread length', NOT_IN_APP, basis),
   ];
   return {
-    main: value('overall_length', 'Overall length', inchesOrGap(overall), basis, {
+    main: value('overall_length', 'Overall length', ifKnown(overall), basis, {
       caption: 'Overall',
       note: `${from}; ${NOT_A_TAKE_OFF}`,
     }),
     values: [
-      value('thickness_incl_rf', THICKNESS, inches(flange.thickness_incl_rf), basis, { note: from }),
+      value('thickness_incl_rf', THICKNESS, roundedFraction(flange.thickness_incl_rf), basis, { note: from }),
       ...(type === 'BL' ? [] : hub),
     ],
   };

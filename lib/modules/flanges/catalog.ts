@@ -47,7 +47,12 @@ export const flanges: Catalog = {
       'ends',
       'Facing',
       { RF: 'RF', RTJ: 'RTJ', FF: 'FF' },
-      { control: 'segments', defaults: ['RF'], within: ['nps', 'class', 'type'] },
+      {
+        control: 'segments',
+        defaults: ['RF'],
+        within: ['nps', 'class', 'type'],
+        phrase: (facing) => `${facing} facing`,
+      },
     ),
   ],
   start: { nps: '6', class: '150' },
@@ -59,6 +64,10 @@ export const flanges: Catalog = {
     ]
       .filter(Boolean)
       .join(', '),
+  whyAbsent: ({ type, ends = 'RF' }) =>
+    type === 'LJ' && ends !== 'RF'
+      ? `Lap joint has no ${ends} face of its own: the stub end carries it`
+      : undefined,
   items: once(() =>
     [...table('flanges-b16-5'), ...table('flanges-b16-47'), ...table('flanges-b16-1')].flatMap(itemsOf),
   ),

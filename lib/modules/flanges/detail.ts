@@ -1,9 +1,11 @@
 import { href } from '@/lib/catalog/links';
 import type { Choice, Detail, Section } from '@/lib/catalog/types';
+import type { Row } from '@/lib/data/schemas';
 import { boltingValues } from '@/lib/parts/bolting';
 import {
   borrowedDimensions,
   drillingValues,
+  findFlange,
   ironWarnings,
   isIron,
   isLarge,
@@ -16,12 +18,20 @@ import { bodyValues } from './body-values';
 import { flangeFace, flangeSection } from './drawing';
 import { flangeWeight } from './weight';
 
+function seriesNote({ nps, class: pressureClass, series }: Row<'flanges-b16-47'>): string {
+  const other = findFlange({ nps, class: pressureClass, series: series === 'A' ? 'B' : 'A' });
+  if (!other) return `Class ${pressureClass} is Series ${series} only.`;
+  return borrowedDimensions(other)
+    ? 'At this size and class, Series B has the same dimensions.'
+    : 'Series A and Series B do not bolt together at this size and class.';
+}
+
 function notesFor(flange: FlangeRow, type: FlangeType): string[] {
   if (isIron(flange)) return [...ironWarnings(flange), `Drilled to match ASME ${flange.bolts_up_to}.`];
   const borrowed = borrowedDimensions(flange);
   return [
     borrowed && `At this size, ${isLarge(flange) ? 'Series B' : `Class ${flange.class}`} ${borrowed}.`,
-    isLarge(flange) && !borrowed && 'Series A and Series B do not bolt together at this size and class.',
+    isLarge(flange) && !borrowed && seriesNote(flange),
     borrowed && type === 'SW' && 'Unconfirmed: not every maker lists a socket weld flange in this class.',
     type === 'LJ' && 'The stub end carries the gasket face and sets the pipe length.',
   ].filter((note) => typeof note === 'string');

@@ -80,16 +80,16 @@ test.each([
   ['nps=4&class=150', { rf_dia: '6.19 in' }],
   [
     'nps=6&class=150',
-    { overall_length: '3.50 in', wn_length: '3.44 in', thickness: '0.94 in', stud_rf: '4.00 in' },
+    { overall_length: '3.50 in', wn_length: '3.44 in', thickness: '0.94 in', stud_rf: '4 in' },
   ],
   ['nps=6&class=600', { overall_length: '4.88 in', wn_length: '4.62 in' }],
-  ['nps=26&class=150', { overall_length: '4.75 in', thickness: '2.63 in', stud_rf: '8.75 in' }],
-  ['nps=6&class=300&ends=RTJ', { overall_length: '4.12 in', ring_number: 'R45', stud_rtj: '5.50 in' }],
+  ['nps=26&class=150', { overall_length: '4.75 in', thickness: '2.63 in', stud_rf: '8-3/4 in' }],
+  ['nps=6&class=300&ends=RTJ', { overall_length: '4.12 in', ring_number: 'R45', stud_rtj: '5-1/2 in' }],
   ['nps=6&class=150&type=BL', { overall_length: '1.00 in' }],
   ['nps=2&class=300&type=SW', { overall_length: '1.31 in', face_to_socket_bottom: '0.62 in' }],
   ['nps=4&class=150&type=LJ', { overall_length: '1.31 in', stud_rf: '—' }],
-  ['nps=6&class=250&type=TH', { overall_length: '1.94 in', machine_bolt_length: '4.00 in', stud_rf: '—' }],
-  ['nps=26&class=900&type=BL', { blind_thickness: '6.31 in', stud_rf: '19.25 in' }],
+  ['nps=6&class=250&type=TH', { overall_length: '1.94 in', machine_bolt_length: '4 in', stud_rf: '—' }],
+  ['nps=26&class=900&type=BL', { blind_thickness: '6.31 in', stud_rf: '19-1/4 in' }],
   ['nps=30&class=600&ends=RTJ', { overall_length: '—', ring_number: '—' }],
   ['nps=22&class=300&ends=RTJ', { gap: '—', ring_number: 'R81' }],
 ])('%s', (query, figures) => expect(figuresAt(`/flanges?${query}`)).toMatchObject(figures));
@@ -98,8 +98,8 @@ test('studs and wrenches stay in inches in millimeters', () => {
   expect(figuresAt('/flanges?nps=6&class=300', 'mm')).toMatchObject({
     od: '317.5 mm',
     bolt_dia: '3/4 in',
-    stud_rf: '4.75 in',
-    wrench_size: '1-1/4 in',
+    stud_rf: '4-3/4 in (121 mm)',
+    wrench_size: '1-1/4 in (32 mm)',
   });
 });
 
@@ -122,3 +122,12 @@ test.each([
   'nps=3/4&class=150&ends=RTJ',
   'nps=6&class=125&type=WN',
 ])('%s is not offered', (query) => expect(itemAt(`/flanges?${query}`)).toBeUndefined());
+
+test.each([
+  ['nps=42&class=600&series=A', 'At this size and class, Series B has the same dimensions.'],
+  ['nps=42&class=600&series=B', 'At this size, Series B takes Series A dimensions.'],
+  ['nps=42&class=300&series=A', 'Series A and Series B do not bolt together at this size and class.'],
+  ['nps=42&class=75', 'Class 75 is Series B only.'],
+])('%s says what is true of the other series', (query, note) =>
+  expect(itemAt(`/flanges?${query}`).detail({}).notes).toEqual([note]),
+);

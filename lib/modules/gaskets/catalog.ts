@@ -1,11 +1,11 @@
 import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
-import { cited, value } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { table } from '@/lib/data/table';
+import { cited, value } from '@/lib/figures/value';
 import { once } from '@/lib/memoize';
-import { NOT_TABULATED, plain } from '@/lib/units/reading';
+import { count, NOT_TABULATED } from '@/lib/units/reading';
 import { gasketDrawing, type Gasket } from './drawing';
 
 /** Here a Series B flange takes Series A's dimensions, and so its gasket. */
@@ -20,7 +20,7 @@ function gasketDetail(row: Gasket): Detail {
     bolt_circle: { label: 'Bolt circle', note: 'Through the hole centers' },
     hole_dia: { label: 'Hole diameter', caption: `${row.hole_count} holes`, decimals: 3 },
   });
-  if (row.hole_count) values.push(value('hole_count', 'Bolt holes', plain(row.hole_count), basis));
+  if (row.hole_count) values.push(value('hole_count', 'Bolt holes', count(row.hole_count), basis));
   values.push(value('thickness', 'Thickness', NOT_TABULATED, basis, { note: 'Set by the order' }));
   return plainDetail(values, gasketDrawing(row), [
     `Non-metallic and flat, for ASME ${row.flange_standard.replace(/([AB])$/, ' Series $1')} flanges.`,
@@ -49,7 +49,7 @@ export const gaskets: Catalog = {
     `${type === 'ring' ? 'flat ring' : 'full face'} gasket${series ? `, Series ${series}` : ''}`,
   whyAbsent: (choice) =>
     choice.series === 'B' && seriesAgree(choice)
-      ? 'Series B is not offered here: its flange takes the Series A gasket.'
+      ? 'Series B is not offered here: its flange takes the Series A gasket'
       : undefined,
   items: once(() =>
     table('gaskets').map((row) => {

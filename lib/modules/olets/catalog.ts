@@ -1,4 +1,4 @@
-import { classAxis, scheduleAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { classAxis, scheduleAxis, secondSizeAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import type { Catalog, Choice, Item } from '@/lib/catalog/types';
 import { table } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
@@ -30,20 +30,20 @@ export const olets: Catalog = {
   title: 'Branch outlets',
   standards: 'MSS SP-97',
   axes: [
-    sizeAxis({ label: 'Run' }),
-    sizeAxis({ id: 'nps2', label: 'Branch', within: ['nps'], width: 84 }),
+    sizeAxis({ label: 'Run', phrase: (size) => `run ${size}` }),
+    secondSizeAxis({ label: 'Branch', phrase: (size) => `branch ${size}`, within: ['nps'], width: 84 }),
     wordAxis(
       'type',
       'Type',
       { weld: 'Butt weld', socket: 'Socket weld', threaded: 'Threaded' },
       { within: PAIR, width: 92 },
     ),
-    scheduleAxis({ label: 'Wall', within: [...PAIR, 'type'] }),
+    scheduleAxis('nps2', { label: 'Wall', within: [...PAIR, 'type'] }),
     classAxis({ defaults: ['3000'], within: [...PAIR, 'type'] }),
   ],
   start: { nps: '8', nps2: '2' },
   name: ({ type = '' }) => `${NAMES[type]} outlet`,
   whyAbsent: ({ nps = '', nps2 = '' }) =>
-    npsValue(nps2) > npsValue(nps) ? 'A branch larger than its run is not offered.' : undefined,
+    npsValue(nps2) > npsValue(nps) ? 'A branch larger than its run is not offered' : undefined,
   items: once(listItems),
 };

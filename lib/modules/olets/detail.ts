@@ -1,15 +1,18 @@
 import { scheduleText } from '@/lib/catalog/axes';
 import { columnValues, pipeOdValue, plainDetail } from '@/lib/catalog/plain-detail';
 import type { Detail } from '@/lib/catalog/types';
-import type { Value } from '@/lib/figures/types';
-import { cited, fromMemory, value } from '@/lib/figures/value';
 import { unverifiedEdition } from '@/lib/data/standards';
 import { required } from '@/lib/data/table';
-import { inches, NOT_TABULATED, plain } from '@/lib/units/reading';
+import type { Value } from '@/lib/figures/types';
+import { calculated, cited, fromMemory, value } from '@/lib/figures/value';
+import { NOT_TABULATED, plain, plusOrMinus, roundedFraction } from '@/lib/units/reading';
 import { heightColumn, oletDrawing, type Olet } from './drawing';
 
 const CROTCH =
   'The crotch is the top of the run’s outside surface. No figure includes a root gap. Mark the hole from the fitting itself.';
+
+/** A figure taken over from another column or standard, which SP-97 was not seen to print. */
+const repeated = (row: Olet, rule: string) => calculated(rule, cited('SP-97', row, 'derived'));
 
 function socketValues(row: Olet): Value[] {
   const basis = cited('SP-97', row);
@@ -23,7 +26,7 @@ function socketValues(row: Olet): Value[] {
       socket_depth_min: {
         label: 'Socket depth',
         note: 'Minimum, from the face',
-        basis: cited('SP-97', row, 'derived', 'equal to the B16.11 socket depth'),
+        basis: repeated(row, 'equal to the B16.11 socket depth'),
       },
       maker_height: {
         label: 'Crotch to face',
@@ -42,16 +45,18 @@ function socketValues(row: Olet): Value[] {
 function heightValues(row: Olet, run: string): Value[] {
   const id = heightColumn(row, run);
   const isFullSize = id === 'height_full';
-  const basis = cited('SP-97', row, isFullSize ? row.detail_status : row.status, 'the same as Schedule 160');
+  const status = (isFullSize && row.detail_status) || row.status;
+  const basis =
+    status === 'derived' ? repeated(row, 'the same as Schedule 160') : cited('SP-97', row, status);
   const note =
     row.olet_type === 'threaded'
       ? 'The pipe screws in below it'
       : isFullSize
         ? 'Same-size outlet'
         : 'Reducing outlet';
-  const tolerance = { ...inches(required(row.height_tol)), prefix: '±' as const };
+  const tolerance = plusOrMinus(required(row.height_tol));
   return [
-    value(id, 'Crotch to face', inches(required(row[id])), basis, { note }),
+    value(id, 'Crotch to face', roundedFraction(required(row[id])), basis, { note }),
     value('height_tol', 'Tolerance', tolerance, fromMemory('SP-97')),
   ];
 }

@@ -1,4 +1,4 @@
-import { scheduleAxis, scheduleText, sizeAxis } from '@/lib/catalog/axes';
+import { isStainlessSchedule, scheduleAxis, scheduleText, sizeAxis } from '@/lib/catalog/axes';
 import { href } from '@/lib/catalog/links';
 import { itemsLike } from '@/lib/catalog/select';
 import type { Catalog, Detail } from '@/lib/catalog/types';
@@ -36,9 +36,9 @@ export const pipe: Catalog = {
   id: 'pipe',
   title: 'Pipe',
   standards: 'B36.10M, B36.19M',
-  axes: [sizeAxis(), scheduleAxis()],
+  axes: [sizeAxis(), scheduleAxis('nps')],
   start: { nps: '2' },
-  name: ({ schedule }) => (/\dS$/.test(schedule ?? '') ? 'stainless pipe' : 'pipe'),
+  name: ({ schedule }) => (isStainlessSchedule(schedule) ? 'stainless pipe' : 'pipe'),
   items: once(() =>
     table('pipe-walls').map((row) => ({
       choice: { nps: row.nps, schedule: row.schedule },

@@ -1,7 +1,8 @@
-import { calculated, cited, value } from '@/lib/figures/value';
 import { pipeSize } from '@/lib/data/pipe';
 import type { Row } from '@/lib/data/schemas';
-import { inches, quantity } from '@/lib/units/reading';
+import { calculated, cited, value } from '@/lib/figures/value';
+import { exactInches, quantity } from '@/lib/units/reading';
+import type { Words } from '@/lib/units/words';
 import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from './weights';
 
 export type PipeWall = Row<'pipe-walls'>;
@@ -14,19 +15,19 @@ export const steelNote = (row: PipeWall) =>
 export function pipeValues(row: PipeWall) {
   const section = sectionOf(row);
   const basis = cited(row.standard, row);
-  const perFoot = (id: string, label: string, pounds: number, rule: string, note?: string) =>
+  const perFoot = (id: string, label: string, pounds: number, rule: Words, note?: string) =>
     value(id, label, quantity('weightPerLength', pounds, 2), calculated(rule, basis), { note });
   const steel = steelWeight(section);
   const water = waterWeight(section);
   return {
-    wall: value('wall', 'Wall', inches(row.wall, 3), basis, { note: 'Nominal thickness' }),
-    od: value('od', 'Outside diameter', inches(section.od, 3), cited(row.standard, pipeSize(row.nps)), {
+    wall: value('wall', 'Wall', exactInches(row.wall, 3), basis, { note: 'Nominal thickness' }),
+    od: value('od', 'Outside diameter', exactInches(section.od, 3), cited(row.standard, pipeSize(row.nps)), {
       caption: 'OD',
     }),
     id: value(
       'id',
       'Inside diameter',
-      inches(insideDiameter(section), 3),
+      exactInches(insideDiameter(section), 3),
       calculated('OD − 2 × wall', basis),
       {
         caption: 'ID',

@@ -1,10 +1,10 @@
 import type { Assumptions, Section } from '@/lib/catalog/types';
+import { lookup } from '@/lib/data/table';
 import type { Basis, Term, Value } from '@/lib/figures/types';
 import { fromMemory, sum, term } from '@/lib/figures/value';
-import { lookup } from '@/lib/data/table';
 import { isIron, weldNeckLength, type FlangeRow } from '@/lib/parts/flange';
 import { ringGap } from '@/lib/parts/ring-joint';
-import { inches } from '@/lib/units/reading';
+import { exactInches, roundedFraction } from '@/lib/units/reading';
 import { numberValue } from '@/lib/units/typed-text';
 import { fitUpDrawing } from './drawing/views';
 import { lengthValue } from './length';
@@ -23,7 +23,7 @@ function ringGapFor(valve: SourcedValve, flange: FlangeRow): Pick<Value, 'readin
   const fromFlange = ringGap(flange);
   const recalled = findValveRing(valve.class, valve.nps)?.gap;
   if (fromFlange.reading.kind !== 'missing' || recalled === undefined) return fromFlange;
-  return { reading: inches(recalled), basis: fromMemory('B16.10') };
+  return { reading: roundedFraction(recalled), basis: fromMemory('B16.10') };
 }
 
 /** What lies between the valve and its neighbor at each joint. */
@@ -36,7 +36,7 @@ function jointOf(
   if (valve.ends === 'RTJ' && flange) return { spacing: term('ring gap', ringGapFor(valve, flange), joints) };
   const setting = valve.ends === 'BW' ? ROOT_GAP : GASKET;
   const chosen = assumptions[setting.id] ?? '1/8';
-  const reading = inches(numberValue(chosen), 3);
+  const reading = exactInches(numberValue(chosen), 3);
   return {
     spacing: term(valve.ends === 'BW' ? 'root gap' : 'gasket', { reading, basis: CHOSEN }, joints),
     assumption: { ...setting, value: chosen },

@@ -4,7 +4,7 @@ import { calculated, value } from '@/lib/figures/value';
 import { boltDiameter, fastenerName, studLength, wrenchSize } from '@/lib/parts/bolting';
 import { flangeBasis, isIron, type Facing, type FlangeRow } from '@/lib/parts/flange';
 import { ringNumber } from '@/lib/parts/ring-joint';
-import { NOT_IN_APP, plain } from '@/lib/units/reading';
+import { count, NOT_IN_APP } from '@/lib/units/reading';
 import { isWafer, type Valve } from './patterns';
 
 function fastenerLength(valve: Valve, flange: FlangeRow, facing: Facing): Value {
@@ -18,23 +18,23 @@ function fastenerLength(valve: Valve, flange: FlangeRow, facing: Facing): Value 
 
 /** What to take to the job for both joints of a flanged or wafer valve. */
 export function kitFor(valve: Valve, flange: FlangeRow, facing: Facing): Section {
-  const count = (id: string, label: string, total: number, rule: string) =>
-    value(id, label, plain(total), calculated(rule, flangeBasis(flange)), { note: rule });
+  const tally = (id: string, label: string, total: number, rule: string) =>
+    value(id, label, count(total), calculated(rule, flangeBasis(flange)), { note: rule });
   const studs = flange.bolt_count * (isWafer(valve) ? 1 : 2);
   const studRule = isWafer(valve) ? 'One set, through both flanges' : `2 joints × ${flange.bolt_count}`;
   return {
     title: 'What to take',
     values: [
-      count('stud_count', `${fastenerName(flange)}s`, studs, studRule),
+      tally('stud_count', `${fastenerName(flange)}s`, studs, studRule),
       boltDiameter(flange),
       fastenerLength(valve, flange, facing),
       isIron(flange)
-        ? count('nut_count', 'Nuts', studs, '1 for each bolt')
-        : count('nut_count', 'Nuts', 2 * studs, '2 for each stud'),
+        ? tally('nut_count', 'Nuts', studs, '1 for each bolt')
+        : tally('nut_count', 'Nuts', 2 * studs, '2 for each stud'),
       wrenchSize(flange),
       ...(facing === 'RTJ'
-        ? [count('ring_count', 'Rings', 2, '1 for each joint'), ringNumber(flange)]
-        : [count('gasket_count', 'Gaskets', 2, '1 for each joint')]),
+        ? [tally('ring_count', 'Rings', 2, '1 for each joint'), ringNumber(flange)]
+        : [tally('gasket_count', 'Gaskets', 2, '1 for each joint')]),
     ],
   };
 }

@@ -1,10 +1,10 @@
 import type { Grid } from '@/lib/catalog/types';
+import { table } from '@/lib/data/table';
 import type { Basis, Value } from '@/lib/figures/types';
 import { cited, fromMemory, value } from '@/lib/figures/value';
-import { table } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';
-import { inches, inchesOrGap } from '@/lib/units/reading';
+import { ifKnown, NOT_IN_APP, plusOrMinus } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
 import { choiceOf, isAngle, isSourced, isWafer, PATTERN_LABELS, type Valve } from './patterns';
 
@@ -46,7 +46,7 @@ export function lengthValue(valve: Valve): Value {
   const datum = isWafer(valve)
     ? 'Its own faces'
     : (isAngle(valve) ? ANGLE_DATUMS : STRAIGHT_DATUMS)[valve.ends];
-  return value('length', DIMENSION_LABELS[valve.dimension], inchesOrGap(valve.length), lengthBasis(valve), {
+  return value('length', DIMENSION_LABELS[valve.dimension], ifKnown(valve.length), lengthBasis(valve), {
     note: datum,
   });
 }
@@ -56,14 +56,11 @@ export const toleranceOf = (valve: Valve) =>
   (npsValue(valve.nps) <= 10 ? 1 / 16 : 1 / 8) / (isAngle(valve) ? 2 : 1);
 
 export const toleranceValue = (valve: Valve) =>
-  value(
-    'tolerance',
-    'Tolerance',
-    // As printed, so that 1/32 stays 0.03 and is not rounded up to 1/16.
-    { ...inches(Math.floor(toleranceOf(valve) * 100) / 100), prefix: '±' },
-    fromMemory('B16.10'),
-    { note: 'On the length; recalled' },
-  );
+  isWafer(valve)
+    ? value('tolerance', 'Tolerance', NOT_IN_APP, lengthBasis(valve))
+    : value('tolerance', 'Tolerance', plusOrMinus(toleranceOf(valve)), fromMemory('B16.10'), {
+        note: 'On the length',
+      });
 
 const familyKey = (valve: Valve) => `${valve.valve_type} ${valve.class} ${valve.nps}`;
 const families = once(() => groupBy(table('valves'), familyKey));

@@ -17,8 +17,8 @@ const twin = (row, change) => {
 const sixteenths = (length) => Math.round(length * 32) / 32;
 
 describe('the table', () => {
-  test('has a number in exactly the 2,425 rows with a published source', () => {
-    expect(sourced).toHaveLength(2425);
+  test('has a number in exactly the 2,427 rows with a published source', () => {
+    expect(sourced).toHaveLength(2427);
     expect(breaking(table('valves'), (row) => 'length' in row !== (row.sources === 'memory'))).toEqual([]);
     expect(breaking(table('valves'), kindDescription)).toEqual([]);
   });
@@ -97,7 +97,7 @@ test.each([
       stud_count: '24',
       nut_count: '48',
       bolt_dia: '3/4 in',
-      stud_rtj: '5.50 in',
+      stud_rtj: '5-1/2 in',
       opening: '16.94 in',
       weld_to_weld: '25.19 in',
     },
@@ -150,7 +150,7 @@ test('a wafer check has no flange stud length and is not cited to B16.10; iron h
 
 test('a row from memory shows no number of its own', () => {
   const gaps = valves.items().filter((item) => item.isGap);
-  expect(gaps).toHaveLength(539);
+  expect(gaps).toHaveLength(537);
   for (const gap of gaps) {
     const { main, drawing, sections } = gap.detail({});
     expect([main.reading, drawing, sections.flatMap(({ values }) => values)]).toEqual([

@@ -1,8 +1,9 @@
 import { table } from '@/lib/data/table';
+import { ratingValues } from '@/lib/tools/ratings/ratings';
+import { formatReading } from '@/lib/units/reading';
 import torqueChecks from '@/test/fixtures/torque-checks.json';
 import { breaking, byClass, falling, near } from '@/test/rows';
 import { jointFor } from './bolt-up';
-import { ratingValues } from '@/lib/tools/ratings/ratings';
 import { tighteningSequence } from './sequence';
 import { torque, torqueRows } from './torque';
 
@@ -73,14 +74,16 @@ test('ratings fall with temperature, and from Class 300 are in proportion to cla
 
 test('ratings flag the rows above 800 °F, and have nothing for Class 75 or iron', () => {
   const rows = ratingValues('150', 'in');
-  expect([rows[0].label, rows[0].reading.text]).toEqual(['−20 to 100 °F', '285 psig']);
+  expect([rows[0].label, formatReading(rows[0].reading)]).toEqual(['−20 to 100 °F', '285 psig']);
   expect(rows.filter((row) => row.note).map((row) => row.label)).toEqual([
     '850 °F',
     '900 °F',
     '950 °F',
     '1000 °F',
   ]);
-  expect(ratingValues('300', 'mm').find((row) => row.label === '300 °C').reading.text).toBe('39.8 bar');
+  expect(formatReading(ratingValues('300', 'mm').find((row) => row.label === '300 °C').reading)).toBe(
+    '39.8 bar',
+  );
   expect([...ratingValues('75', 'in'), ...ratingValues('125', 'in')]).toEqual([]);
 });
 

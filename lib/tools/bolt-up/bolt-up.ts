@@ -1,6 +1,7 @@
 import { findItem, type LinkParams } from '@/lib/catalog/links';
-import { value } from '@/lib/figures/value';
 import { required } from '@/lib/data/table';
+import { value } from '@/lib/figures/value';
+import { flanges } from '@/lib/modules/flanges/catalog';
 import { boltingValues, boltOf, fastenerName, nutThickness } from '@/lib/parts/bolting';
 import {
   findFlange,
@@ -10,8 +11,7 @@ import {
   type Facing,
   type FlangeType,
 } from '@/lib/parts/flange';
-import { flanges } from '@/lib/modules/flanges/catalog';
-import { plain } from '@/lib/units/reading';
+import { count } from '@/lib/units/reading';
 import { tighteningSequence } from './sequence';
 
 const STUD_NOTE =
@@ -23,16 +23,16 @@ export function jointFor(params: LinkParams) {
   const choice = findItem(flanges, params)?.choice;
   if (!choice) return undefined;
   const flange = required(findFlange(choice));
-  const count = value(
+  const studs = value(
     'bolt_count',
     `${fastenerName(flange)}s`,
-    plain(flange.bolt_count),
+    count(flange.bolt_count),
     flangeBasis(flange),
   );
   return {
     choice,
     values: [
-      count,
+      studs,
       ...boltingValues(flange, choice.ends as Facing, choice.type as FlangeType),
       nutThickness(flange),
     ],

@@ -6,8 +6,10 @@ export const GRADES = optionsOf({ B7: 'B7', B7M: 'B7M' });
 const STRESSES_KSI = [20, 30, 40, 50, 60];
 const MOST_OF_YIELD = 0.7;
 
-export const TORQUE_CITE =
-  'Calculated, PCC-1-2019 Appendix O method.\nT = K × D × F ÷ 12, where F = stress × root area.';
+export const TORQUE_CITE = {
+  in: 'Calculated, PCC-1-2019 Appendix O method.\nT = K × D × F ÷ 12, with D in inches and F = stress × root area, in pounds.',
+  mm: 'Calculated, PCC-1-2019 Appendix O method.\nT = K × D × F, with D in meters and F = stress × root area, in newtons.',
+};
 export const TORQUE_WARNING =
   'No stress is recommended. The limit of 70% of yield protects the stud alone: the gasket maker’s figure and the site’s procedure come first.';
 

@@ -1,10 +1,11 @@
-import { controlsFor } from '@/lib/catalog/select';
+import { controlsFor } from '@/lib/catalog/controls';
 import { findPipeWall } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
+import { convertedNote } from '@/lib/figures/wording';
 import { groupBy } from '@/lib/group-by';
-import { CONVERTED_NOTE, formatReading, type Notation } from '@/lib/units/reading';
 import { pipe } from '@/lib/modules/pipe/catalog';
 import { pipeValues } from '@/lib/modules/pipe/values';
+import { formatReading, type Notation } from '@/lib/units/reading';
 
 export const FEWEST_COMPARED = 2;
 export const MOST_COMPARED = 4;
@@ -53,7 +54,7 @@ export function comparisonTable({ nps, schedules }: Comparison, notation: Notati
     notes: [
       `Walls: ${cites.join('; ')}.`,
       'ID and weights are calculated. Weights are for carbon steel, on the stainless schedules too.',
-      ...(notation === 'mm' ? [CONVERTED_NOTE] : []),
+      ...(notation === 'mm' ? [convertedNote([])] : []),
     ],
   };
 }

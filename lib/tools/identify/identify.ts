@@ -1,13 +1,13 @@
 import { isIronClass } from '@/lib/catalog/axes';
 import { pipeSize } from '@/lib/data/pipe';
 import { table } from '@/lib/data/table';
-import { findFlange, type FlangeRow } from '@/lib/parts/flange';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';
-import { trueFraction } from '@/lib/units/numbers';
-import { formatReading, inches, type Notation } from '@/lib/units/reading';
 import { toleranceOf } from '@/lib/modules/valves/length';
 import { DEFAULT_PATTERNS, isSourced, kindName, type SourcedValve } from '@/lib/modules/valves/patterns';
+import { findFlange, type FlangeRow } from '@/lib/parts/flange';
+import { trueFraction } from '@/lib/units/numbers';
+import { formatReading, roundedFraction, type Notation } from '@/lib/units/reading';
 
 const TAPE_ERROR = 1 / 16;
 /** Covers the tape, and flanges made to the older metric figures, which are rounded to 5 mm. */
@@ -55,8 +55,8 @@ export function identify(clues: Clues): Match[] {
 
 type Check = { ask: string; isMeasurement?: boolean; finding(match: Match, notation: Notation): string };
 
-const measured = (figure: number | undefined, notation: Notation) =>
-  figure === undefined ? 'no flange' : formatReading(inches(figure), notation);
+const lengthText = (figure: number | undefined, notation: Notation) =>
+  figure === undefined ? 'no flange' : formatReading(roundedFraction(figure), notation);
 
 /** What a tape or a look can settle, in the order that wins a tie. */
 const CHECKS: Check[] = [
@@ -68,12 +68,12 @@ const CHECKS: Check[] = [
   {
     ask: 'Measure the flange OD',
     isMeasurement: true,
-    finding: ({ flange }, notation) => measured(flange?.od, notation),
+    finding: ({ flange }, notation) => lengthText(flange?.od, notation),
   },
   {
     ask: 'Measure the pipe OD',
     isMeasurement: true,
-    finding: ({ valve }, notation) => measured(pipeSize(valve.nps).od, notation),
+    finding: ({ valve }, notation) => lengthText(pipeSize(valve.nps).od, notation),
   },
   { ask: 'Look at the ends', finding: ({ valve }) => valve.ends },
   { ask: 'Look at the body', finding: ({ valve }) => kindName(valve.valve_type, valve.pattern) },

@@ -1,10 +1,11 @@
 import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
+import { sectionOf, steelNote, type PipeWall } from '@/lib/modules/pipe/values';
+import { insideDiameter, STEEL_RULE, steelWeight, waterWeight } from '@/lib/modules/pipe/weights';
 import { feetInchesText, fixed, MM_PER_INCH, roundHalfAway } from '@/lib/units/numbers';
 import { parseLength, type LengthUnit } from '@/lib/units/parse-length';
 import { quantity } from '@/lib/units/reading';
-import { sectionOf, steelNote, type PipeWall } from '@/lib/modules/pipe/values';
-import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from '@/lib/modules/pipe/weights';
+import type { Words } from '@/lib/units/words';
 
 const MAX_FEET = 10_000;
 const CUBIC_INCHES_PER_GALLON = 231;
@@ -18,7 +19,7 @@ export function lengthTotals(row: PipeWall, typed: string, bareUnit: LengthUnit)
   if (feet > MAX_FEET + 1e-9) return { error: 'Enter a length above 0 and up to 10,000 ft (3,048 m)' };
 
   const section = sectionOf(row);
-  const by = (rule: string) => calculated(rule, cited(row.standard, row));
+  const by = (rule: Words) => calculated(rule, cited(row.standard, row));
   const empty = steelWeight(section) * feet;
   const area = (Math.PI * section.od * length.inches) / 144;
   const gallons = ((Math.PI / 4) * insideDiameter(section) ** 2 * length.inches) / CUBIC_INCHES_PER_GALLON;
@@ -26,12 +27,7 @@ export function lengthTotals(row: PipeWall, typed: string, bareUnit: LengthUnit)
   return {
     readAs: `${feetInchesText(roundHalfAway(length.inches * 16))} (${fixed((length.inches * MM_PER_INCH) / 1000, 3)} m)`,
     values: [
-      value(
-        'total_filled',
-        'Water-filled weight',
-        quantity('weight', filled, 1),
-        by(`steel + ${WATER_RULE}`),
-      ),
+      value('total_filled', 'Water-filled weight', quantity('weight', filled, 1), by('steel + water')),
       value('total_empty', 'Empty weight', quantity('weight', empty, 1), by(STEEL_RULE), {
         note: steelNote(row),
       }),

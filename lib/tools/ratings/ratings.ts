@@ -1,10 +1,9 @@
 import { isIronClass } from '@/lib/catalog/axes';
+import { table } from '@/lib/data/table';
 import type { Value } from '@/lib/figures/types';
 import { cited, value } from '@/lib/figures/value';
-import { table } from '@/lib/data/table';
 import { IRON_WARNING } from '@/lib/parts/flange';
-import { withThousands } from '@/lib/units/numbers';
-import { plain, type Unit } from '@/lib/units/reading';
+import { pressure, type Unit } from '@/lib/units/reading';
 
 export const RATED_MATERIALS =
   'Carbon steel: forgings A105, A350 LF2, LF3 and LF6 Class 1; castings A216 WCB; plate A515 Gr 70, A516 Gr 70 and A537 Class 1. Not stainless, A216 WCC or A352.';
@@ -20,7 +19,7 @@ const SCALES = {
       table('pt-ratings').map((row) => ({
         row,
         at: row.temp_f,
-        text: `${withThousands(`${row.max_psig}`)} psig`,
+        limit: pressure(row.max_psig, 'psig'),
       })),
   },
   mm: {
@@ -32,7 +31,7 @@ const SCALES = {
       table('pt-ratings-metric').map((row) => ({
         row,
         at: row.temp_c,
-        text: `${row.max_bar.toFixed(1)} bar`,
+        limit: pressure(row.max_bar, 'bar'),
       })),
   },
 };
@@ -43,11 +42,11 @@ export function ratingValues(pressureClass: string, unit: Unit): Value[] {
   const { degrees, coldest, graphiteAbove, rows } = SCALES[unit];
   return rows()
     .filter(({ row }) => row.class === pressureClass)
-    .map(({ row, at, text }, index) =>
+    .map(({ row, at, limit }, index) =>
       value(
         `rating_${at}`,
         `${index === 0 ? `${coldest} to ` : ''}${at} ${degrees}`,
-        plain(text),
+        limit,
         cited('ratings', row),
         {
           note: at > graphiteAbove ? 'Not advised for long service' : undefined,
@@ -62,7 +61,7 @@ export function ratingNotes(unit: Unit): string[] {
     `Above ${graphiteAbove} ${degrees}, long service can turn the carbide in these steels to graphite.`,
     `Upper limits: ${limits}.`,
     'Interpolate between temperatures, never between classes. A rating assumes suitable bolts and gasket, and says nothing of the pipe wall.',
-    'Unconfirmed: B16.47 flanges in Classes 150 to 900 are recalled as having the same ratings.',
+    'Unconfirmed: B16.47 flanges in Classes 150 to 900 have the same ratings.',
   ];
 }
 

@@ -1,0 +1,135 @@
+import { allValues } from '@/lib/catalog/detail';
+import { itemLink } from '@/lib/catalog/links';
+import { CATALOGS } from '@/lib/modules/registry';
+import { exactInches, formatReading } from '@/lib/units/reading';
+import { wordsIn } from '@/lib/units/words';
+import { figuresAt, valuesAt } from '@/test/items';
+import { provenance } from './provenance';
+import { calculated, sum, term } from './value';
+import { confidenceSummary, convertedNote, smallPrint, termsText } from './wording';
+
+const NOTATIONS = ['decimal', 'fraction', 'mm'];
+const everyValue = (catalog, assumptions = {}) =>
+  catalog
+    .items()
+    .flatMap((item) =>
+      allValues(item.detail(assumptions)).map((value) => ({ value, link: itemLink(catalog, item.choice) })),
+    );
+
+/** A printed number, read as a person would, with half of its last digit. */
+function read(text) {
+  const [, whole, top, bottom] = /^(?:(\d+)-)?(\d+)\/(\d+)$/.exec(text) ?? [];
+  if (top) return { amount: Number(whole ?? 0) + top / bottom, slack: 0 };
+  const places = text.split('.')[1]?.length;
+  return { amount: Number(text), slack: places ? 0.5 / 10 ** places : 0 };
+}
+
+function addsUp(value, notation) {
+  const [working, stated] = termsText(value, notation).split(' = ');
+  const [, figure, aside] = /^(\S+) \w+(?: \((\S+)\))?$/.exec(
+    stated ?? formatReading(value.reading, notation),
+  );
+  let { amount: left, slack } = read(aside ?? figure);
+  for (const [, sign, times = 1, number] of `+ ${working}`.matchAll(
+    /([+−]) (?:(\d+) × )?[^+−\d]+([\d./-]+) (?:in|mm)/g,
+  )) {
+    left -= (sign === '+' ? 1 : -1) * times * read(number).amount;
+    // A table may print 3-13/16 as 3.82, which is half as far again as its last digit's rounding.
+    slack += times * read(number).slack * (notation === 'decimal' ? 1.5 : 1);
+  }
+  return Math.abs(left) <= slack + 1e-9;
+}
+
+test.each([{}, { gasket: '1/16', rootGap: '3/32' }, { rootGap: '0' }])(
+  'every printed working adds up, with %j',
+  (assumptions) => {
+    const sums = CATALOGS.flatMap((catalog) => everyValue(catalog, assumptions)).filter(
+      ({ value }) => value.terms && value.reading.kind === 'length',
+    );
+    expect(sums.length).toBeGreaterThan(5000);
+    const wrong = sums.flatMap(({ value, link }) =>
+      NOTATIONS.filter((notation) => !addsUp(value, notation)).map(
+        (notation) => `${link} ${termsText(value, notation)} is ${formatReading(value.reading, notation)}`,
+      ),
+    );
+    expect(wrong.slice(0, 5)).toEqual([]);
+  },
+);
+
+test('a length has one exact value', () => {
+  const gate = '/valves?nps=6&class=300&type=gate&ends=BW';
+  expect(figuresAt(gate, 'mm', { rootGap: '0' })).toMatchObject({ length: '403.2 mm', opening: '403.2 mm' });
+  expect(figuresAt('/flanges?nps=6&class=300', 'mm').bolt_circle).toBe('269.9 mm');
+  const working = (rootGap) => termsText(valuesAt(gate, { rootGap }).opening, 'fraction');
+  expect([working('3/32'), working('0')]).toEqual([
+    'valve 15-7/8 in + 2 × root gap 3/32 in',
+    'valve 15-7/8 in',
+  ]);
+  expect(figuresAt('/valves?nps=1/2&class=600&type=globe&pattern=angle&ends=RTJ', 'fraction').length).toBe(
+    '3-1/4 in (3-7/32)',
+  );
+  expect(figuresAt('/flanges?nps=36&class=75&type=BL')).toMatchObject({
+    blind_thickness: '1.61 in',
+    overall_length: '1.67 in',
+  });
+});
+
+test('a sum keeps a typed length as typed, and prints a term taken off twice', () => {
+  const typed = (inches) => ({ reading: exactInches(inches), basis: calculated('typed') });
+  const cut = sum('cut', 'Cut', [term('run', typed(1210 / 25.4)), term('gap', typed(5 / 25.4), -2)]);
+  expect([termsText(cut, 'mm'), formatReading(cut.reading, 'mm')]).toEqual([
+    'run 1210.0 mm − 2 × gap 5.0 mm',
+    '1200.0 mm',
+  ]);
+});
+
+test.each(CATALOGS.map((catalog) => [catalog.id, catalog]))(
+  'in millimeters, %s has no inch in its words but for studs',
+  (_, catalog) => {
+    const sentences = new Set();
+    for (const item of catalog.items()) {
+      const detail = item.detail({});
+      const values = allValues(detail);
+      const words = [
+        ...[detail, ...detail.sections].flatMap(({ notes = [] }) => notes),
+        ...values
+          .filter(({ id }) => !id.startsWith('stud_r'))
+          .flatMap(({ note, basis }) => [note, basis.rule]),
+      ];
+      for (const each of words) if (each) sentences.add(wordsIn(each, 'mm'));
+      expect(/Bolting/.test(convertedNote(values))).toBe(values.some(({ id }) => id === 'bolt_dia'));
+    }
+    expect([...sentences].filter((text) => /\d in\b|\blb\b|\bft\b/.test(text))).toEqual([]);
+  },
+);
+
+test('the confidence line holds for every figure that is not marked', () => {
+  expect(confidenceSummary(Object.values(valuesAt('/valves?nps=6&class=300')), 'decimal')).toBe(
+    'Matches two or more published tables, except where marked',
+  );
+  const { wall, od } = valuesAt('/pipe?nps=2');
+  expect(confidenceSummary([wall, od], 'decimal')).toBe('Matches two or more published tables');
+  const lone = { ...od, basis: { ...od.basis, status: 'single' } };
+  expect([confidenceSummary([wall, lone], 'decimal'), smallPrint(lone, 'decimal')]).toEqual([
+    'Matches two or more published tables, except where marked',
+    'ASME B36.10M-2018, one source',
+  ]);
+});
+
+test('a figure that no table confirms lists no table', () => {
+  const { limiting_wall, length } = valuesAt('/fittings?nps=1/2&type=cap');
+  expect(provenance([limiting_wall, length], 'decimal').map(({ sources }) => sources.length > 0)).toEqual([
+    false,
+    true,
+  ]);
+  expect(limiting_wall.note).not.toMatch('XS');
+});
+
+test('what a standard does not print is not cited to it', () => {
+  const cite = (link, id) => smallPrint(valuesAt(link)[id], 'decimal').split(' · ').at(-1);
+  expect(cite('/olets?nps=6&nps2=2&schedule=XXS', 'height')).toBe('Calculated');
+  expect(cite('/olets?nps=6&nps2=2&type=socket', 'socket_depth_min')).toBe('Calculated');
+  expect(cite('/valves?nps=6&class=150&type=check&pattern=wafer_long', 'tolerance')).toBe(
+    "not in this app's data",
+  );
+});
