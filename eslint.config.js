@@ -11,7 +11,7 @@ const layers = (...names) => ({
 });
 const parentPaths = { regex: '^\\.\\./', message: 'Use the @/ path, so that the layer rules can see it.' };
 const platform = {
-  regex: '^(react($|-)|expo($|-)|@expo|@shopify|@/lib/device)',
+  regex: '^(react($|-)|expo($|-)|@expo|@shopify)',
   message: 'Outside lib/device, lib runs in plain Node.',
 };
 const otherModules = (own) => ({
@@ -19,6 +19,26 @@ const otherModules = (own) => ({
   message: 'Modules never import each other.',
 });
 const aboveLib = layers('app', 'components', 'hooks');
+
+/** Lowest first. A folder may import its own layer and those before it. */
+const LIB_LAYERS = [
+  ['data', 'units', 'drawing', 'theme'],
+  ['figures'],
+  ['parts'],
+  ['catalog'],
+  ['modules'],
+  ['tools'],
+  ['search', 'datasheet', 'store'],
+];
+function higherThan(folder) {
+  const higher = LIB_LAYERS.slice(LIB_LAYERS.findIndex((layer) => layer.includes(folder)) + 1).flat();
+  return {
+    regex: `^@/lib/(${[...higher, 'device'].join('|')})/`,
+    message: `Imports run down only: ${LIB_LAYERS.map((layer) => layer.join(', '))
+      .reverse()
+      .join(' → ')}.`,
+  };
+}
 
 const restrict = (folder, ...patterns) => ({
   files: [`${folder}/**`],
@@ -40,9 +60,13 @@ module.exports = defineConfig([
   restrict('components', layers('app')),
   restrict('hooks', layers('app', 'components')),
   restrict('lib', aboveLib, platform),
+  ...LIB_LAYERS.flat().map((folder) => restrict(`lib/${folder}`, aboveLib, platform, higherThan(folder))),
   ...fs
-    .readdirSync(`${__dirname}/lib/modules`)
-    .map((name) => restrict(`lib/modules/${name}`, aboveLib, platform, otherModules(name))),
+    .readdirSync(`${__dirname}/lib/modules`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) =>
+      restrict(`lib/modules/${name}`, aboveLib, platform, higherThan('modules'), otherModules(name)),
+    ),
   restrict('lib/device', aboveLib),
   {
     files: [...TESTS, 'scripts/**', '*.js'],

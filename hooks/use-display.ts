@@ -22,5 +22,5 @@ export const useAssumptions = () => useAppSelector(({ view }) => view.assumption
 
 export function useAssume() {
   const dispatch = useAppDispatch();
-  return (id: string, value: string) => dispatch(assumed({ id, value }));
+  return (id: string, value: number) => dispatch(assumed({ id, value }));
 }

@@ -7,7 +7,6 @@ import { useAssume, useNotation } from '@/hooks/use-display';
 import type { Action, Choice, Section } from '@/lib/catalog/types';
 import type { Value } from '@/lib/figures/types';
 import { exactInches } from '@/lib/units/reading';
-import { numberValue } from '@/lib/units/typed-text';
 import { measured, wordsIn } from '@/lib/units/words';
 import { DrawingView } from './drawing-view';
 import { GridView } from './grid-view';
@@ -15,15 +14,15 @@ import { ValueRows } from './value-row';
 
 const DRAWING_HEIGHT = 260;
 
-function AssumptionControl({ id, label, fractions, value }: NonNullable<Section['assumption']>) {
+function AssumptionControl({ id, label, options, value }: NonNullable<Section['assumption']>) {
   const assume = useAssume();
   const notation = useNotation();
-  const options = fractions.map((fraction) => ({
-    id: fraction,
-    label: fraction === '0' ? 'None' : wordsIn(measured`${exactInches(numberValue(fraction))}`, notation),
+  const segments = options.map((inches) => ({
+    id: inches,
+    label: inches === 0 ? 'None' : wordsIn(measured`${exactInches(inches)}`, notation),
   }));
   return (
-    <LabeledSegments label={label} options={options} value={value} onChange={(next) => assume(id, next)} />
+    <LabeledSegments label={label} options={segments} value={value} onChange={(next) => assume(id, next)} />
   );
 }
 

@@ -1,10 +1,9 @@
 import { Image, type ImageSourcePropType } from 'react-native';
 import { useTheme } from '@/components/ui/theme';
-import type { ModuleId } from '@/lib/catalog/types';
 import { DARK } from '@/lib/theme/palette';
 
 // Painted from the modules' own drawings by `npm run art`. A browser allows too few canvases to draw them live.
-const ART: Record<ModuleId, [light: ImageSourcePropType, dark: ImageSourcePropType]> = {
+const ART: Record<string, [light: ImageSourcePropType, dark: ImageSourcePropType]> = {
   pipe: [require('@/assets/modules/pipe-light.png'), require('@/assets/modules/pipe-dark.png')],
   flanges: [require('@/assets/modules/flanges-light.png'), require('@/assets/modules/flanges-dark.png')],
   valves: [require('@/assets/modules/valves-light.png'), require('@/assets/modules/valves-dark.png')],
@@ -14,8 +13,8 @@ const ART: Record<ModuleId, [light: ImageSourcePropType, dark: ImageSourcePropTy
   gaskets: [require('@/assets/modules/gaskets-light.png'), require('@/assets/modules/gaskets-dark.png')],
 };
 
-export function ModuleArt({ module, size }: { module: ModuleId; size: number }) {
-  const [light, dark] = ART[module];
+export function ModuleArt({ module, size }: { module: string; size: number }) {
+  const [light, dark] = ART[module] ?? [];
   return (
     <Image
       aria-hidden

@@ -1,19 +1,19 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { BoltRing } from '@/components/tools/bolt-ring';
 import { Confidence } from '@/components/figures/confidence';
-import { TorqueTable } from '@/components/tools/torque-table';
 import { ValueRows } from '@/components/figures/value-row';
+import { BoltRing } from '@/components/tools/bolt-ring';
+import { TorqueTable } from '@/components/tools/torque-table';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Group, TextRow } from '@/components/ui/group';
 import { Notes } from '@/components/ui/notes';
 import { Screen } from '@/components/ui/screen';
 import { useSizeLabel } from '@/hooks/use-display';
-import { jointFor } from '@/lib/tools/bolt-up/bolt-up';
-import { PASSES } from '@/lib/tools/bolt-up/sequence';
-import { href } from '@/lib/catalog/links';
+import { href } from '@/lib/catalog/routes';
 import { itemTitle } from '@/lib/catalog/title';
 import { flanges } from '@/lib/modules/flanges/catalog';
+import { jointFor } from '@/lib/tools/bolt-up/bolt-up';
+import { PASSES } from '@/lib/tools/bolt-up/sequence';
 import { NoSuchItem } from './dead-ends';
 
 export function BoltUpScreen() {
@@ -21,7 +21,7 @@ export function BoltUpScreen() {
   const sizeLabel = useSizeLabel();
   const joint = jointFor(useLocalSearchParams());
   if (!joint) return <NoSuchItem catalog={flanges} />;
-  const { choice, values, notes, steelBolt, sequence } = joint;
+  const { choice, pressureClass, values, notes, steelBolt, sequence } = joint;
   return (
     <Screen title="Bolt-up" subtitle={itemTitle(flanges, choice, sizeLabel)}>
       <Column>
@@ -37,7 +37,7 @@ export function BoltUpScreen() {
         {steelBolt && <TorqueTable bolt={steelBolt} />}
         <ButtonRow>
           {steelBolt && (
-            <Button label="Ratings" onPress={() => router.push(href('ratings', { class: choice.class }))} />
+            <Button label="Ratings" onPress={() => router.push(href('ratings', { class: pressureClass }))} />
           )}
           <Button
             label="Other bolt counts"

@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/column';
 import { Message } from '@/components/ui/message';
 import { Screen } from '@/components/ui/screen';
 import type { Catalog } from '@/lib/catalog/types';
-import { TableError } from '@/lib/data/table';
+import { isAnyTableDamaged } from '@/lib/data/table';
 
 type Props = { title: string; heading: string; text: string; catalog?: Catalog; onLeave?(): void };
 
@@ -46,8 +46,8 @@ export const NoSuchPage = () => (
   <DeadEnd title="Not found" heading="No such page" text="This link does not lead anywhere in the app." />
 );
 
-export const FaultScreen = ({ error, retry }: ErrorBoundaryProps) =>
-  error instanceof TableError ? (
+export const FaultScreen = ({ retry }: ErrorBoundaryProps) =>
+  isAnyTableDamaged() ? (
     <DeadEnd
       title="No data"
       heading="These tables could not be read"

@@ -18,7 +18,8 @@ import { itemTitle } from '@/lib/catalog/title';
 import { isUnconfirmed } from '@/lib/figures/wording';
 import { valves } from '@/lib/modules/valves/catalog';
 import { lengthValue } from '@/lib/modules/valves/length';
-import { choiceOf, TYPE_LABELS } from '@/lib/modules/valves/patterns';
+import { TYPE_LABELS } from '@/lib/modules/valves/patterns';
+import { valveParams } from '@/lib/parts/valve';
 import type { Match } from '@/lib/tools/identify/identify';
 import { ANY } from '@/lib/tools/identify/identify-form';
 import { exactInches, formatReading, roundedFraction } from '@/lib/units/reading';
@@ -30,7 +31,7 @@ const EXAMPLES = { in: `For example 15 7/8, 1' 3-7/8" or 403 mm`, mm: 'For examp
 const MatchRow = memo(function MatchRow({ valve, flange }: Omit<Match, 'off'>) {
   const styles = useRowStyles();
   const notation = useNotation();
-  const choice = choiceOf(valve);
+  const choice = valveParams(valve);
   const length = lengthValue(valve);
   const drilling = flange
     ? ` · ${flange.bolt_count} bolts · OD ${formatReading(roundedFraction(flange.od), notation)}`

@@ -1,33 +1,24 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Group, useRowStyles } from '@/components/ui/group';
 import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useAssume, useAssumptions, useNotation } from '@/hooks/use-display';
+import { useNotation } from '@/hooks/use-display';
+import type { BoltRow } from '@/lib/data/bolts';
 import { GRADES, NUT_FACTORS, TORQUE_CITE, TORQUE_WARNING, torqueRows } from '@/lib/tools/bolt-up/torque';
-import type { Row } from '@/lib/data/schemas';
 import { formatReading, quantity } from '@/lib/units/reading';
 
-export function TorqueTable({ bolt }: { bolt: Row<'bolts'> }) {
+export function TorqueTable({ bolt }: { bolt: BoltRow }) {
   const styles = useRowStyles();
   const notation = useNotation();
-  const assume = useAssume();
-  const { grade = 'B7', nutFactor = '0.20' } = useAssumptions();
+  const [grade, setGrade] = useState('B7');
+  const [nutFactor, setNutFactor] = useState('0.20');
   return (
     <>
       <Group title={`Torque, ${bolt.size} in stud`}>
-        <LabeledSegments
-          label="Stud grade, ASTM A193"
-          options={GRADES}
-          value={grade}
-          onChange={(id) => assume('grade', id)}
-        />
-        <LabeledSegments
-          label="Nut factor"
-          options={NUT_FACTORS}
-          value={nutFactor}
-          onChange={(id) => assume('nutFactor', id)}
-        />
+        <LabeledSegments label="Stud grade, ASTM A193" options={GRADES} value={grade} onChange={setGrade} />
+        <LabeledSegments label="Nut factor" options={NUT_FACTORS} value={nutFactor} onChange={setNutFactor} />
         {torqueRows(bolt, grade, Number(nutFactor)).map(({ stressKsi, footPounds }) => (
           <View key={stressKsi} style={styles.row}>
             <View style={styles.words}>

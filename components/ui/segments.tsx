@@ -4,14 +4,14 @@ import { Tap } from './tap';
 import { Text } from './text';
 import { GUTTER, RADIUS, themedStyles } from './theme';
 
-type Props<Id extends string> = {
+type Props<Id extends string | number> = {
   label: string;
   options: readonly { id: Id; label: string }[];
   value: NoInfer<Id>;
   onChange(id: NoInfer<Id>): void;
 };
 
-export function Segments<Id extends string>({ label, options, value, onChange }: Props<Id>) {
+export function Segments<Id extends string | number>({ label, options, value, onChange }: Props<Id>) {
   const styles = useStyles();
   const index = options.findIndex(({ id }) => id === value);
   const keys = radioKeys(index, options.length, (next) => onChange(options[next]?.id ?? value));
@@ -36,7 +36,7 @@ export function Segments<Id extends string>({ label, options, value, onChange }:
   );
 }
 
-export function LabeledSegments<Id extends string>(props: Props<Id>) {
+export function LabeledSegments<Id extends string | number>(props: Props<Id>) {
   return (
     <View style={useStyles().labeled}>
       <Text variant="label" tone="muted">

@@ -1,12 +1,10 @@
 import { findPipeWall } from '@/lib/data/pipe';
+import { isIronClass } from '@/lib/parts/iron';
 import { npsValue, sizeNumber, sizePhrase, type SizeLabel } from '@/lib/units/size';
 import type { Axis, Choice, Option } from './types';
 
 export const optionsOf = (labels: Record<string, string>): Option[] =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
-
-export const isIronClass = (pressureClass: string | undefined) =>
-  pressureClass === '125' || pressureClass === '250';
 
 // The everyday steel classes stand together, so that 150 to 300 is one step and passes no iron class.
 export const CLASSES = '150 300 400 600 900 1500 2500 75 125 250 2000 3000 6000 9000'.split(' ');

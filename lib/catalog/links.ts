@@ -1,22 +1,18 @@
 import { memoize } from '@/lib/memoize';
 import { npsValue } from '@/lib/units/size';
 import { NUMBER, numberValue, plainText } from '@/lib/units/typed-text';
+import { linkTo } from './routes';
 import { closestItem } from './select';
 import type { Axis, Catalog, Choice, Item } from './types';
 
 export type LinkParams = Readonly<Record<string, string | string[] | undefined>>;
-
-export const href = (path: string, params: Partial<Choice>) =>
-  `/${path}?${Object.entries(params)
-    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
-    .join('&')}`;
 
 /** Every parameter of the module, with undefined for those that the item lacks. */
 export const linkParams = (catalog: Catalog, choice: Choice): Partial<Choice> =>
   Object.fromEntries(catalog.axes.map(({ id }) => [id, choice[id]]));
 
 /** An item's link, which is also its key in Favorites and Recents. */
-export const itemLink = (catalog: Catalog, choice: Choice) => href(catalog.id, linkParams(catalog, choice));
+export const itemLink = (catalog: Catalog, choice: Choice) => linkTo(catalog.id, linkParams(catalog, choice));
 
 export function splitLink(link: string): { path: string; params: Choice } {
   const [path = '', query = ''] = link.slice(1).split('?');

@@ -1,8 +1,7 @@
 import type { Drawing } from '@/lib/drawing/types';
 import type { Value } from '@/lib/figures/types';
 import type { Words } from '@/lib/units/words';
-
-export type ModuleId = 'pipe' | 'flanges' | 'valves' | 'fittings' | 'olets' | 'blanks' | 'gaskets';
+import type { Link } from './routes';
 
 /** Link parameter → value. It names one item. */
 export type Choice = Readonly<Record<string, string>>;
@@ -37,8 +36,8 @@ export type Axis = {
   width?: number;
 };
 
-/** Settings that change a sum but not the item, such as gasket thickness. */
-export type Assumptions = Readonly<Record<string, string>>;
+/** Lengths that change a sum but not the item, such as gasket thickness, in inches. */
+export type Assumptions = Readonly<Record<string, number>>;
 
 export type Item = {
   choice: Choice;
@@ -48,13 +47,16 @@ export type Item = {
 };
 
 export type Catalog = {
-  id: ModuleId;
+  /** The path of its links. */
+  id: string;
   title: string;
   standards: string;
   /** When a combination is not offered, earlier axes are kept and later ones give way. */
   axes: Axis[];
   /** Shown the first time the module opens. */
   start: Choice;
+  /** The item whose drawing stands for the module. */
+  picture: Choice;
   /** The part of a title after size and rating, such as "weld neck flange, RF". */
   name(choice: Choice): string;
   /** A particular reason why a link or a turn names no item, where there is one. It has no full stop. */
@@ -63,7 +65,7 @@ export type Catalog = {
   items(): Item[];
 };
 
-export type Action = { label: string } & ({ href: string } | { sheet: 'pipe-length' });
+export type Action = { label: string } & ({ href: Link } | { sheet: 'pipe-length' });
 
 /** Neighboring items side by side. A tap on a cell switches to its item. */
 export type Grid = {
@@ -78,8 +80,8 @@ export type Section = {
   notes?: Words[];
   drawing?: Drawing;
   grid?: Grid;
-  /** A thickness that the user picks, as fractions of an inch. */
-  assumption?: { id: string; label: string; fractions: string[]; value: string };
+  /** A thickness that the user picks, in inches. */
+  assumption?: { id: string; label: string; options: number[]; value: number };
   actions?: Action[];
 };
 

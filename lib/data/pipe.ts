@@ -1,7 +1,24 @@
-import { lookup, required } from './table';
+import { memoize } from '@/lib/memoize';
+import { column, defineTable, required, type RowOf } from './table';
 
-export const findPipeSize = lookup('pipe-sizes', (row) => [row.nps]);
-export const findPipeWall = lookup('pipe-walls', (row) => [row.nps, row.schedule]);
+const { text, figure } = column;
+
+export const PIPE_SIZES = defineTable(() => require('@/lib/data/tables/pipe-sizes.json'), {
+  nps: text,
+  dn: figure,
+  od: figure,
+});
+
+export const PIPE_WALLS = defineTable(() => require('@/lib/data/tables/pipe-walls.json'), {
+  nps: text,
+  schedule: text,
+  wall: figure,
+  standard: column.oneOf(['B36.10M', 'B36.19M']),
+});
+export type PipeWallRow = RowOf<typeof PIPE_WALLS>;
+
+export const findPipeSize = memoize((nps: string) => PIPE_SIZES.find({ nps }));
+export const findPipeWall = (nps: string, schedule: string) => PIPE_WALLS.find({ nps, schedule });
 
 export const pipeSize = (nps: string) => required(findPipeSize(nps));
 

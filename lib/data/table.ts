@@ -1,53 +1,63 @@
 import * as v from 'valibot';
+import { groupBy } from '@/lib/group-by';
 import { memoize, once } from '@/lib/memoize';
-import { ROW_SCHEMAS, type Row, type TableName } from './schemas';
+import { STATUSES } from './status';
+import file from './tables/version.json';
 
-export const DATA_VERSION = 1;
+export const DATA_VERSION = file.version;
 
-// Required on first use, so that start-up pays for no table.
-const FILES: Record<TableName, () => unknown> = {
-  bolts: () => require('./tables/bolts.json'),
-  'fittings-b16-11': () => require('./tables/fittings-b16-11.json'),
-  'fittings-b16-9': () => require('./tables/fittings-b16-9.json'),
-  'fittings-b16-9-reducing': () => require('./tables/fittings-b16-9-reducing.json'),
-  'flange-rtj': () => require('./tables/flange-rtj.json'),
-  'flange-weights': () => require('./tables/flange-weights.json'),
-  'flanges-b16-1': () => require('./tables/flanges-b16-1.json'),
-  'flanges-b16-47': () => require('./tables/flanges-b16-47.json'),
-  'flanges-b16-5': () => require('./tables/flanges-b16-5.json'),
-  gaskets: () => require('./tables/gaskets.json'),
-  'line-blanks': () => require('./tables/line-blanks.json'),
-  olets: () => require('./tables/olets.json'),
-  'pipe-sizes': () => require('./tables/pipe-sizes.json'),
-  'pipe-walls': () => require('./tables/pipe-walls.json'),
-  'pt-ratings': () => require('./tables/pt-ratings.json'),
-  'pt-ratings-metric': () => require('./tables/pt-ratings-metric.json'),
-  'star-sequences': () => require('./tables/star-sequences.json'),
-  'valve-rtj': () => require('./tables/valve-rtj.json'),
-  valves: () => require('./tables/valves.json'),
+/** The kinds of column. Lengths are inches. */
+export const column = {
+  text: v.string(),
+  figure: v.pipe(v.number(), v.gtValue(0)),
+  maybe: v.optional(v.pipe(v.number(), v.gtValue(0))),
+  status: v.picklist(STATUSES),
+  oneOf: v.picklist,
 };
 
-/** A bundled table is damaged. Its module shows an empty state and the rest of the app carries on. */
-export class TableError extends Error {}
+/** Column → the value that a row must have there. */
+type Where<Row> = { [Column in keyof Row]?: string | number };
+export type RowOf<Table extends { rows(): readonly unknown[] }> = ReturnType<Table['rows']>[number];
 
-const load = memoize((name: TableName): unknown[] => {
-  const file = FILES[name]();
-  const schema = v.object({ version: v.literal(DATA_VERSION), rows: v.array(ROW_SCHEMAS[name]) });
-  if (!v.is(schema, file)) throw new TableError(`The ${name} table failed its shape check`);
-  return file.rows;
-});
+const opened = new Set<() => boolean>();
 
-export const table = <Name extends TableName>(name: Name) => load(name) as readonly Row<Name>[];
+/** Checks every row of the tables that are in use. It tells a damaged table from a fault in the program. */
+export const isAnyTableDamaged = () => [...opened].some((isSound) => !isSound());
 
-/** Finds a table's rows by key. The index is built on the first call. */
-export function lookup<Name extends TableName>(name: Name, keyOf: (row: Row<Name>) => (string | number)[]) {
-  const index = once(() => new Map(table(name).map((row) => [keyOf(row).join('|'), row])));
-  return (...key: (string | number)[]) => index().get(key.join('|'));
+/**
+ * A table in `tables/`, loaded on first use. Every row also has a status, and space-separated keys of
+ * `sources.ts`. A row's shape is checked when its figures are asked for, so a start pays for no other row.
+ */
+export function defineTable<Columns extends v.ObjectEntries>(load: () => unknown, columns: Columns) {
+  const schema = v.strictObject({ ...columns, status: column.status, sources: column.text });
+  type Row = v.InferOutput<typeof schema>;
+  const isSound = once(() => v.is(v.pipe(v.array(schema), v.nonEmpty()), load()));
+
+  const checked = memoize((row: unknown): Row => {
+    if (!v.is(schema, row)) throw new Error('A table failed its shape check');
+    return row;
+  });
+  /** For listing keys. Take figures from `find` and `filter`, or pass the row through `checked`. */
+  const rows = once((): readonly Row[] => {
+    opened.add(isSound);
+    const all = load() as Row[];
+    checked(all[0]);
+    return all;
+  });
+  const groupsBy = memoize((name: keyof Row) => groupBy(rows(), (row): unknown => row[name]));
+
+  /** Indexed by the first column named, so name the most telling one first. */
+  function filter(where: Where<Row>): Row[] {
+    const [first, ...rest] = Object.keys(where) as (keyof Row)[];
+    const group = first === undefined ? rows() : (groupsBy(first).get(where[first]) ?? []);
+    return group.filter((row) => rest.every((name) => (row[name] as unknown) === where[name])).map(checked);
+  }
+  return { rows, checked, filter, find: (where: Where<Row>): Row | undefined => filter(where)[0], isSound };
 }
 
 /** For a figure or row that a sound table always has. */
 export function required<T>(found: T | undefined): T {
-  if (found === undefined) throw new TableError('A table lacks a figure that this item needs');
+  if (found === undefined) throw new Error('A figure that this item needs is absent');
   return found;
 }
 
@@ -56,7 +66,7 @@ export function unlessDamaged<T>(read: () => T): T | undefined {
   try {
     return read();
   } catch (error) {
-    if (error instanceof TableError) return undefined;
+    if (isAnyTableDamaged()) return undefined;
     throw error;
   }
 }

@@ -1,63 +1,91 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { nameOf } from '@/test/rows';
-import { ROW_SCHEMAS } from './schemas';
 import { SOURCES } from './sources';
-import { table } from './table';
+import { isAnyTableDamaged, required, unlessDamaged } from './table';
 
-const ROW_COUNTS = {
-  'pipe-sizes': 36,
-  'pipe-walls': 388,
-  'flanges-b16-5': 136,
-  'flanges-b16-47': 132,
-  'flanges-b16-1': 41,
-  'flange-rtj': 134,
-  'flange-weights': 1014,
-  bolts: 21,
-  'star-sequences': 17,
-  'pt-ratings': 98,
-  'pt-ratings-metric': 112,
-  valves: 2964,
-  'valve-rtj': 122,
-  'fittings-b16-9': 297,
-  'fittings-b16-9-reducing': 479,
-  'fittings-b16-11': 404,
-  olets: 104,
-  'line-blanks': 112,
-  gaskets: 259,
-};
+const FOLDER = 'lib/data/tables';
+const FILES = fs.readdirSync(FOLDER).filter((file) => file !== 'version.json');
 
-describe.each(Object.keys(ROW_SCHEMAS))('%s', (name) => {
-  test('has every row, one to a line, each with its own key', () => {
-    const keyOf = (row) =>
-      [nameOf(row), row.standard, row.type, row.temp_f, row.temp_c, row.bolt_dia, row.bolt_count].join();
-    expect(new Set(table(name).map(keyOf)).size).toBe(ROW_COUNTS[name]);
-    const lines = fs.readFileSync(`lib/data/tables/${name}.json`, 'utf8').trim().split('\n');
-    expect(lines).toHaveLength(ROW_COUNTS[name] + 2);
+// Found by reading the source, so that a new table is swept with no edit here.
+const declarations = fs
+  .globSync('lib/**/*.ts')
+  .filter((file) => !file.endsWith('.test.ts'))
+  .flatMap((file) =>
+    [
+      ...fs
+        .readFileSync(file, 'utf8')
+        .matchAll(/const (\w+) = defineTable\(\s*\(\) => require\('[^']*\/([^/']+)'\)/g),
+    ].map(([, name, json]) => [json, jest.requireActual(path.resolve(file))[name]]),
+  );
+
+test('every file is declared as one exported table', () =>
+  expect(
+    declarations
+      .filter(([, table]) => table)
+      .map(([json]) => json)
+      .sort(),
+  ).toEqual(FILES.sort()));
+
+describe.each(declarations)('%s', (json, table) => {
+  test('has its shape in every row', () => {
+    const misshapen = table.rows().filter((row) => {
+      try {
+        return !table.checked(row);
+      } catch {
+        return true;
+      }
+    });
+    expect([misshapen, table.isSound()]).toEqual([[], true]);
   });
 
-  test('names only known sources', () => {
-    const keys = table(name).flatMap((row) => row.sources.split(' '));
-    expect(keys.filter((key) => key && !SOURCES[key])).toEqual([]);
+  test('has one row to a line, each with its own key', () => {
+    const KEYS = /^(temp_|bolt_dia|bolt_count|dia_|k_)/;
+    const keyOf = (row) =>
+      nameOf(row) +
+      Object.entries(row)
+        .filter(
+          ([name, cell]) => !/status|sources/.test(name) && (typeof cell === 'string' || KEYS.test(name)),
+        )
+        .join();
+    const lines = fs.readFileSync(`${FOLDER}/${json}`, 'utf8').trim().split('\n');
+    expect(new Set(table.rows().map(keyOf)).size).toBe(lines.length - 2);
+  });
+
+  test('names only sources that sources.ts lists', () => {
+    const keys = table.rows().flatMap((row) => row.sources.split(' '));
+    expect([...new Set(keys)].filter((key) => key && !SOURCES[key])).toEqual([]);
   });
 });
+
+const WALL = { nps: '2', schedule: '40', wall: 0.154, standard: 'B36.10M', status: 'agreed', sources: '' };
 
 test.each([
   [
     'a figure as text',
-    {
-      version: 1,
-      rows: [{ nps: '2', schedule: '40', wall: '0.154', standard: 'B36.10M', status: 'agreed', sources: '' }],
-    },
+    [
+      { ...WALL, nps: '1' },
+      { ...WALL, wall: '0.154' },
+    ],
   ],
-  ['a missing column', { version: 1, rows: [{ nps: '2' }] }],
-  ['another version', { version: 2, rows: [] }],
-  ['no rows', null],
-])('a table with %s fails its shape check alone', (_, damaged) =>
+  ['a missing column', [{ nps: '2', schedule: '40' }]],
+  ['no rows', []],
+  ['nothing', null],
+])('a table with %s gives no figure, and stops no other table', (_, damaged) =>
   jest.isolateModulesAsync(async () => {
     jest.doMock('./tables/pipe-walls.json', () => damaged);
     const data = jest.requireActual('./table');
-    expect(() => data.table('pipe-walls')).toThrow(data.TableError);
-    expect(data.unlessDamaged(() => data.table('pipe-walls'))).toBeUndefined();
-    expect(data.table('flanges-b16-5')).toHaveLength(136);
+    const pipe = jest.requireActual('./pipe');
+    expect(() => pipe.findPipeWall('2', '40')).toThrow();
+    expect([data.isAnyTableDamaged(), data.unlessDamaged(() => pipe.findPipeWall('2', '40'))]).toEqual([
+      true,
+      undefined,
+    ]);
+    expect(pipe.pipeSize('2').od).toBe(2.375);
   }),
 );
+
+test('a fault in the program is not blamed on the tables', () => {
+  expect(() => unlessDamaged(() => required(undefined))).toThrow('absent');
+  expect(isAnyTableDamaged()).toBe(false);
+});

@@ -1,11 +1,13 @@
-import type { Status } from '@/lib/data/schemas';
+import type { Status } from '@/lib/data/status';
 import type { Reading } from '@/lib/units/reading';
 import type { Words } from '@/lib/units/words';
 
 /** What a figure rests on. */
 export type Basis = { cite: string; status: Status; sources: string; rule?: Words };
 
-export type Term = { label: string; reading: Reading; times: number; basis: Basis };
+export type Figure = { reading: Reading; basis: Basis };
+
+export type Term = Figure & { label: string; times: number };
 
 export type Value = {
   id: string;

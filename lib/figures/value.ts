@@ -1,8 +1,8 @@
-import { STATUSES, type Status } from '@/lib/data/schemas';
 import { STANDARDS, type Standard } from '@/lib/data/standards';
+import { STATUSES, type Status } from '@/lib/data/status';
 import { exactInches, type Reading } from '@/lib/units/reading';
 import type { Words } from '@/lib/units/words';
-import type { Basis, Term, Value } from './types';
+import type { Basis, Figure, Term, Value } from './types';
 
 export const cited = (
   standard: Standard,
@@ -34,7 +34,7 @@ export const value = (
   extra?: Pick<Value, 'caption' | 'note' | 'terms'>,
 ): Value => ({ id, label, reading, basis, ...extra });
 
-export const term = (label: string, of: Pick<Value, 'reading' | 'basis'>, times = 1): Term => ({
+export const term = (label: string, of: Figure, times = 1): Term => ({
   label,
   reading: of.reading,
   basis: of.basis,

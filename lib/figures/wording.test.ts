@@ -40,7 +40,7 @@ function addsUp(value, notation) {
   return Math.abs(left) <= slack + 1e-9;
 }
 
-test.each([{}, { gasket: '1/16', rootGap: '3/32' }, { rootGap: '0' }])(
+test.each([{}, { gasket: 1 / 16, rootGap: 3 / 32 }, { rootGap: 0 }])(
   'every printed working adds up, with %j',
   (assumptions) => {
     const sums = CATALOGS.flatMap((catalog) => everyValue(catalog, assumptions)).filter(
@@ -58,10 +58,10 @@ test.each([{}, { gasket: '1/16', rootGap: '3/32' }, { rootGap: '0' }])(
 
 test('a length has one exact value', () => {
   const gate = '/valves?nps=6&class=300&type=gate&ends=BW';
-  expect(figuresAt(gate, 'mm', { rootGap: '0' })).toMatchObject({ length: '403.2 mm', opening: '403.2 mm' });
+  expect(figuresAt(gate, 'mm', { rootGap: 0 })).toMatchObject({ length: '403.2 mm', opening: '403.2 mm' });
   expect(figuresAt('/flanges?nps=6&class=300', 'mm').bolt_circle).toBe('269.9 mm');
   const working = (rootGap) => termsText(valuesAt(gate, { rootGap }).opening, 'fraction');
-  expect([working('3/32'), working('0')]).toEqual([
+  expect([working(3 / 32), working(0)]).toEqual([
     'valve 15-7/8 in + 2 × root gap 3/32 in',
     'valve 15-7/8 in',
   ]);

@@ -1,14 +1,13 @@
-import { STATUSES, type Status } from '@/lib/data/schemas';
+import { STATUSES, type Status } from '@/lib/data/status';
 import { isMultipleOf } from '@/lib/units/numbers';
 import { formatUnrounded, MISSING_NOTES, type Notation } from '@/lib/units/reading';
 import { wordsIn } from '@/lib/units/words';
-import type { Basis, Value } from './types';
+import type { Basis, Figure, Value } from './types';
 import { joinTerms } from './value';
 
 export const isInDoubt = ({ status }: Basis) => status === 'recalled' || status === 'disputed';
 
-export const isUnconfirmed = ({ reading, basis }: Pick<Value, 'reading' | 'basis'>) =>
-  reading.kind !== 'missing' && isInDoubt(basis);
+export const isUnconfirmed = ({ reading, basis }: Figure) => reading.kind !== 'missing' && isInDoubt(basis);
 
 export const UNCONFIRMED = 'Unconfirmed';
 

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import * as fc from 'fast-check';
 import { CLASSES } from '@/lib/catalog/axes';
 import { itemLink } from '@/lib/catalog/links';
-import { CATALOGS } from '@/lib/modules/registry';
 import { itemTitle } from '@/lib/catalog/title';
-import { table } from '@/lib/data/table';
+import { PIPE_SIZES } from '@/lib/data/pipe';
+import { CATALOGS } from '@/lib/modules/registry';
 import samples from '@/test/fixtures/search-queries.json';
 import { itemAt } from '@/test/items';
 import { createSearch } from './search';
@@ -41,7 +41,7 @@ test.each(['NPS', 'DN'])('every item is found first by its own %s title', (label
 
 test('no result has another size or class than the query’s, in any spelling or order', () => {
   const sizes = fc
-    .constantFrom(...table('pipe-sizes'))
+    .constantFrom(...PIPE_SIZES.rows())
     .chain(({ nps, dn }) =>
       fc
         .constantFrom(`${nps}"`, `${nps}”`, `${nps.replace('-', ' ')} in`, `NPS ${nps}`, `DN${dn}`, `${dn}NB`)

@@ -1,4 +1,4 @@
-import { table } from '@/lib/data/table';
+import { PIPE_SIZES } from '@/lib/data/pipe';
 import { once } from '@/lib/memoize';
 import { npsValue } from '@/lib/units/size';
 import { numberValue } from '@/lib/units/typed-text';
@@ -15,8 +15,8 @@ export type SizeMention = {
 export type Size = { nps: string | undefined; typed: string; inches: number };
 
 const knownSizes = once(() => ({
-  byInches: new Map(table('pipe-sizes').map(({ nps }) => [npsValue(nps), nps])),
-  byDn: new Map(table('pipe-sizes').map(({ nps, dn }) => [String(dn), nps])),
+  byInches: new Map(PIPE_SIZES.rows().map(({ nps }) => [npsValue(nps), nps])),
+  byDn: new Map(PIPE_SIZES.rows().map(({ nps, dn }) => [String(dn), nps])),
 }));
 
 /** "1½" pasted as plain text. */

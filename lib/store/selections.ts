@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type { ModuleId } from '@/lib/catalog/types';
 
 /** Module → the link of the item that its wheels were left on. */
 export const storedSelections = v.fallback(v.record(v.string(), v.fallback(v.string(), '')), {});
@@ -9,7 +8,7 @@ export const selectionsSlice = createSlice({
   name: 'selections',
   initialState: v.parse(storedSelections, undefined),
   reducers: {
-    itemSelected(selections, { payload }: PayloadAction<{ module: ModuleId; link: string }>) {
+    itemSelected(selections, { payload }: PayloadAction<{ module: string; link: string }>) {
       selections[payload.module] = payload.link;
     },
   },

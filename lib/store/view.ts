@@ -5,7 +5,7 @@ import { settingsChanged } from './settings';
 type View = {
   /** Set by a tap on a drawing; until then the default in Settings holds. */
   fractions?: boolean;
-  assumptions: Record<string, string>;
+  assumptions: Record<string, number>;
   toast?: { message: string };
 };
 const initialState: View = { assumptions: {} };
@@ -17,7 +17,7 @@ export const viewSlice = createSlice({
     fractionsSet(view, { payload }: PayloadAction<boolean>) {
       view.fractions = payload;
     },
-    assumed(view, { payload }: PayloadAction<{ id: string; value: string }>) {
+    assumed(view, { payload }: PayloadAction<{ id: string; value: number }>) {
       view.assumptions[payload.id] = payload.value;
     },
     toastShown(view, { payload }: PayloadAction<string>) {

@@ -44,7 +44,7 @@ test('check 11: the PDF has the drawing, the table and the citation', async ({ p
     'R45',
     'Unconfirmed',
     'Units: inches',
-    'data version 1',
+    'data version 2',
     'Verify critical dimensions',
   ])
     expect(text).toContain(words);

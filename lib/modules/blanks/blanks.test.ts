@@ -1,9 +1,9 @@
-import { table } from '@/lib/data/table';
+import { BLANKS } from '@/lib/data/blanks';
 import { findFlange } from '@/lib/parts/flange';
 import { figuresAt, itemAt } from '@/test/items';
 import { breaking, byClass, falling, figureColumns, near } from '@/test/rows';
 
-const rows = table('line-blanks');
+const rows = BLANKS.rows();
 
 test('every blank covers its raised face and suits its flange’s drilling', () => {
   const suits = (row) => {

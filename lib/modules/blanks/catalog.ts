@@ -1,11 +1,12 @@
 import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { defineCatalog } from '@/lib/catalog/define';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
-import type { Catalog, Detail } from '@/lib/catalog/types';
-import { cited } from '@/lib/figures/value';
+import type { Detail } from '@/lib/catalog/types';
+import { BLANKS } from '@/lib/data/blanks';
 import { unverifiedEdition } from '@/lib/data/standards';
-import { table } from '@/lib/data/table';
-import { once } from '@/lib/memoize';
-import { blankDrawing, type Blank } from './drawing';
+import { cited } from '@/lib/figures/value';
+import { BLANK_TYPES, blankFrom, type Blank } from '@/lib/parts/blank';
+import { blankDrawing } from './drawing';
 
 const NAMES: Record<string, string> = {
   spectacle: 'spectacle blind',
@@ -13,7 +14,7 @@ const NAMES: Record<string, string> = {
   spacer: 'ring spacer',
 };
 
-function blankDetail(row: Blank, type: string): Detail {
+function blankDetail({ row, type }: Blank): Detail {
   const isSpectacle = type === 'spectacle';
   const values = columnValues(row, cited('B16.48', row), {
     thickness: { label: 'Thickness', note: 'Minimum, through the plate' },
@@ -40,7 +41,7 @@ function blankDetail(row: Blank, type: string): Detail {
   ]);
 }
 
-export const blanks: Catalog = {
+export const blanks = defineCatalog({
   id: 'blanks',
   title: 'Line blanks',
   standards: 'B16.48',
@@ -55,13 +56,12 @@ export const blanks: Catalog = {
     ),
   ],
   start: { nps: '6', class: '150' },
+  picture: { nps: '6', class: '150' },
   name: ({ type = '' }) => NAMES[type] ?? type,
-  items: once(() =>
-    table('line-blanks').flatMap((row) =>
-      Object.keys(NAMES).map((type) => ({
-        choice: { nps: row.nps, class: row.class, type },
-        detail: () => blankDetail(row, type),
-      })),
+  offers: () =>
+    BLANKS.rows().flatMap(({ nps, class: pressureClass }) =>
+      BLANK_TYPES.map((type) => ({ choice: { nps, class: pressureClass, type } })),
     ),
-  ),
-};
+  partFrom: blankFrom,
+  detail: blankDetail,
+});

@@ -1,11 +1,9 @@
-import type { Row } from '@/lib/data/schemas';
+import type { BlankRow } from '@/lib/data/blanks';
 import { circle, crossLines, rect, shape, span, thinnest } from '@/lib/drawing/shapes';
 import type { Drawing, Point } from '@/lib/drawing/types';
 
-export type Blank = Row<'line-blanks'>;
-
 /** The face, with the plate in section below it. The first disc is at the origin. */
-export function blankDrawing(row: Blank, type: string): Drawing {
+export function blankDrawing(row: BlankRow, type: string): Drawing {
   const radius = row.od / 2;
   const isSpectacle = type === 'spectacle';
   const second: Point = [row.centerline, 0];

@@ -1,5 +1,4 @@
 import { pipeSize, standardWall } from '@/lib/data/pipe';
-import type { Row } from '@/lib/data/schemas';
 import { required } from '@/lib/data/table';
 import { bottomWeldBevel, weldBevel } from '@/lib/drawing/pipe-ends';
 import {
@@ -16,8 +15,9 @@ import {
   thinnest,
 } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Outline, Point } from '@/lib/drawing/types';
+import type { ButtWeldRow } from './tables';
 
-export type ButtWeld = Row<'fittings-b16-9'> & { nps_branch?: string };
+export type ButtWeld = ButtWeldRow & { nps_branch?: string };
 
 /** Degrees per step, for a curve that fills the drawing. */
 const SMOOTH = 3;

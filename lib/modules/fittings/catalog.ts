@@ -1,9 +1,9 @@
 import { classAxis, secondSizeAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
-import type { Catalog, Choice } from '@/lib/catalog/types';
-import { table } from '@/lib/data/table';
-import { once } from '@/lib/memoize';
+import { defineCatalog } from '@/lib/catalog/define';
+import type { Choice } from '@/lib/catalog/types';
 import { buttWeldDetail } from './butt-weld';
 import { forgedDetail } from './forged';
+import { BUTT_WELD, FORGED, REDUCING } from './tables';
 
 /** Kind → its wheel label and its name in a title. */
 const KINDS: Record<string, [label: string, name: string]> = {
@@ -37,7 +37,12 @@ function whyAbsent({ nps, nps2, type = '', ends, class: pressureClass }: Choice)
   return isLacking ? "That fitting is not in this app's data" : undefined;
 }
 
-export const fittings: Catalog = {
+function fittingFrom({ nps, nps2, type: kind, ends, class: pressureClass }: Choice) {
+  if (ends !== 'BW') return FORGED.find({ nps, ends, class: pressureClass, kind });
+  return nps2 ? REDUCING.find({ nps, nps_branch: nps2, kind }) : BUTT_WELD.find({ nps, kind });
+}
+
+export const fittings = defineCatalog({
   id: 'fittings',
   title: 'Fittings',
   standards: 'B16.9, B16.11',
@@ -71,20 +76,18 @@ export const fittings: Catalog = {
     }),
   ],
   start: { nps: '6' },
+  picture: { nps: '1', type: 'elbow_90_lr' },
   name: ({ type = '', ends }) => `${KINDS[type]?.[1]}, ${ENDS[ends ?? '']?.toLowerCase()}`,
   whyAbsent,
-  items: once(() => [
-    ...table('fittings-b16-9').map((row) => ({
-      choice: { nps: row.nps, ends: 'BW', type: row.kind },
-      detail: () => buttWeldDetail(row),
-    })),
-    ...table('fittings-b16-9-reducing').map((row) => ({
+  offers: () => [
+    ...BUTT_WELD.rows().map((row) => ({ choice: { nps: row.nps, ends: 'BW', type: row.kind } })),
+    ...REDUCING.rows().map((row) => ({
       choice: { nps: row.nps, ends: 'BW', type: row.kind, nps2: row.nps_branch },
-      detail: () => buttWeldDetail(row),
     })),
-    ...table('fittings-b16-11').map((row) => ({
+    ...FORGED.rows().map((row) => ({
       choice: { nps: row.nps, ends: row.ends, class: row.class, type: row.kind },
-      detail: () => forgedDetail(row),
     })),
-  ]),
-};
+  ],
+  partFrom: fittingFrom,
+  detail: (row) => ('ends' in row ? forgedDetail(row) : buttWeldDetail(row)),
+});

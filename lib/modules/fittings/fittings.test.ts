@@ -1,14 +1,14 @@
-import { isUnconfirmed } from '@/lib/figures/wording';
 import { findPipeWall, pipeSize } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
+import { isUnconfirmed } from '@/lib/figures/wording';
 import { npsValue } from '@/lib/units/size';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, byClass, falling, figureColumns, near } from '@/test/rows';
 import { fittings } from './catalog';
+import { BUTT_WELD, FORGED, REDUCING } from './tables';
 
-const buttWeld = table('fittings-b16-9');
-const reducing = table('fittings-b16-9-reducing');
-const forged = table('fittings-b16-11');
+const buttWeld = BUTT_WELD.rows();
+const reducing = REDUCING.rows();
+const forged = FORGED.rows();
 const ofKind = (rows, kind) => rows.filter((row) => row.kind.startsWith(kind));
 
 test('elbows and returns follow their radius', () => {

@@ -1,11 +1,9 @@
 import { pipeSize } from '@/lib/data/pipe';
-import type { Row } from '@/lib/data/schemas';
 import { required } from '@/lib/data/table';
 import { femaleThread, threadCrests } from '@/lib/drawing/pipe-ends';
 import { arc, line, placed, revolve, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point } from '@/lib/drawing/types';
-
-export type Forged = Row<'fittings-b16-11'>;
+import type { ForgedRow } from './tables';
 
 /** One end, pointing up from the origin: its half-sections, and the lines seen inside it. */
 type End = { metal: Point[]; hole: Point[]; lines: Point[][] };
@@ -20,7 +18,7 @@ const LEGS: Record<string, number[]> = {
 };
 
 function assemble(
-  row: Forged,
+  row: ForgedRow,
   end: End,
   hub: { outer: number; inner: number } | undefined,
   dimensions: Dimension[],
@@ -53,7 +51,7 @@ const banded = (body: number, band: number, from: number, face: number): Point[]
   [band, face],
 ];
 
-function socketWeld(row: Forged): Drawing {
+function socketWeld(row: ForgedRow): Drawing {
   const socket = required(row.socket_bore_max) / 2;
   const band = socket + required(row.socket_wall_avg);
   const laying = row.laying_length && row.laying_length / (row.kind === 'coupling' ? 2 : 1);
@@ -84,7 +82,7 @@ function socketWeld(row: Forged): Drawing {
   ]);
 }
 
-function threaded(row: Forged): Drawing {
+function threaded(row: ForgedRow): Drawing {
   const band = required(row.band_od) / 2;
   const pipe = pipeSize(row.nps).od / 2;
   const face = row.center_to_end ?? required(row.length) / (row.kind === 'coupling' ? 2 : 1);
@@ -106,4 +104,4 @@ function threaded(row: Forged): Drawing {
   ]);
 }
 
-export const forgedDrawing = (row: Forged) => (row.ends === 'SW' ? socketWeld(row) : threaded(row));
+export const forgedDrawing = (row: ForgedRow) => (row.ends === 'SW' ? socketWeld(row) : threaded(row));

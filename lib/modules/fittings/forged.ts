@@ -3,12 +3,13 @@ import type { Detail } from '@/lib/catalog/types';
 import { cited } from '@/lib/figures/value';
 import { exactInches } from '@/lib/units/reading';
 import { measured } from '@/lib/units/words';
-import { forgedDrawing, type Forged } from './forged-drawing';
+import { forgedDrawing } from './forged-drawing';
+import type { ForgedRow } from './tables';
 
 const SOCKET_NOTE = measured`Leave about ${exactInches(1 / 16)} between the pipe and the socket bottom. The standard gives no outside size or overall length.`;
 const THREAD_NOTE = 'Not a take-out: subtract the thread engagement.';
 
-export function forgedDetail(row: Forged): Detail {
+export function forgedDetail(row: ForgedRow): Detail {
   const isSocket = row.ends === 'SW';
   const isHalf = row.kind === 'half_coupling';
   const basis = cited('B16.11', row, row.status, 'half the full coupling’s length');

@@ -1,20 +1,16 @@
-import type { Row } from '@/lib/data/schemas';
+import type { IronFlangeRow, SmallFlangeRow } from '@/lib/data/flanges';
 import type { Value } from '@/lib/figures/types';
 import { sum, term, value } from '@/lib/figures/value';
 import {
-  faceHeight,
-  faceName,
   flangeBasis,
   isIron,
   isLarge,
-  outsideDiameter,
-  weldNeckLength,
   type Facing,
   type FlangeRow,
   type FlangeType,
-  type IronFlangeRow,
   type SteelFlangeRow,
 } from '@/lib/parts/flange';
+import { faceHeight, faceName, outsideDiameter, weldNeckLength } from '@/lib/parts/flange-values';
 import { exactInches, ifKnown, NOT_IN_APP, NOT_TABULATED, roundedFraction } from '@/lib/units/reading';
 import { measured } from '@/lib/units/words';
 
@@ -80,7 +76,7 @@ function blind(flange: SteelFlangeRow, facing: Facing): Body {
   return { main: overallOf(flange, facing, thickness, 'thickness', 'back'), values: [thickness] };
 }
 
-function lapJoint(flange: Row<'flanges-b16-5'>): Body {
+function lapJoint(flange: SmallFlangeRow): Body {
   const basis = flangeBasis(flange, flange, flange.detail_status);
   return {
     main: value('overall_length', 'Overall length', roundedFraction(flange.lj_length), basis, {
@@ -104,7 +100,7 @@ function lapJoint(flange: Row<'flanges-b16-5'>): Body {
 }
 
 /** Slip-on, socket weld and threaded flanges share one outline. */
-function shortHub(flange: Row<'flanges-b16-5'>, type: FlangeType, facing: Facing): Body {
+function shortHub(flange: SmallFlangeRow, type: FlangeType, facing: Facing): Body {
   const basis = flangeBasis(flange, flange, flange.detail_status);
   const length = hubLength(flange, facing, 'so_th_sw_length', flange.so_th_sw_length);
   const main = overallOf(flange, facing, length, 'hub length', 'hub end');

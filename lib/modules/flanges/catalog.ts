@@ -1,8 +1,8 @@
-import { classAxis, isIronClass, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
-import type { Catalog, Choice, Item } from '@/lib/catalog/types';
-import { table } from '@/lib/data/table';
-import { isIron, isLarge, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
-import { once } from '@/lib/memoize';
+import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { defineCatalog } from '@/lib/catalog/define';
+import { B16_1, B16_47, B16_5 } from '@/lib/data/flanges';
+import { facingsOf, flangeFrom, flangeParams, type FlangeRow } from '@/lib/parts/flange';
+import { isIronClass } from '@/lib/parts/iron';
 import { flangeDetail } from './detail';
 
 const TYPES: Record<string, string> = {
@@ -14,27 +14,12 @@ const TYPES: Record<string, string> = {
   TH: 'Threaded',
 };
 
-function facingsOf(flange: FlangeRow, type: FlangeType): Facing[] {
-  if (isIron(flange)) return [flange.rf_dia ? 'RF' : 'FF'];
-  // A lap joint's facing is on its stub end.
-  if (type === 'LJ') return ['RF'];
-  const hasRingJoint = isLarge(flange)
-    ? Number(flange.nps) <= 36 && Number(flange.class) >= 300
-    : flange.stud_rtj !== undefined;
-  return hasRingJoint ? ['RF', 'RTJ'] : ['RF'];
-}
-
-function itemsOf(flange: FlangeRow): Item[] {
-  const series: Choice = isLarge(flange) ? { series: flange.series } : {};
-  return flange.types.flatMap((type) =>
-    facingsOf(flange, type).map((ends) => {
-      const choice = { nps: flange.nps, class: flange.class, type, ...series, ends };
-      return { choice, detail: () => flangeDetail(flange, type, ends, choice) };
-    }),
+const offersOf = (row: FlangeRow) =>
+  row.types.flatMap((type) =>
+    facingsOf(row, type).map((facing) => ({ choice: flangeParams({ row, type, facing }) })),
   );
-}
 
-export const flanges: Catalog = {
+export const flanges = defineCatalog({
   id: 'flanges',
   title: 'Flanges',
   standards: 'B16.5, B16.47, B16.1',
@@ -56,6 +41,7 @@ export const flanges: Catalog = {
     ),
   ],
   start: { nps: '6', class: '150' },
+  picture: { nps: '2', class: '600' },
   name: ({ type = '', class: pressureClass, series, ends }) =>
     [
       `${isIronClass(pressureClass) ? 'iron ' : ''}${(TYPES[type] ?? type).toLowerCase()} flange`,
@@ -68,7 +54,7 @@ export const flanges: Catalog = {
     type === 'LJ' && ends !== 'RF'
       ? `Lap joint has no ${ends} face of its own: the stub end carries it`
       : undefined,
-  items: once(() =>
-    [...table('flanges-b16-5'), ...table('flanges-b16-47'), ...table('flanges-b16-1')].flatMap(itemsOf),
-  ),
-};
+  offers: () => [...B16_5.rows(), ...B16_47.rows(), ...B16_1.rows()].flatMap(offersOf),
+  partFrom: flangeFrom,
+  detail: flangeDetail,
+});

@@ -1,24 +1,26 @@
-import { href } from '@/lib/catalog/links';
-import type { Choice, Detail, Section } from '@/lib/catalog/types';
-import type { Row } from '@/lib/data/schemas';
+import { href } from '@/lib/catalog/routes';
+import type { Detail, Section } from '@/lib/catalog/types';
+import type { LargeFlangeRow } from '@/lib/data/flanges';
 import { boltingValues } from '@/lib/parts/bolting';
 import {
   borrowedDimensions,
-  drillingValues,
   findFlange,
-  ironWarnings,
+  flangeParams,
   isIron,
   isLarge,
-  type Facing,
+  type Flange,
   type FlangeRow,
   type FlangeType,
 } from '@/lib/parts/flange';
+import { drillingValues } from '@/lib/parts/flange-values';
+import { ironWarnings } from '@/lib/parts/iron';
+import { jointOf } from '@/lib/parts/joint';
 import { grooveValues } from '@/lib/parts/ring-joint';
 import { bodyValues } from './body-values';
 import { flangeFace, flangeSection } from './drawing';
 import { flangeWeight } from './weight';
 
-function seriesNote({ nps, class: pressureClass, series }: Row<'flanges-b16-47'>): string {
+function seriesNote({ nps, class: pressureClass, series }: LargeFlangeRow): string {
   const other = findFlange({ nps, class: pressureClass, series: series === 'A' ? 'B' : 'A' });
   if (!other) return `Class ${pressureClass} is Series ${series} only.`;
   return borrowedDimensions(other)
@@ -37,13 +39,14 @@ function notesFor(flange: FlangeRow, type: FlangeType): string[] {
   ].filter((note) => typeof note === 'string');
 }
 
-export function flangeDetail(flange: FlangeRow, type: FlangeType, facing: Facing, choice: Choice): Detail {
+export function flangeDetail(part: Flange): Detail {
+  const { row: flange, type, facing } = part;
   const { main, values } = bodyValues(flange, type, facing);
   const sections: Section[] = [
     { title: 'Dimensions', values },
     ...(facing === 'RTJ' ? [{ title: 'Ring joint', values: grooveValues(flange) }] : []),
     { title: 'Drilling', drawing: flangeFace(flange, type, facing), values: drillingValues(flange) },
-    { title: 'Bolting', values: boltingValues(flange, facing, type) },
+    { title: 'Bolting', values: boltingValues(jointOf(part)) },
     { title: 'Weight', values: [flangeWeight(flange, type, facing)] },
   ];
   return {
@@ -51,7 +54,7 @@ export function flangeDetail(flange: FlangeRow, type: FlangeType, facing: Facing
     drawing: flangeSection(flange, type, facing),
     notes: notesFor(flange, type),
     actions: [
-      { label: 'Bolt-up', href: href('bolt-up', choice) },
+      { label: 'Bolt-up', href: href('bolt-up', flangeParams(part)) },
       ...(isIron(flange) ? [] : [{ label: 'Ratings', href: href('ratings', { class: flange.class }) }]),
     ],
     sections,

@@ -1,13 +1,13 @@
+import { B16_1, B16_47, B16_5, GROOVES } from '@/lib/data/flanges';
 import { pipeSize } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
 import { findFlange } from '@/lib/parts/flange';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, near } from '@/test/rows';
 import { flanges } from './catalog';
 
-const b165 = table('flanges-b16-5');
-const b1647 = table('flanges-b16-47');
-const b161 = table('flanges-b16-1');
+const b165 = B16_5.rows();
+const b1647 = B16_47.rows();
+const b161 = B16_1.rows();
 const all = [...b165, ...b1647, ...b161];
 
 describe('every row', () => {
@@ -22,7 +22,7 @@ describe('every row', () => {
     expect(
       breaking(all, (row) => clear(row, row.hub_base_dia ?? row.hub_dia) && clear(row, row.rf_dia)),
     ).toEqual([]);
-    expect(breaking(table('flange-rtj'), (ring) => clear(findFlange(ring), ring.rtj_face_dia))).toEqual([]);
+    expect(breaking(GROOVES.rows(), (ring) => clear(findFlange(ring), ring.rtj_face_dia))).toEqual([]);
   });
 
   test('grows with size, except where the standards step back', () => {

@@ -1,10 +1,9 @@
+import { FLANGE_WEIGHTS } from '@/lib/data/flanges';
+import { required } from '@/lib/data/table';
 import type { Basis, Value } from '@/lib/figures/types';
 import { value } from '@/lib/figures/value';
-import { lookup, required } from '@/lib/data/table';
 import { isLarge, standardOf, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
 import { quantity } from '@/lib/units/reading';
-
-const findWeight = lookup('flange-weights', (row) => [row.standard, row.class, row.nps, row.type]);
 
 const FROM_VOLUME: Basis = {
   cite: 'Approximate, calculated',
@@ -16,7 +15,7 @@ const FROM_VOLUME: Basis = {
 /** No standard prints a weight, and no catalog in the data weighs a ring-joint flange. */
 export function flangeWeight(flange: FlangeRow, type: FlangeType, facing: Facing): Value {
   const standard = standardOf(flange) + (isLarge(flange) ? flange.series : '');
-  const row = required(findWeight(standard, flange.class, flange.nps, type));
+  const row = required(FLANGE_WEIGHTS.find({ nps: flange.nps, class: flange.class, standard, type }));
   if (row.catalogue_lb !== undefined && facing !== 'RTJ') {
     const basis = { cite: 'Approximate, maker’s figure', status: row.status, sources: row.sources };
     return value(

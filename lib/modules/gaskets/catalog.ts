@@ -1,18 +1,20 @@
 import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { defineCatalog } from '@/lib/catalog/define';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
-import type { Catalog, Choice, Detail } from '@/lib/catalog/types';
+import type { Choice, Detail } from '@/lib/catalog/types';
+import { FLAT_GASKETS, type GasketRow } from '@/lib/data/gaskets';
 import { unverifiedEdition } from '@/lib/data/standards';
-import { table } from '@/lib/data/table';
 import { cited, value } from '@/lib/figures/value';
-import { once } from '@/lib/memoize';
 import { count, NOT_TABULATED } from '@/lib/units/reading';
-import { gasketDrawing, type Gasket } from './drawing';
+import { gasketDrawing } from './drawing';
 
 /** Here a Series B flange takes Series A's dimensions, and so its gasket. */
 const seriesAgree = ({ nps, class: pressureClass }: Partial<Choice>) =>
   Number(nps) >= 38 && (pressureClass === '400' || pressureClass === '600');
 
-function gasketDetail(row: Gasket): Detail {
+const seriesOf = (row: GasketRow) => /^B16\.47(.)/.exec(row.flange_standard)?.[1];
+
+function gasketDetail(row: GasketRow): Detail {
   const basis = cited('B16.21', row, row.status, 'from the flange’s drilling');
   const values = columnValues(row, basis, {
     od: { label: 'Outside diameter', caption: 'OD' },
@@ -29,7 +31,7 @@ function gasketDetail(row: Gasket): Detail {
   ]);
 }
 
-export const gaskets: Catalog = {
+export const gaskets = defineCatalog({
   id: 'gaskets',
   title: 'Gaskets',
   standards: 'B16.21',
@@ -45,19 +47,19 @@ export const gaskets: Catalog = {
     seriesAxis(),
   ],
   start: { nps: '6', class: '150' },
+  picture: { nps: '4', class: '150', type: 'fullFace' },
   name: ({ type, series }) =>
     `${type === 'ring' ? 'flat ring' : 'full face'} gasket${series ? `, Series ${series}` : ''}`,
   whyAbsent: (choice) =>
     choice.series === 'B' && seriesAgree(choice)
       ? 'Series B is not offered here: its flange takes the Series A gasket'
       : undefined,
-  items: once(() =>
-    table('gaskets').map((row) => {
-      const series = /^B16\.47(.)/.exec(row.flange_standard)?.[1];
-      return {
-        choice: { nps: row.nps, class: row.class, type: row.style, ...(series && { series }) },
-        detail: () => gasketDetail(row),
-      };
+  offers: () =>
+    FLAT_GASKETS.rows().map((row) => {
+      const series = seriesOf(row);
+      return { choice: { nps: row.nps, class: row.class, type: row.style, ...(series && { series }) } };
     }),
-  ),
-};
+  partFrom: ({ nps, class: pressureClass, type, series }) =>
+    FLAT_GASKETS.filter({ nps, class: pressureClass, style: type }).find((row) => seriesOf(row) === series),
+  detail: gasketDetail,
+});

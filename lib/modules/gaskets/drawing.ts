@@ -1,11 +1,9 @@
-import type { Row } from '@/lib/data/schemas';
+import type { GasketRow } from '@/lib/data/gaskets';
 import { drilledHoles, rightmostHole } from '@/lib/drawing/drilled-face';
 import { across, circle, crossLines, leader, shape, thinnest } from '@/lib/drawing/shapes';
 import type { Drawing } from '@/lib/drawing/types';
 
-export type Gasket = Row<'gaskets'>;
-
-export function gasketDrawing({ od, id, bolt_circle, hole_count, hole_dia }: Gasket): Drawing {
+export function gasketDrawing({ od, id, bolt_circle, hole_count, hole_dia }: GasketRow): Drawing {
   const drawnId = Math.min(id, od - 4 * thinnest(od));
   const drilling =
     bolt_circle && hole_count && hole_dia ? { bolt_circle, bolt_count: hole_count, hole_dia } : undefined;

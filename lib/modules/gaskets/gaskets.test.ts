@@ -1,11 +1,11 @@
+import { FLAT_GASKETS } from '@/lib/data/gaskets';
 import { pipeSize } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
 import { findFlange } from '@/lib/parts/flange';
 import { figuresAt, itemAt } from '@/test/items';
 import { breaking, falling, figureColumns, near } from '@/test/rows';
 import { gaskets } from './catalog';
 
-const rows = table('gaskets');
+const rows = FLAT_GASKETS.rows();
 const flangeOf = (row) => findFlange({ ...row, series: row.flange_standard.slice(-1) });
 
 test('a ring sits inside the studs, and a full face matches its flange', () => {

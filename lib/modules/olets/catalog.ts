@@ -1,18 +1,19 @@
 import { classAxis, scheduleAxis, secondSizeAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
-import type { Catalog, Choice, Item } from '@/lib/catalog/types';
-import { table } from '@/lib/data/table';
+import { defineCatalog } from '@/lib/catalog/define';
+import type { Choice } from '@/lib/catalog/types';
+import { PIPE_WALLS } from '@/lib/data/pipe';
 import { groupBy } from '@/lib/group-by';
-import { once } from '@/lib/memoize';
 import { npsValue } from '@/lib/units/size';
 import { oletDetail } from './detail';
+import { OUTLETS } from './tables';
 
 const NAMES: Record<string, string> = { weld: 'butt-weld', socket: 'socket-weld', threaded: 'threaded' };
 const PAIR = ['nps', 'nps2'];
 
 /** The standard lists no pairs: any run at least as large as the branch, made in the wall it is meant for. */
-function listItems(): Item[] {
-  const runsByWall = groupBy(table('pipe-walls'), (row) => row.schedule);
-  return table('olets').flatMap((row) => {
+function offers() {
+  const runsByWall = groupBy(PIPE_WALLS.rows(), (row) => row.schedule);
+  return OUTLETS.rows().flatMap((row) => {
     const { olet_type: type, nps_branch: nps2, rating } = row;
     const takesOwnSize = type !== 'weld' || row.height_full !== undefined;
     return (runsByWall.get(row.run_wall) ?? [])
@@ -20,12 +21,17 @@ function listItems(): Item[] {
       .map(({ nps }) => {
         const choice: Choice =
           type === 'weld' ? { nps, nps2, type, schedule: rating } : { nps, nps2, type, class: rating };
-        return { choice, detail: () => oletDetail(row, nps) };
+        return { choice };
       });
   });
 }
 
-export const olets: Catalog = {
+function outletFrom({ nps: run, nps2, type, schedule, class: pressureClass }: Choice) {
+  const row = OUTLETS.find({ nps_branch: nps2, olet_type: type, rating: schedule ?? pressureClass });
+  return row && run ? { row, run } : undefined;
+}
+
+export const olets = defineCatalog({
   id: 'olets',
   title: 'Branch outlets',
   standards: 'MSS SP-97',
@@ -42,8 +48,11 @@ export const olets: Catalog = {
     classAxis({ defaults: ['3000'], within: [...PAIR, 'type'] }),
   ],
   start: { nps: '8', nps2: '2' },
+  picture: { nps: '3', nps2: '1' },
   name: ({ type = '' }) => `${NAMES[type]} outlet`,
   whyAbsent: ({ nps = '', nps2 = '' }) =>
     npsValue(nps2) > npsValue(nps) ? 'A branch larger than its run is not offered' : undefined,
-  items: once(listItems),
-};
+  offers,
+  partFrom: outletFrom,
+  detail: ({ row, run }) => oletDetail(row, run),
+});

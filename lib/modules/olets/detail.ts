@@ -6,15 +6,16 @@ import { required } from '@/lib/data/table';
 import type { Value } from '@/lib/figures/types';
 import { calculated, cited, fromMemory, value } from '@/lib/figures/value';
 import { NOT_TABULATED, plain, plusOrMinus, roundedFraction } from '@/lib/units/reading';
-import { heightColumn, oletDrawing, type Olet } from './drawing';
+import { heightColumn, oletDrawing } from './drawing';
+import type { OutletRow } from './tables';
 
 const CROTCH =
   'The crotch is the top of the run’s outside surface. No figure includes a root gap. Mark the hole from the fitting itself.';
 
 /** A figure taken over from another column or standard, which SP-97 was not seen to print. */
-const repeated = (row: Olet, rule: string) => calculated(rule, cited('SP-97', row, 'derived'));
+const repeated = (row: OutletRow, rule: string) => calculated(rule, cited('SP-97', row, 'derived'));
 
-function socketValues(row: Olet): Value[] {
+function socketValues(row: OutletRow): Value[] {
   const basis = cited('SP-97', row);
   return [
     ...columnValues(row, basis, {
@@ -42,7 +43,7 @@ function socketValues(row: Olet): Value[] {
   ];
 }
 
-function heightValues(row: Olet, run: string): Value[] {
+function heightValues(row: OutletRow, run: string): Value[] {
   const id = heightColumn(row, run);
   const isFullSize = id === 'height_full';
   const status = (isFullSize && row.detail_status) || row.status;
@@ -61,7 +62,7 @@ function heightValues(row: Olet, run: string): Value[] {
   ];
 }
 
-export function oletDetail(row: Olet, run: string): Detail {
+export function oletDetail(row: OutletRow, run: string): Detail {
   const heights = row.olet_type === 'socket' ? socketValues(row) : heightValues(row, run);
   const wallBasis = cited('SP-97', { status: 'single', sources: 'wilson' });
   const values = [

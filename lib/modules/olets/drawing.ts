@@ -1,16 +1,14 @@
 import { pipeSize, standardWall } from '@/lib/data/pipe';
-import type { Row } from '@/lib/data/schemas';
 import { required } from '@/lib/data/table';
 import { femaleThread, threadCrests, weldBevel } from '@/lib/drawing/pipe-ends';
 import { across, arc, line, rect, revolve, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point } from '@/lib/drawing/types';
-
-export type Olet = Row<'olets'>;
+import type { OutletRow } from './tables';
 
 /** The outlet's top in half-section: its outside going up, and its hole from the crotch up. */
 type Top = { outside: Point[]; hole: Point[]; lines: Point[][]; dimensions: Dimension[] };
 
-function topOf(row: Olet, heightId: string, height: number, crotch: Point): Top {
+function topOf(row: OutletRow, heightId: string, height: number, crotch: Point): Top {
   const pipe = pipeSize(row.nps_branch).od / 2;
   const wall = Math.max(standardWall(row.nps_branch), pipe * 0.09);
   const bore = pipe - wall;
@@ -59,13 +57,13 @@ function topOf(row: Olet, heightId: string, height: number, crotch: Point): Top 
 }
 
 /** A weld outlet on a run of its own size has a height of its own. */
-export function heightColumn(row: Olet, run: string) {
+export function heightColumn(row: OutletRow, run: string) {
   if (row.olet_type === 'socket') return 'maker_height';
   return row.olet_type === 'weld' && run === row.nps_branch ? 'height_full' : 'height';
 }
 
 /** The outlet in section on its run, which is seen from the side and cut short where it would dwarf the outlet. */
-export function oletDrawing(row: Olet, run: string): Drawing {
+export function oletDrawing(row: OutletRow, run: string): Drawing {
   const heightId = heightColumn(row, run);
   const height = required(row[heightId]);
   const branch = pipeSize(row.nps_branch).od / 2;

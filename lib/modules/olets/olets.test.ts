@@ -1,9 +1,9 @@
 import { isUnconfirmed } from '@/lib/figures/wording';
-import { table } from '@/lib/data/table';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, figureColumns } from '@/test/rows';
+import { OUTLETS } from './tables';
 
-const rows = table('olets');
+const rows = OUTLETS.rows();
 
 test('heights grow with the branch, except on two XS outlets', () => {
   const steps = figureColumns(rows).flatMap((column) =>

@@ -1,17 +1,15 @@
 import { isStainlessSchedule, scheduleAxis, scheduleText, sizeAxis } from '@/lib/catalog/axes';
-import { href } from '@/lib/catalog/links';
-import { itemsLike } from '@/lib/catalog/select';
-import type { Catalog, Detail } from '@/lib/catalog/types';
-import { findPipeWall } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
-import { once } from '@/lib/memoize';
+import { defineCatalog } from '@/lib/catalog/define';
+import { href } from '@/lib/catalog/routes';
+import type { Detail } from '@/lib/catalog/types';
+import { PIPE_WALLS } from '@/lib/data/pipe';
 import { pipeDrawing } from './drawing';
 import { pipeValues, sectionOf, type PipeWall } from './values';
 
 function sameWallNotes({ nps, schedule, wall }: PipeWall): string[] {
-  const twins = itemsLike(pipe, { nps }, ['nps'])
-    .map(({ choice }) => choice.schedule ?? '')
-    .filter((other) => other !== schedule && findPipeWall(nps, other)?.wall === wall);
+  const twins = PIPE_WALLS.filter({ nps, wall })
+    .map((row) => row.schedule)
+    .filter((other) => other !== schedule);
   return twins.length > 0 ? [`At this size, the same wall as ${twins.map(scheduleText).join(' and ')}.`] : [];
 }
 
@@ -32,17 +30,15 @@ function pipeDetail(row: PipeWall): Detail {
   };
 }
 
-export const pipe: Catalog = {
+export const pipe = defineCatalog({
   id: 'pipe',
   title: 'Pipe',
   standards: 'B36.10M, B36.19M',
   axes: [sizeAxis(), scheduleAxis('nps')],
   start: { nps: '2' },
+  picture: { nps: '2', schedule: '160' },
   name: ({ schedule }) => (isStainlessSchedule(schedule) ? 'stainless pipe' : 'pipe'),
-  items: once(() =>
-    table('pipe-walls').map((row) => ({
-      choice: { nps: row.nps, schedule: row.schedule },
-      detail: () => pipeDetail(row),
-    })),
-  ),
-};
+  offers: () => PIPE_WALLS.rows().map(({ nps, schedule }) => ({ choice: { nps, schedule } })),
+  partFrom: ({ nps, schedule }) => PIPE_WALLS.find({ nps, schedule }),
+  detail: pipeDetail,
+});

@@ -1,12 +1,11 @@
-import { findPipeWall, pipeSize } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
+import { findPipeWall, PIPE_WALLS, pipeSize } from '@/lib/data/pipe';
+import { comparisonAt } from '@/lib/tools/compare/comparison';
+import { lengthTotals } from '@/lib/tools/pipe-length/length-totals';
 import { formatReading } from '@/lib/units/reading';
 import { figuresAt, valuesAt } from '@/test/items';
 import { breaking, falling } from '@/test/rows';
-import { comparisonAt } from '@/lib/tools/compare/comparison';
-import { lengthTotals } from '@/lib/tools/pipe-length/length-totals';
 
-const walls = table('pipe-walls');
+const walls = PIPE_WALLS.rows();
 
 test('every wall leaves a bore, and rises with size and with schedule', () => {
   expect(breaking(walls, (row) => pipeSize(row.nps).od > 2 * row.wall)).toEqual([]);

@@ -1,11 +1,10 @@
-import { pipeSize } from '@/lib/data/pipe';
-import type { Row } from '@/lib/data/schemas';
+import { pipeSize, type PipeWallRow } from '@/lib/data/pipe';
 import { calculated, cited, value } from '@/lib/figures/value';
 import { exactInches, quantity } from '@/lib/units/reading';
 import type { Words } from '@/lib/units/words';
 import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from './weights';
 
-export type PipeWall = Row<'pipe-walls'>;
+export type PipeWall = PipeWallRow;
 
 export const sectionOf = (row: PipeWall) => ({ od: pipeSize(row.nps).od, wall: row.wall });
 

@@ -1,9 +1,11 @@
-import { classAxis, isIronClass, sizeAxis, wordAxis } from '@/lib/catalog/axes';
-import type { Catalog, Choice } from '@/lib/catalog/types';
-import { table } from '@/lib/data/table';
-import { once } from '@/lib/memoize';
+import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
+import { defineCatalog } from '@/lib/catalog/define';
+import type { Choice } from '@/lib/catalog/types';
+import { VALVES } from '@/lib/data/valves';
+import { isIronClass } from '@/lib/parts/iron';
+import { isSourced, valveFrom, valveParams } from '@/lib/parts/valve';
 import { valveDetail } from './detail';
-import { choiceOf, DEFAULT_PATTERNS, isSourced, kindName, PATTERN_LABELS, TYPE_LABELS } from './patterns';
+import { DEFAULT_PATTERNS, kindName, PATTERN_LABELS, TYPE_LABELS } from './patterns';
 
 const TYPE_AND_RATING = ['nps', 'class', 'type'];
 
@@ -15,7 +17,7 @@ function whyAbsent({ type, pattern = '', ends }: Choice) {
   return isPressureSeal && ends !== 'BW' ? `${name} has butt-weld ends only` : undefined;
 }
 
-export const valves: Catalog = {
+export const valves = defineCatalog({
   id: 'valves',
   title: 'Valves',
   standards: 'B16.10',
@@ -38,14 +40,11 @@ export const valves: Catalog = {
     }),
   ],
   start: { nps: '6', class: '150' },
+  picture: { nps: '3', class: '300', type: 'gate' },
   name: ({ type, pattern, ends, class: pressureClass }) =>
     `${isIronClass(pressureClass) ? 'iron ' : ''}${kindName(type, pattern)} valve, ${ends}`,
   whyAbsent,
-  items: once(() =>
-    table('valves').map((valve) => ({
-      choice: choiceOf(valve),
-      isGap: !isSourced(valve),
-      detail: (assumptions) => valveDetail(valve, assumptions),
-    })),
-  ),
-};
+  offers: () => VALVES.rows().map((valve) => ({ choice: valveParams(valve), isGap: !isSourced(valve) })),
+  partFrom: valveFrom,
+  detail: valveDetail,
+});

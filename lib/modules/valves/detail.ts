@@ -1,29 +1,19 @@
-import { href } from '@/lib/catalog/links';
+import { href } from '@/lib/catalog/routes';
 import type { Assumptions, Detail, Section } from '@/lib/catalog/types';
-import {
-  drillingValues,
-  findFlange,
-  ironWarnings,
-  isIron,
-  isLarge,
-  outsideDiameter,
-  type Facing,
-  type FlangeRow,
-} from '@/lib/parts/flange';
+import { kitValues } from '@/lib/parts/bolting';
+import { flangeParams, isIron, isLarge } from '@/lib/parts/flange';
+import { drillingValues, outsideDiameter } from '@/lib/parts/flange-values';
+import { ironWarnings } from '@/lib/parts/iron';
+import type { Joint } from '@/lib/parts/joint';
+import { isSourced, isWafer, valveJoint, type Valve } from '@/lib/parts/valve';
 import { valveDrawing } from './drawing/views';
 import { fitUp } from './fit-up';
-import { kitFor } from './kit';
 import { lengthValue, otherLengths, toleranceValue } from './length';
-import { isSourced, isWafer, kindDescription, type Valve } from './patterns';
+import { kindDescription } from './patterns';
 
-function endFlange(valve: Valve, flange: FlangeRow, facing: Facing): Section {
-  const link = {
-    nps: flange.nps,
-    class: flange.class,
-    type: isIron(flange) ? 'BL' : 'WN',
-    series: isLarge(flange) ? flange.series : undefined,
-    ends: facing,
-  };
+function endFlange(valve: Valve, joint: Joint): Section {
+  const flange = joint.flange.row;
+  const link = flangeParams(joint.flange);
   return {
     title: isWafer(valve) ? 'Mating flange' : 'End flange',
     values: [{ ...outsideDiameter(flange, 'Flange OD'), caption: 'Flange OD' }, ...drillingValues(flange)],
@@ -38,24 +28,29 @@ function endFlange(valve: Valve, flange: FlangeRow, facing: Facing): Section {
 }
 
 export function valveDetail(valve: Valve, assumptions: Assumptions): Detail {
-  const flange = findFlange({ nps: valve.nps, class: valve.class });
+  const joint = valveJoint(valve);
+  const flange = joint?.flange.row;
   const common = {
     main: lengthValue(valve),
     description: kindDescription(valve),
     notes: flange && isIron(flange) ? ironWarnings(flange) : [],
-    actions: [{ label: 'Identify a valve with a tape', href: '/identify' }],
+    actions: [{ label: 'Identify a valve with a tape', href: href('identify', {}) }],
   };
   const lengths = { title: 'Lengths by end and pattern', grid: otherLengths(valve) };
   if (!isSourced(valve)) return { ...common, sections: [{ ...lengths, values: [] }] };
 
-  const { ends } = valve;
   return {
     ...common,
     drawing: valveDrawing(valve, flange),
     sections: [
       { ...lengths, values: [toleranceValue(valve)] },
-      fitUp(valve, flange, assumptions),
-      ...(flange && ends !== 'BW' ? [kitFor(valve, flange, ends), endFlange(valve, flange, ends)] : []),
+      fitUp(valve, joint, assumptions),
+      ...(joint
+        ? [
+            { title: 'What to take', values: kitValues(joint, joint.holdsPart ? 1 : 2) },
+            endFlange(valve, joint),
+          ]
+        : []),
     ],
   };
 }

@@ -1,52 +1,25 @@
 import type { Assumptions, Section } from '@/lib/catalog/types';
-import { lookup } from '@/lib/data/table';
-import type { Basis, Term, Value } from '@/lib/figures/types';
-import { fromMemory, sum, term } from '@/lib/figures/value';
-import { isIron, weldNeckLength, type FlangeRow } from '@/lib/parts/flange';
-import { ringGap } from '@/lib/parts/ring-joint';
-import { exactInches, roundedFraction } from '@/lib/units/reading';
-import { numberValue } from '@/lib/units/typed-text';
+import type { Term } from '@/lib/figures/types';
+import { sum, term } from '@/lib/figures/value';
+import { isIron } from '@/lib/parts/flange';
+import { weldNeckLength } from '@/lib/parts/flange-values';
+import { chosenLength, faceSpacing, type Joint } from '@/lib/parts/joint';
+import { isAngle, type SourcedValve } from '@/lib/parts/valve';
 import { fitUpDrawing } from './drawing/views';
 import { lengthValue } from './length';
-import { isAngle, type SourcedValve } from './patterns';
 
-const findValveRing = lookup('valve-rtj', (row) => [row.class, row.nps]);
+const GASKET = { id: 'gasket', label: 'Gasket thickness', options: [1 / 8, 1 / 16] };
+const ROOT_GAP = { id: 'rootGap', label: 'Root gap', options: [1 / 8, 3 / 32, 1 / 16, 0] };
 
-const GASKET = { id: 'gasket', label: 'Gasket thickness', fractions: ['1/8', '1/16'] };
-const ROOT_GAP = { id: 'rootGap', label: 'Root gap', fractions: ['1/8', '3/32', '1/16', '0'] };
-
-/** The user's own figure never weakens a sum. */
-const CHOSEN: Basis = { cite: 'Your choice', status: 'agreed', sources: '' };
-
-/** Where the flange table has no gap, the valve table's is only recalled. */
-function ringGapFor(valve: SourcedValve, flange: FlangeRow): Pick<Value, 'reading' | 'basis'> {
-  const fromFlange = ringGap(flange);
-  const recalled = findValveRing(valve.class, valve.nps)?.gap;
-  if (fromFlange.reading.kind !== 'missing' || recalled === undefined) return fromFlange;
-  return { reading: roundedFraction(recalled), basis: fromMemory('B16.10') };
-}
-
-/** What lies between the valve and its neighbor at each joint. */
-function jointOf(
-  valve: SourcedValve,
-  flange: FlangeRow | undefined,
-  assumptions: Assumptions,
-  joints: number,
-) {
-  if (valve.ends === 'RTJ' && flange) return { spacing: term('ring gap', ringGapFor(valve, flange), joints) };
-  const setting = valve.ends === 'BW' ? ROOT_GAP : GASKET;
-  const chosen = assumptions[setting.id] ?? '1/8';
-  const reading = exactInches(numberValue(chosen), 3);
-  return {
-    spacing: term(valve.ends === 'BW' ? 'root gap' : 'gasket', { reading, basis: CHOSEN }, joints),
-    assumption: { ...setting, value: chosen },
-  };
-}
-
-export function fitUp(valve: SourcedValve, flange: FlangeRow | undefined, assumptions: Assumptions): Section {
+export function fitUp(valve: SourcedValve, joint: Joint | undefined, assumptions: Assumptions): Section {
+  const flange = joint?.flange.row;
   const perLeg = isAngle(valve);
   const joints = perLeg ? 1 : 2;
-  const { spacing, assumption } = jointOf(valve, flange, assumptions, joints);
+  const setting = valve.ends === 'BW' ? ROOT_GAP : GASKET;
+  const chosen = assumptions[setting.id] ?? 1 / 8;
+  const spacing = joint
+    ? faceSpacing(joint, chosen, joints)
+    : term(valve.ends === 'BW' ? 'root gap' : 'gasket', chosenLength(chosen), joints);
   const terms: Term[] = [term('valve', lengthValue(valve)), spacing];
   const mate = valve.ends === 'BW' ? 'pipe end' : valve.ends === 'RTJ' ? 'flange land' : 'flange face';
   const values = [
@@ -67,7 +40,7 @@ export function fitUp(valve: SourcedValve, flange: FlangeRow | undefined, assump
   return {
     title: 'Fit-up',
     drawing: fitUpDrawing(valve, flange, values.length > 1),
-    assumption,
+    assumption: valve.ends === 'RTJ' ? undefined : { ...setting, value: chosen },
     values,
   };
 }

@@ -1,12 +1,11 @@
 import type { Grid } from '@/lib/catalog/types';
-import { table } from '@/lib/data/table';
+import { VALVES } from '@/lib/data/valves';
 import type { Basis, Value } from '@/lib/figures/types';
 import { cited, fromMemory, value } from '@/lib/figures/value';
-import { groupBy } from '@/lib/group-by';
-import { once } from '@/lib/memoize';
+import { isAngle, isSourced, isWafer, valveParams, type Valve } from '@/lib/parts/valve';
 import { ifKnown, NOT_IN_APP, plusOrMinus } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
-import { choiceOf, isAngle, isSourced, isWafer, PATTERN_LABELS, type Valve } from './patterns';
+import { PATTERN_LABELS } from './patterns';
 
 const DIMENSION_LABELS = {
   face_to_face: 'Face to face',
@@ -62,19 +61,16 @@ export const toleranceValue = (valve: Valve) =>
         note: 'On the length',
       });
 
-const familyKey = (valve: Valve) => `${valve.valve_type} ${valve.class} ${valve.nps}`;
-const families = once(() => groupBy(table('valves'), familyKey));
-
 /** The same type, size and class in each end and pattern. Patterns with no published length are left out. */
 export function otherLengths(valve: Valve): Grid {
-  const family = families().get(familyKey(valve)) ?? [];
+  const family = VALVES.filter({ nps: valve.nps, class: valve.class, valve_type: valve.valve_type });
   const columns = ['RF', 'FF', 'BW', 'RTJ'].filter((ends) => family.some((other) => other.ends === ends));
   const rows = Object.entries(PATTERN_LABELS).flatMap(([pattern, label]) => {
     const members = family.filter((other) => other.pattern === pattern);
     if (pattern !== valve.pattern && !members.some(isSourced)) return [];
     const cells = columns.map((ends) => {
       const other = members.find((member) => member.ends === ends);
-      return other && { choice: choiceOf(other), value: lengthValue(other), isCurrent: other === valve };
+      return other && { choice: valveParams(other), value: lengthValue(other), isCurrent: other === valve };
     });
     return { label: members.some(isAngle) ? `${label}, each leg` : label, cells };
   });

@@ -1,10 +1,4 @@
-import type { Row } from '@/lib/data/schemas';
-
-export type Valve = Row<'valves'>;
-/** A row with a published length. */
-export type SourcedValve = Valve & { length: number };
-
-export const isSourced = (valve: Valve): valve is SourcedValve => valve.length !== undefined;
+import type { Valve } from '@/lib/parts/valve';
 
 export const TYPE_LABELS = { gate: 'Gate', globe: 'Globe', check: 'Check', ball: 'Ball' };
 
@@ -62,14 +56,3 @@ const KINDS: Record<string, [name: string, description: string]> = {
 
 export const kindName = (type = '', pattern = '') => KINDS[`${type} ${pattern}`]?.[0] ?? type;
 export const kindDescription = (valve: Valve) => KINDS[`${valve.valve_type} ${valve.pattern}`]?.[1] ?? '';
-
-export const isAngle = (valve: Valve) => valve.dimension.startsWith('center');
-export const isWafer = (valve: Valve) => valve.pattern.startsWith('wafer');
-
-export const choiceOf = ({ nps, class: pressureClass, valve_type, ends, pattern }: Valve) => ({
-  nps,
-  class: pressureClass,
-  type: valve_type,
-  ends,
-  pattern,
-});

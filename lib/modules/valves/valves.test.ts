@@ -1,5 +1,5 @@
+import { VALVE_RING_JOINTS, VALVES } from '@/lib/data/valves';
 import { isUnconfirmed, termsText } from '@/lib/figures/wording';
-import { lookup, table } from '@/lib/data/table';
 import { findFlange, ringOf } from '@/lib/parts/flange';
 import { npsValue } from '@/lib/units/size';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
@@ -7,20 +7,19 @@ import { breaking, byClass, falling, nameOf, near } from '@/test/rows';
 import { valves } from './catalog';
 import { kindDescription } from './patterns';
 
-const sourced = table('valves').filter((row) => row.length);
+const sourced = VALVES.rows().filter((row) => row.length);
 const steel = sourced.filter((row) => !['125', '250'].includes(row.class));
-const find = lookup('valves', (row) => [row.valve_type, row.pattern, row.class, row.nps, row.ends]);
 const twin = (row, change) => {
   const { valve_type, pattern, class: pressureClass, nps, ends } = { ...row, ...change };
-  return find(valve_type, pattern, pressureClass, nps, ends)?.length;
+  return VALVES.find({ nps, valve_type, pattern, class: pressureClass, ends })?.length;
 };
 const sixteenths = (length) => Math.round(length * 32) / 32;
 
 describe('the table', () => {
   test('has a number in exactly the 2,427 rows with a published source', () => {
     expect(sourced).toHaveLength(2427);
-    expect(breaking(table('valves'), (row) => 'length' in row !== (row.sources === 'memory'))).toEqual([]);
-    expect(breaking(table('valves'), kindDescription)).toEqual([]);
+    expect(breaking(VALVES.rows(), (row) => 'length' in row !== (row.sources === 'memory'))).toEqual([]);
+    expect(breaking(VALVES.rows(), kindDescription)).toEqual([]);
   });
 
   test('grows with size, except at Class 900 NPS 3 and the Class 150 NPS 36 gate', () => {
@@ -38,19 +37,25 @@ describe('the table', () => {
     const differs = (row) =>
       (row.valve_type === 'gate' && row.class === '150') ||
       (row.valve_type === 'ball' && byClass(row) <= 300);
-    const welded = sourced.filter((row) => row.ends === 'BW' && !differs(row));
-    expect(breaking(welded, (row) => (twin(row, { ends: 'RF' }) ?? row.length) === row.length)).toEqual([]);
+    const welded = sourced.filter((row) => row.ends === 'BW' && !differs(row) && twin(row, { ends: 'RF' }));
+    expect(welded.length).toBeGreaterThan(500);
+    expect(breaking(welded, (row) => twin(row, { ends: 'RF' }) === row.length)).toEqual([]);
   });
 
   test('has one length for every straight valve from Class 600, but one', () => {
-    const heavy = sourced.filter((row) => byClass(row) >= 600 && row.dimension === 'face_to_face');
-    const gate = (row) => twin(row, { valve_type: 'gate', pattern: 'wedge' }) ?? row.length;
+    const gate = (row) => twin(row, { valve_type: 'gate', pattern: 'wedge' });
+    const heavy = sourced.filter(
+      (row) =>
+        byClass(row) >= 600 && row.dimension === 'face_to_face' && row.pattern !== 'wedge' && gate(row),
+    );
+    expect(heavy.length).toBeGreaterThan(200);
     expect(breaking(heavy, (row) => gate(row) === row.length)).toEqual(['check swing 600 RF 28']);
   });
 
   test('has no short ball longer than its long one, and each angle half its globe', () => {
-    const short = sourced.filter((row) => row.pattern === 'short');
-    expect(breaking(short, (row) => row.length <= (twin(row, { pattern: 'long' }) ?? Infinity))).toEqual([]);
+    const short = sourced.filter((row) => row.pattern === 'short' && twin(row, { pattern: 'long' }));
+    expect(short.length).toBeGreaterThan(50);
+    expect(breaking(short, (row) => row.length <= twin(row, { pattern: 'long' }))).toEqual([]);
     const angles = sourced.filter((row) => row.dimension.startsWith('center'));
     expect(
       breaking(angles, (row) =>
@@ -60,7 +65,7 @@ describe('the table', () => {
   });
 
   test('makes RTJ the RF length plus its allowance, added as true fractions', () => {
-    const adder = lookup('valve-rtj', (row) => [row.class, row.nps]);
+    const adder = (pressureClass, nps) => VALVE_RING_JOINTS.find({ nps, class: pressureClass });
     const rings = sourced.filter(
       (row) => row.ends === 'RTJ' && row.dimension === 'end_to_end' && twin(row, { ends: 'RF' }),
     );
@@ -69,7 +74,7 @@ describe('the table', () => {
   });
 
   test('takes its allowances and gaps from the flange grooves', () => {
-    const grooved = table('valve-rtj').filter((row) => npsValue(row.nps) <= 24);
+    const grooved = VALVE_RING_JOINTS.rows().filter((row) => npsValue(row.nps) <= 24);
     const agrees = (row) => {
       const ring = ringOf(findFlange(row));
       return (
@@ -94,6 +99,7 @@ test.each([
     {
       length: '16.50 in',
       ring_number: 'R45',
+      ring_count: '2',
       stud_count: '24',
       nut_count: '48',
       bolt_dia: '3/4 in',
@@ -123,15 +129,18 @@ test.each([
   ],
   ['nps=6&class=150&type=check&pattern=wafer_long', { stud_count: '8', nut_count: '16', through_stud: '—' }],
   ['nps=32&class=300&type=gate&ends=RTJ', { opening: '—', weld_to_weld: '—', ring_number: '—' }],
-  ['nps=6&class=125&type=gate', { opening: '10.75 in', bolt_count: '8', stud_rf: '—' }],
+  [
+    'nps=6&class=125&type=gate',
+    { opening: '10.75 in', bolt_count: '8', machine_bolt_length: '3-1/4 in', nut_count: '16' },
+  ],
 ])('%s', (query, figures) => expect(figuresAt(`/valves?${query}`)).toMatchObject(figures));
 
 test('the gasket and the root gap are the user’s to choose', () => {
   const opening = (ends, assumptions) =>
     figuresAt(`/valves?nps=6&class=300&type=gate&ends=${ends}`, 'fraction', assumptions).opening;
-  expect(opening('RF', { gasket: '1/16' })).toBe('16 in');
-  expect(opening('BW', { rootGap: '3/32' })).toBe('16-1/16 in');
-  expect(opening('BW', { rootGap: '0' })).toBe('15-7/8 in');
+  expect(opening('RF', { gasket: 1 / 16 })).toBe('16 in');
+  expect(opening('BW', { rootGap: 3 / 32 })).toBe('16-1/16 in');
+  expect(opening('BW', { rootGap: 0 })).toBe('15-7/8 in');
 });
 
 test('a sum shows its terms, takes their weakest status, and names a missing one', () => {

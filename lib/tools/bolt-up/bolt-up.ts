@@ -1,17 +1,10 @@
 import { findItem, type LinkParams } from '@/lib/catalog/links';
 import { required } from '@/lib/data/table';
-import { value } from '@/lib/figures/value';
 import { flanges } from '@/lib/modules/flanges/catalog';
-import { boltingValues, boltOf, fastenerName, nutThickness } from '@/lib/parts/bolting';
-import {
-  findFlange,
-  flangeBasis,
-  ironWarnings,
-  isIron,
-  type Facing,
-  type FlangeType,
-} from '@/lib/parts/flange';
-import { count } from '@/lib/units/reading';
+import { boltingValues, fastenerCount, nutThickness } from '@/lib/parts/bolting';
+import { flangeFrom, isIron } from '@/lib/parts/flange';
+import { ironWarnings } from '@/lib/parts/iron';
+import { jointOf } from '@/lib/parts/joint';
 import { tighteningSequence } from './sequence';
 
 const STUD_NOTE =
@@ -22,23 +15,15 @@ const IRON_BOLTS = 'Class 250, and Class 125 with a ring gasket, take low-streng
 export function jointFor(params: LinkParams) {
   const choice = findItem(flanges, params)?.choice;
   if (!choice) return undefined;
-  const flange = required(findFlange(choice));
-  const studs = value(
-    'bolt_count',
-    `${fastenerName(flange)}s`,
-    count(flange.bolt_count),
-    flangeBasis(flange),
-  );
+  const joint = jointOf(required(flangeFrom(choice)));
+  const flange = joint.flange.row;
   return {
     choice,
-    values: [
-      studs,
-      ...boltingValues(flange, choice.ends as Facing, choice.type as FlangeType),
-      nutThickness(flange),
-    ],
+    pressureClass: flange.class,
+    values: [fastenerCount(joint), ...boltingValues(joint), nutThickness(joint)],
     notes: isIron(flange) ? [...ironWarnings(flange), IRON_BOLTS] : [STUD_NOTE],
     /** Absent for iron, which gets no torque table and no steel ratings. */
-    steelBolt: isIron(flange) ? undefined : boltOf(flange),
+    steelBolt: isIron(flange) ? undefined : joint.bolt,
     sequence: required(tighteningSequence(flange.bolt_count)),
   };
 }

@@ -1,11 +1,10 @@
 import type { Basis } from '@/lib/figures/types';
 import { cited } from '@/lib/figures/value';
-import { lookup, table } from '@/lib/data/table';
+import { SEQUENCES } from './tables';
 
-const findSequence = lookup('star-sequences', (row) => [row.bolt_count]);
 const MOST_IN_PCC1 = 24;
 
-export const boltCounts = () => table('star-sequences').map((row) => String(row.bolt_count));
+export const boltCounts = () => SEQUENCES.rows().map((row) => String(row.bolt_count));
 
 export type Sequence = { name: string; order: number[]; text: string; basis: Basis };
 
@@ -16,7 +15,7 @@ function orderText(order: number[]): string {
 }
 
 export function tighteningSequence(boltCount: number | string): Sequence | undefined {
-  const row = findSequence(boltCount);
+  const row = SEQUENCES.find({ bolt_count: Number(boltCount) });
   if (!row) return undefined;
   const basis = cited('PCC-1', row, row.status, 'each cross starts in the widest untouched gap');
   const isStar = row.bolt_count <= MOST_IN_PCC1;

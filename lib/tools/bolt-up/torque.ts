@@ -1,5 +1,5 @@
 import { optionsOf } from '@/lib/catalog/axes';
-import type { Row } from '@/lib/data/schemas';
+import type { BoltRow } from '@/lib/data/bolts';
 
 export const NUT_FACTORS = optionsOf({ '0.15': 'K 0.15', '0.18': 'K 0.18', '0.20': 'K 0.20' });
 export const GRADES = optionsOf({ B7: 'B7', B7M: 'B7M' });
@@ -21,7 +21,7 @@ export const torque = (diameter: number, area: number, stressKsi: number, nutFac
 const yieldKsi = (grade: string, diameter: number) => (grade === 'B7M' ? 80 : diameter <= 2.5 ? 105 : 95);
 
 /** One row for each stress. A stress above 70% of yield has no torque. */
-export const torqueRows = (bolt: Row<'bolts'>, grade: string, nutFactor: number) =>
+export const torqueRows = (bolt: BoltRow, grade: string, nutFactor: number) =>
   STRESSES_KSI.map((stressKsi) => ({
     stressKsi,
     footPounds:

@@ -1,4 +1,4 @@
-import { table } from '@/lib/data/table';
+import { VALVES } from '@/lib/data/valves';
 import { breaking, nameOf } from '@/test/rows';
 import { furtherChecks, identify } from './identify';
 import { BLANK_FORM, readForm } from './identify-form';
@@ -12,7 +12,7 @@ test('every valve is found from its own length, among the closest', () => {
   };
   expect(
     breaking(
-      table('valves').filter((valve) => valve.length),
+      VALVES.rows().filter((valve) => valve.length),
       isClosest,
     ),
   ).toEqual([]);

@@ -1,11 +1,12 @@
-import { isIronClass } from '@/lib/catalog/axes';
 import { pipeSize } from '@/lib/data/pipe';
-import { table } from '@/lib/data/table';
+import { VALVES } from '@/lib/data/valves';
 import { groupBy } from '@/lib/group-by';
 import { once } from '@/lib/memoize';
 import { toleranceOf } from '@/lib/modules/valves/length';
-import { DEFAULT_PATTERNS, isSourced, kindName, type SourcedValve } from '@/lib/modules/valves/patterns';
+import { DEFAULT_PATTERNS, kindName } from '@/lib/modules/valves/patterns';
 import { findFlange, type FlangeRow } from '@/lib/parts/flange';
+import { isIronClass } from '@/lib/parts/iron';
+import { isSourced, type SourcedValve } from '@/lib/parts/valve';
 import { trueFraction } from '@/lib/units/numbers';
 import { formatReading, roundedFraction, type Notation } from '@/lib/units/reading';
 
@@ -20,7 +21,7 @@ export type Clues = { length: number; type?: string; ends?: string; boltCount?: 
 export type Match = { valve: SourcedValve; flange?: FlangeRow; off: number };
 
 const valvesByLength = once(() => [
-  ...groupBy(table('valves').filter(isSourced), ({ length }) => trueFraction(length)),
+  ...groupBy(VALVES.rows().filter(isSourced), ({ length }) => trueFraction(length)),
 ]);
 
 function fits({ valve, flange, off }: Match, { type, ends, boltCount, flangeOd }: Clues): boolean {

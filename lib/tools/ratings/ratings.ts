@@ -1,9 +1,8 @@
-import { isIronClass } from '@/lib/catalog/axes';
-import { table } from '@/lib/data/table';
 import type { Value } from '@/lib/figures/types';
 import { cited, value } from '@/lib/figures/value';
-import { IRON_WARNING } from '@/lib/parts/flange';
+import { IRON_WARNING, isIronClass } from '@/lib/parts/iron';
 import { pressure, type Unit } from '@/lib/units/reading';
+import { BAR_RATINGS, PSIG_RATINGS } from './tables';
 
 export const RATED_MATERIALS =
   'Carbon steel: forgings A105, A350 LF2, LF3 and LF6 Class 1; castings A216 WCB; plate A515 Gr 70, A516 Gr 70 and A537 Class 1. Not stainless, A216 WCC or A352.';
@@ -16,7 +15,7 @@ const SCALES = {
     graphiteAbove: 800,
     limits: 'A516 Gr 70, 850 °F; A537, 700 °F; LF6, 500 °F',
     rows: () =>
-      table('pt-ratings').map((row) => ({
+      PSIG_RATINGS.rows().map((row) => ({
         row,
         at: row.temp_f,
         limit: pressure(row.max_psig, 'psig'),
@@ -28,7 +27,7 @@ const SCALES = {
     graphiteAbove: 425,
     limits: 'A516 Gr 70, 455 °C; A537, 370 °C; LF6, 260 °C',
     rows: () =>
-      table('pt-ratings-metric').map((row) => ({
+      BAR_RATINGS.rows().map((row) => ({
         row,
         at: row.temp_c,
         limit: pressure(row.max_bar, 'bar'),
@@ -36,7 +35,7 @@ const SCALES = {
   },
 };
 
-export const ratedClasses = () => [...new Set(table('pt-ratings').map((row) => row.class))];
+export const ratedClasses = () => [...new Set(PSIG_RATINGS.rows().map((row) => row.class))];
 
 export function ratingValues(pressureClass: string, unit: Unit): Value[] {
   const { degrees, coldest, graphiteAbove, rows } = SCALES[unit];

@@ -2,7 +2,7 @@ import { pipeSize } from '@/lib/data/pipe';
 import type { Outline, Point, Shape } from '@/lib/drawing/types';
 import { isIron, type FlangeRow } from '@/lib/parts/flange';
 import { faceProfile } from '@/lib/parts/ring-joint';
-import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
+import { isAngle, isWafer, type SourcedValve } from '@/lib/parts/valve';
 
 /** Where a joint is, and the turn that takes "up" to "into the valve". The first port is the inlet. */
 export type Port = { at: Point; turn: number };

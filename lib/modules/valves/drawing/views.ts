@@ -2,7 +2,7 @@ import { required } from '@/lib/data/table';
 import { line, rect, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point, Shape } from '@/lib/drawing/types';
 import type { FlangeRow } from '@/lib/parts/flange';
-import { isAngle, isWafer, type SourcedValve } from '@/lib/modules/valves/patterns';
+import { isAngle, isWafer, type SourcedValve } from '@/lib/parts/valve';
 import { ballValve } from './ball';
 import { swingCheck, waferCheck } from './check';
 import { ends, flowArrow, neighborLengths, neighbors } from './ends';
