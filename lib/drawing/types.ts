@@ -4,9 +4,11 @@ export type Outline = readonly Point[] | Circle;
 
 /**
  * Areas: `metal` is cut and hatched, `body` is seen from outside, `void` is empty, `trim` is a moving or
- * sealing part, `ghost` is a neighbor and `solid` is filled with ink. Lines: `edge`, `hidden` and `center`.
+ * sealing part, `ghost` is a neighbor, `solid` is filled with ink and `patch` blanks out what is under it.
+ * Lines: `edge`, `hidden` and `center`.
  */
-export type Role = 'metal' | 'body' | 'void' | 'trim' | 'ghost' | 'solid' | 'edge' | 'hidden' | 'center';
+export type Role =
+  'metal' | 'body' | 'void' | 'trim' | 'ghost' | 'solid' | 'patch' | 'edge' | 'hidden' | 'center';
 
 /** An area's outlines merge into one piece. Later shapes cover earlier ones. */
 export type Shape = { role: Role; outlines: Outline[] };
@@ -19,7 +21,7 @@ export type Dimension = { valueId: string; from: Point } & (
 export type Drawing = { shapes: Shape[]; dimensions: Dimension[]; toScale: boolean };
 
 export type Box = { x: number; y: number; width: number; height: number };
-export type Mark = { role: Role | 'dimension' | 'arrow' | 'patch'; outlines: Outline[] };
+export type Mark = { role: Role | 'dimension' | 'arrow'; outlines: Outline[] };
 export type SceneText = {
   text: string;
   x: number;

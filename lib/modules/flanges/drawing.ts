@@ -14,7 +14,7 @@ import {
 } from '@/lib/drawing/shapes';
 import type { Drawing } from '@/lib/drawing/types';
 import { isIron, ringOf, type Facing, type FlangeRow, type FlangeType } from '@/lib/parts/flange';
-import { faceProfile } from '@/lib/parts/ring-joint';
+import { faceProfile } from '@/lib/parts/face-profile';
 import { drawnPipeBore, profileOf } from './profile';
 
 /** A section through the axis, standing on its gasket face. */

@@ -1,8 +1,8 @@
 import { arc, bothSides, circle, flipY, line, polar, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
-import type { Body, Frame } from './frame';
+import type { Body, Proportions } from './proportions';
 
-function lever({ size, half }: Frame, from: number, level: number): Shape {
+function lever({ size, half }: Proportions, from: number, level: number): Shape {
   const thick = size * 0.07;
   const end = Math.max(half * 1.15, size * 1.5);
   return shape('solid', [
@@ -18,7 +18,7 @@ function lever({ size, half }: Frame, from: number, level: number): Shape {
 }
 
 /** A worm gearbox with its handwheel seen face on. */
-function gearbox({ size }: Frame, from: number): Shape[] {
+function gearbox({ size }: Proportions, from: number): Shape[] {
   const hub: Point = [size * 0.24, from + size * 0.2];
   const radius = size * 0.34;
   const spokes = [30, 150, 270].map((degrees) => line(hub, polar(hub, radius, degrees)));
@@ -30,8 +30,8 @@ function gearbox({ size }: Frame, from: number): Shape[] {
   ];
 }
 
-export function ballValve(frame: Frame, isReducedPort: boolean): Body {
-  const { room, bore, wall, rim, size } = frame;
+export function ballValve(proportions: Proportions, isReducedPort: boolean): Body {
+  const { room, bore, wall, rim, size } = proportions;
   const fullRadius = bore * (isReducedPort ? 1.2 : 1.5);
   const radius = Math.min(fullRadius, room * 1.05);
   const port = Math.min(bore * (isReducedPort ? 0.72 : 1), radius * 0.72);
@@ -39,7 +39,7 @@ export function ballValve(frame: Frame, isReducedPort: boolean): Body {
   const barrel = Math.max(radius, bore) + wall * 1.35;
   const shoulder = Math.min(faceX + wall * 1.6, room);
   const reach = Math.min(room, shoulder + (bore - port) * 2);
-  const stemTop = Math.max(barrel + size * 0.26, frame.hasLever ? 0 : rim * 0.98);
+  const stemTop = Math.max(barrel + size * 0.26, proportions.hasLever ? 0 : rim * 0.98);
   const angle = (Math.asin(port / radius) * 180) / Math.PI;
   const cap = arc([0, 0], radius, radius, angle, 180 - angle);
   const upperPassage: Point[] = [
@@ -79,9 +79,9 @@ export function ballValve(frame: Frame, isReducedPort: boolean): Body {
       ),
       shape('edge', ...bothSides(line([faceX, -port], [faceX, port]))),
       shape('hidden', ...bothSides(arc([0, 0], radius, radius, -angle, angle))),
-      ...(frame.hasLever
-        ? [lever(frame, stemTop + size * 0.03, Math.max(stemTop + size * 0.2, rim * 1.12))]
-        : gearbox(frame, stemTop)),
+      ...(proportions.hasLever
+        ? [lever(proportions, stemTop + size * 0.03, Math.max(stemTop + size * 0.2, rim * 1.12))]
+        : gearbox(proportions, stemTop)),
     ],
   };
 }

@@ -1,11 +1,11 @@
 import { arc, bothSides, circle, line, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point } from '@/lib/drawing/types';
-import type { Body, Frame } from './frame';
+import type { Body, Proportions } from './proportions';
 
 type Bonnet = Omit<Body, 'reach'>;
 
 /** A neck of half-width `neck`, rising from the axis to a bolted joint at height `joint`. */
-function boltedJoint({ size, wall }: Frame, neck: number, joint: number) {
+function boltedJoint({ size, wall }: Proportions, neck: number, joint: number) {
   const thick = size * 0.1;
   const edge = neck + size * 0.2;
   const boltAt = neck + size * 0.11;
@@ -20,22 +20,22 @@ function boltedJoint({ size, wall }: Frame, neck: number, joint: number) {
   };
 }
 
-export function flatCover(frame: Frame, neck: number, joint: number): Bonnet {
-  const { metal, parts } = boltedJoint(frame, neck, joint);
-  const inside = neck - frame.wall;
-  return { metal, parts, passages: [rect(-inside, frame.bore * 0.5, inside, joint)] };
+export function flatCover(proportions: Proportions, neck: number, joint: number): Bonnet {
+  const { metal, parts } = boltedJoint(proportions, neck, joint);
+  const inside = neck - proportions.wall;
+  return { metal, parts, passages: [rect(-inside, proportions.bore * 0.5, inside, joint)] };
 }
 
 /** Bonnet, open yoke, stem and handwheel. The stem runs from `stemFrom` to `rise` above the wheel. */
 export function yokeAndWheel(
-  frame: Frame,
+  proportions: Proportions,
   neck: number,
   joint: number,
   stemFrom: number,
   rise: number,
 ): Bonnet {
-  const { size, wall } = frame;
-  const bolted = boltedJoint(frame, neck, joint);
+  const { size, wall } = proportions;
+  const bolted = boltedJoint(proportions, neck, joint);
   const at = (x: number, y: number): Point => [x * size, bolted.top + y * size];
   const inside = neck - wall;
   const dome = size * 0.3;
@@ -49,9 +49,9 @@ export function yokeAndWheel(
     ],
     passages: [
       [
-        [inside, frame.bore * 0.5],
+        [inside, proportions.bore * 0.5],
         ...arc([0, bolted.top], inside, Math.max(dome - wall, 0), 0, 180),
-        [-inside, frame.bore * 0.5],
+        [-inside, proportions.bore * 0.5],
       ],
     ],
     parts: [

@@ -1,14 +1,14 @@
 import { circle, flipX, placed, rect, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
 import { flatCover, withBonnet } from './bonnets';
-import type { Body, Frame } from './frame';
+import type { Body, Proportions } from './proportions';
 import { belly } from './globe';
 
 const OPEN_DEGREES = 30;
 
-export function swingCheck(frame: Frame): Body {
-  const { bore, wall, rim, size } = frame;
-  const { reach, insideLower, outside } = belly(frame);
+export function swingCheck(proportions: Proportions): Body {
+  const { bore, wall, rim, size } = proportions;
+  const { reach, insideLower, outside } = belly(proportions);
   const lower = [...flipX(insideLower).reverse(), ...insideLower];
   const seatX = -reach * 0.48;
   const hinge: Point = [seatX + wall * 1.3, bore * 1.22];
@@ -41,12 +41,12 @@ export function swingCheck(frame: Frame): Body {
   };
   return withBonnet(
     body,
-    flatCover(frame, -seatX + wall, Math.max(bore * 1.45 + wall + size * 0.22, rim * 0.95)),
+    flatCover(proportions, -seatX + wall, Math.max(bore * 1.45 + wall + size * 0.22, rim * 0.95)),
   );
 }
 
 /** A plain ring as tall as the raised face, with its plates part open. */
-export function waferCheck({ half, bore, face, least, rim }: Frame, isDualPlate: boolean): Shape[] {
+export function waferCheck({ half, bore, face, least, rim }: Proportions, isDualPlate: boolean): Shape[] {
   const outside = face ? face.diameter / 2 : rim;
   const thick = least * 0.9;
   const opening = isDualPlate ? bore : bore * 0.72;

@@ -1,7 +1,7 @@
 import { arc, circle, flipX, placed, rect, revolve, shape } from '@/lib/drawing/shapes';
 import type { Point } from '@/lib/drawing/types';
 import { flatCover, withBonnet, yokeAndWheel } from './bonnets';
-import type { Body, Frame } from './frame';
+import type { Body, Proportions } from './proportions';
 
 /** A body with a level seat of half-width `seat`, its top at height `seatTop`. */
 type Seated = Omit<Body, 'parts'> & { seat: number; seatTop: number; neck: number; crown: number };
@@ -10,7 +10,7 @@ const BELLY = 1.45;
 const BELLY_ANGLE = (Math.asin(1 / BELLY) * 180) / Math.PI;
 
 /** The belly of a straight valve, whose ends meet its inside at ±reach. */
-export function belly({ room, bore, wall }: Frame) {
+export function belly({ room, bore, wall }: Proportions) {
   const reach = Math.min(room * 0.86, bore * 2.1);
   const lower = (grown: number) =>
     arc([0, 0], reach / Math.cos(Math.asin(1 / BELLY)), bore * BELLY, -90, BELLY_ANGLE - 180).map(
@@ -21,9 +21,9 @@ export function belly({ room, bore, wall }: Frame) {
   return { reach, insideLower: lower(0), outside: [...half, ...placed(half, 180)] };
 }
 
-function straightBody(frame: Frame): Seated {
-  const { bore, wall } = frame;
-  const { reach, insideLower, outside } = belly(frame);
+function straightBody(proportions: Proportions): Seated {
+  const { bore, wall } = proportions;
+  const { reach, insideLower, outside } = belly(proportions);
   const shelf = wall * 0.55;
   // The outlet chamber is the inlet chamber turned half round, which leaves the S-shaped wall between them.
   const inlet: Point[] = [
@@ -46,7 +46,7 @@ function straightBody(frame: Frame): Seated {
   };
 }
 
-function angleBody({ room, bore, wall }: Frame): Seated {
+function angleBody({ room, bore, wall }: Proportions): Seated {
   const radius = Math.min(bore * 1.3, room * 0.92 - wall);
   const seatTop = -bore * 0.7;
   const seat = bore * 0.6;
@@ -72,7 +72,7 @@ function angleBody({ room, bore, wall }: Frame): Seated {
   };
 }
 
-function disc({ seat, seatTop }: Seated, { bore }: Frame, stemTo: number) {
+function disc({ seat, seatTop }: Seated, { bore }: Proportions, stemTo: number) {
   return shape(
     'trim',
     revolve([
@@ -85,28 +85,30 @@ function disc({ seat, seatTop }: Seated, { bore }: Frame, stemTo: number) {
   );
 }
 
-const jointHeight = ({ crown }: Seated, { rim, size }: Frame) => Math.max(crown + size * 0.22, rim * 0.92);
+const jointHeight = ({ crown }: Seated, { rim, size }: Proportions) =>
+  Math.max(crown + size * 0.22, rim * 0.92);
 
-function globe(body: Seated, frame: Frame): Body {
-  const hub = body.seatTop + frame.bore * 0.7;
-  const bonnet = yokeAndWheel(frame, body.neck, jointHeight(body, frame), hub, 0.08);
-  return withBonnet({ ...body, parts: [disc(body, frame, hub)] }, bonnet);
+function globe(body: Seated, proportions: Proportions): Body {
+  const hub = body.seatTop + proportions.bore * 0.7;
+  const bonnet = yokeAndWheel(proportions, body.neck, jointHeight(body, proportions), hub, 0.08);
+  return withBonnet({ ...body, parts: [disc(body, proportions, hub)] }, bonnet);
 }
 
 /** The disc's stem slides in a guide that hangs from the cover. */
-function liftCheck(body: Seated, frame: Frame): Body {
-  const joint = jointHeight(body, frame);
+function liftCheck(body: Seated, proportions: Proportions): Body {
+  const joint = jointHeight(body, proportions);
   const guideBottom = body.seatTop + (joint - body.seatTop) * 0.5;
   const guide = body.seat * 0.36;
   const parts = [
-    shape('body', rect(-guide - frame.wall * 0.8, guideBottom, guide + frame.wall * 0.8, joint)),
+    shape('body', rect(-guide - proportions.wall * 0.8, guideBottom, guide + proportions.wall * 0.8, joint)),
     shape('void', rect(-guide, guideBottom, guide, joint)),
-    disc(body, frame, (guideBottom + joint) / 2),
+    disc(body, proportions, (guideBottom + joint) / 2),
   ];
-  return withBonnet({ ...body, parts }, flatCover(frame, body.neck, joint));
+  return withBonnet({ ...body, parts }, flatCover(proportions, body.neck, joint));
 }
 
-export const straightGlobe = (frame: Frame) => globe(straightBody(frame), frame);
-export const angleGlobe = (frame: Frame) => globe(angleBody(frame), frame);
-export const straightLiftCheck = (frame: Frame) => liftCheck(straightBody(frame), frame);
-export const angleLiftCheck = (frame: Frame) => liftCheck(angleBody(frame), frame);
+export const straightGlobe = (proportions: Proportions) => globe(straightBody(proportions), proportions);
+export const angleGlobe = (proportions: Proportions) => globe(angleBody(proportions), proportions);
+export const straightLiftCheck = (proportions: Proportions) =>
+  liftCheck(straightBody(proportions), proportions);
+export const angleLiftCheck = (proportions: Proportions) => liftCheck(angleBody(proportions), proportions);

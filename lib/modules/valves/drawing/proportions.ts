@@ -1,7 +1,7 @@
 import { pipeSize } from '@/lib/data/pipe';
 import type { Outline, Point, Shape } from '@/lib/drawing/types';
 import { isIron, type FlangeRow } from '@/lib/parts/flange';
-import { faceProfile } from '@/lib/parts/ring-joint';
+import { faceProfile } from '@/lib/parts/face-profile';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/parts/valve';
 
 /** Where a joint is, and the turn that takes "up" to "into the valve". The first port is the inlet. */
@@ -20,7 +20,7 @@ export type Body = {
  * The proportions that every body is drawn from, with the origin where the centerlines cross. Only the
  * length and the end flanges are true; B16.10 fixes nothing else.
  */
-export function frameOf(valve: SourcedValve, flange: FlangeRow | undefined) {
+export function proportionsOf(valve: SourcedValve, flange: FlangeRow | undefined) {
   const half = isAngle(valve) ? valve.length : valve.length / 2;
   const pipe = pipeSize(valve.nps).od / 2;
   const plateFlange = valve.ends === 'BW' ? undefined : flange;
@@ -64,4 +64,4 @@ export function frameOf(valve: SourcedValve, flange: FlangeRow | undefined) {
   };
 }
 
-export type Frame = ReturnType<typeof frameOf>;
+export type Proportions = ReturnType<typeof proportionsOf>;
