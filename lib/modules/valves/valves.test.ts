@@ -131,7 +131,7 @@ test.each([
   ['nps=32&class=300&type=gate&ends=RTJ', { opening: '—', weld_to_weld: '—', ring_number: '—' }],
   [
     'nps=6&class=125&type=gate',
-    { opening: '10.75 in', bolt_count: '8', machine_bolt_length: '3-1/4 in', nut_count: '16' },
+    { opening: '10.75 in', bolt_count: '8', machine_bolt_length: '3-1/2 in', nut_count: '16' },
   ],
 ])('%s', (query, figures) => expect(figuresAt(`/valves?${query}`)).toMatchObject(figures));
 
