@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemLabel, useItemRowStyles } from '@/components/lists/item-label';
 import { EMPTY_LIST } from '@/components/lists/list-strip';
@@ -44,17 +43,16 @@ function ListScreen({ name }: { name: ListName }) {
   const canClear = name === 'recents' && entries.length > 0;
   return (
     <Screen title={capitalized(name)}>
-      <GestureHandlerRootView>
-        <FlatList
-          data={entries}
-          keyExtractor={({ itemKey }) => itemKey}
-          renderItem={({ item }) => <Row entry={item} remove={remove} />}
-          ListEmptyComponent={<Message title={EMPTY_LIST[name]} />}
-          contentContainerStyle={useColumnStyle()}
-          windowSize={5}
-          maxToRenderPerBatch={2}
-        />
-      </GestureHandlerRootView>
+      <FlatList
+        data={entries}
+        keyExtractor={({ itemKey }) => itemKey}
+        renderItem={({ item }) => <Row entry={item} remove={remove} />}
+        ListEmptyComponent={<Message title={EMPTY_LIST[name]} />}
+        contentContainerStyle={useColumnStyle()}
+        windowSize={7}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
+      />
       {(canClear || undoCount > 0) && (
         <View style={{ paddingBottom: bottom + 8 }}>
           <ButtonRow>

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLeftSwipe } from '@/hooks/use-left-swipe';
 import { IconButton } from './button';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -19,39 +19,40 @@ type Props = {
 /** A row that is deleted by a swipe to the left, by its button, or by a screen reader's action. */
 export function SwipeRow({ name, look, onOpen, onDelete, children }: Props) {
   const styles = useStyles();
-  // A mouse ends a swipe with a click, which must not open the item.
-  const isSwiping = useRef(false);
-  const behind = () => (
-    <View aria-hidden style={styles.behind}>
-      <Text variant="strong" tone="onAccent">
-        Delete
-      </Text>
-    </View>
-  );
+  const { handlers, shift, isSwiping } = useLeftSwipe(onDelete);
   return (
-    <ReanimatedSwipeable
-      renderRightActions={behind}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={onDelete}
-    >
-      <View style={styles.row}>
+    <View style={styles.track} {...handlers}>
+      {isSwiping && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
+          <Text variant="strong" tone="onAccent">
+            Delete
+          </Text>
+        </View>
+      )}
+      <Animated.View style={[styles.row, { transform: [{ translateX: shift }] }]}>
         <Tap
           testID="list-item"
           look={[look, styles.fill]}
-          onPress={() => !isSwiping.current && onOpen()}
+          // A mouse ends a swipe with a click, which must not open the item.
+          onPress={() => !isSwiping && onOpen()}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
         >
           {children}
         </Tap>
-        <IconButton icon="trash-outline" color="muted" label={`Delete ${name}`} onPress={onDelete} />
-      </View>
-    </ReanimatedSwipeable>
+        <IconButton
+          icon="trash-outline"
+          color="muted"
+          label={`Delete ${name}`}
+          onPress={() => !isSwiping && onDelete()}
+        />
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  track: { overflow: 'hidden', userSelect: 'none' },
   row: {
     flexDirection: 'row',
     borderBottomWidth: 1,
@@ -59,5 +60,10 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   fill: { flex: 1 },
-  behind: { minWidth: 112, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accent },
+  behind: {
+    alignItems: 'flex-end',
+    paddingRight: 24,
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  },
 }));

@@ -61,3 +61,27 @@ test('5,000 favorites load, and only the rows in view are built', async ({ page 
   await expect(byId(page, 'list-item').first()).not.toBeInViewport();
   expect(await byId(page, 'list-item').count()).toBeLessThan(100);
 });
+
+test('a finger scrolls the list, and no drag but a finished one to the left deletes', async ({ page }) => {
+  await store(
+    page,
+    'favorites',
+    Array.from({ length: 30 }, (_, index) => entry(index + 1)),
+  );
+  await page.goto('/favorites');
+  const rows = byId(page, 'list-item');
+  await drag(page, rows.nth(1), -50, 0);
+  await drag(page, rows.nth(1), 140, 0);
+  await drag(page, rows.nth(1), -130, 90);
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 280, y: 90 }] });
+  for (const x of [240, 180, 100])
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y: 90 }] });
+  await expect(page.getByText('Delete', { exact: true })).toBeVisible();
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  const before = await rows.nth(7).boundingBox();
+  await drag(page, rows.nth(7), -100, -300);
+  expect(before.y - (await rows.nth(7).boundingBox()).y).toBeGreaterThan(250);
+  await expect(title(page)).toHaveText('Favorites');
+  await expect(page.getByRole('button', { name: /^Undo/ })).toHaveCount(0);
+});
