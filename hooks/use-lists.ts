@@ -1,8 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { LISTS, type ListEntry, type ListName } from '@/lib/store/lists';
-import { DWELL_MS } from './use-selection';
 import { useAppDispatch, useAppSelector } from './use-store';
+
+/** An item that has stayed on screen this long is the one the user wanted. */
+const DWELL_MS = 2000;
 
 export const useEntries = (name: ListName) => useAppSelector((state) => state[name]);
 

@@ -1,66 +1,89 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { findItem, itemLink, linkParams, namesAnItem, splitLink, type LinkParams } from '@/lib/catalog/links';
-import { turn, turnMessage } from '@/lib/catalog/turn';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useDeferredValue, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { detailOf } from '@/lib/catalog/detail';
+import { findItem, itemLink, linkParams, namesAnItem, splitLink } from '@/lib/catalog/links';
+import { createSelection, type Selection } from '@/lib/catalog/selection';
+import { turnMessage } from '@/lib/catalog/turn';
 import type { Axis, Catalog, Choice, Item } from '@/lib/catalog/types';
 import { itemSelected } from '@/lib/store/selections';
-import { toastCleared, toastShown } from '@/lib/store/view';
-import { useSizeLabel } from './use-display';
-import { useLinkedState } from './use-linked-state';
+import { sizeSeen, toastCleared, turnExplained } from '@/lib/store/view';
+import { useAssumptions } from './use-display';
 import { useAppDispatch, useAppStore } from './use-store';
 
-/** An item that has stayed on screen this long is the one the user wanted. */
-export const DWELL_MS = 2000;
+const LINK_DELAY_MS = 150;
 
-/** The item that the route names; with no parameters, the one the wheels were left on. */
-function useLinkedItem(catalog: Catalog) {
+/** The item that the route names; with no parameters, the one that `storedAs` was left on. */
+export function useLinkedItem(catalog: Catalog, storedAs: string) {
   const store = useAppStore();
-  const paramsText = JSON.stringify(useLocalSearchParams());
-  const [stored] = useState(() => store.getState().selections[catalog.id]);
-  return useMemo(() => {
-    const params: LinkParams = JSON.parse(paramsText);
-    if (namesAnItem(catalog, params)) return findItem(catalog, params);
-    return (
-      (stored ? findItem(catalog, splitLink(stored).params) : undefined) ?? findItem(catalog, catalog.start)
-    );
-  }, [catalog, paramsText, stored]);
+  const params = useLocalSearchParams();
+  const [stored] = useState(() => store.getState().selections[storedAs]);
+  if (namesAnItem(catalog, params)) return findItem(catalog, params);
+  return (
+    (stored ? findItem(catalog, splitLink(stored).params) : undefined) ?? findItem(catalog, catalog.start)
+  );
 }
 
-export function useSelection(catalog: Catalog) {
+/** A selection that follows a link from outside, and that the route and the stored file follow once it rests. */
+export function useSelection(catalog: Catalog, storedAs: string, linked: Item): Selection {
   const dispatch = useAppDispatch();
-  const sizeLabel = useSizeLabel();
-  const paramsOf = useCallback((shown?: Item) => shown && linkParams(catalog, shown.choice), [catalog]);
-  const [item, setItem] = useLinkedState(useLinkedItem(catalog), paramsOf);
+  const navigation = useNavigation<{ setParams(params: Partial<Choice>): void }>();
+  const [selection] = useState(() => createSelection(catalog, linked));
+  const inRoute = useRef(linked);
 
-  const current = useRef(item);
   useLayoutEffect(() => {
-    current.current = item;
-    if (item) dispatch(itemSelected({ module: catalog.id, link: itemLink(catalog, item.choice) }));
-  }, [catalog, dispatch, item]);
+    if (linked !== inRoute.current) selection.show((inRoute.current = linked));
+  }, [linked, selection]);
 
-  const show = useCallback((next: Item | undefined) => setItem((current.current = next)), [setItem]);
+  // Only while in view: a browser's Back would undo a change made to a covered screen's link.
+  useFocusEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function store() {
+      const { choice } = selection.live();
+      dispatch(itemSelected({ module: storedAs, link: itemLink(catalog, choice) }));
+      dispatch(sizeSeen({ nps: choice.nps, class: choice.class }));
+    }
+    function publish() {
+      store();
+      if (inRoute.current === selection.live()) return;
+      inRoute.current = selection.live();
+      navigation.setParams(linkParams(catalog, inRoute.current.choice));
+    }
+    function publishAtRest() {
+      clearTimeout(timer);
+      if (selection.live() === selection.rested()) timer = setTimeout(publish, LINK_DELAY_MS);
+    }
+    publishAtRest();
+    const unsubscribe = selection.subscribe(publishAtRest);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+      store();
+    };
+  });
+  return selection;
+}
 
-  // All turns of one wheel start from the same item, so passing NPS 22 does not lose Class 900.
-  const run = useRef<{ axis: Axis; from: Choice; last?: Item; toast: string }>(undefined);
-  const onTurn = useCallback(
-    (axis: Axis, value: string) => {
-      const before = run.current;
-      const now = current.current;
-      if (!now) return;
-      const goesOn = before?.axis === axis && before.last === now;
-      const from = goesOn ? before.from : now.choice;
-      const turned = turn(catalog, from, axis, value);
-      const next = turned.item;
-      const toast = turnMessage(catalog, turned, sizeLabel);
-      run.current = { axis, from, last: next, toast };
-      show(next);
-      if (toast) dispatch(toastShown(toast));
-      else if (before?.toast) dispatch(toastCleared());
-    },
-    [catalog, dispatch, show, sizeLabel],
-  );
+export const useLiveItem = (selection: Selection) =>
+  useSyncExternalStore(selection.subscribe, selection.live);
 
-  const onChoose = useCallback((choice: Choice) => show(findItem(catalog, choice)), [catalog, show]);
+/** The item that the wheels last rested on, rendered at leisure. Undefined in the screen's first frame. */
+export const useRestedItem = (selection: Selection) =>
+  useDeferredValue<Item | null>(useSyncExternalStore(selection.subscribe, selection.rested), null) ??
+  undefined;
 
-  return { item, onTurn, onChoose };
+/** True while the wheels are on another item than the one that a view shows. */
+export const useIsStale = (selection: Selection, shown: Item | undefined) =>
+  useSyncExternalStore(selection.subscribe, () => selection.live() !== shown);
+
+export const useDetail = (item: Item) => detailOf(item, useAssumptions());
+
+/** Turns a wheel, and says what gave way. */
+export function useTurn(selection: Selection) {
+  const store = useAppStore();
+  return (axis: Axis, value: string) => {
+    const { settings, view } = store.getState();
+    const message = turnMessage(selection.catalog, selection.turn(axis, value), settings.sizeLabel);
+    if (message) store.dispatch(turnExplained(message));
+    else if (view.toast?.isOfTurn) store.dispatch(toastCleared());
+  };
 }

@@ -1,12 +1,11 @@
-import { useCallback } from 'react';
 import { Pressable, View } from 'react-native';
 import { SceneView } from '@/components/ui/scene-view';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles, useTheme } from '@/components/ui/theme';
 import { useFractionToggle, useNotation } from '@/hooks/use-display';
+import type { Drawing, MeasureText } from '@/lib/drawing/types';
 import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
 import type { Value } from '@/lib/figures/types';
-import type { Drawing, MeasureText } from '@/lib/drawing/types';
 import { MISSING_NOTES } from '@/lib/units/reading';
 
 const HINTS = { decimal: 'Tap for fractions', fraction: 'Tap for decimals', mm: undefined };
@@ -32,13 +31,10 @@ export function DrawingView({ drawing, values, width, height, testID, isPainted 
   const toggle = useFractionToggle();
   const textScale = captionScale(useTheme().textScale, width);
   // With no drawing the canvas stays, empty: making a new one costs far more than a wheel step.
-  const build = useCallback(
-    (measure: MeasureText) =>
-      drawing
-        ? sceneOf(drawing, values, notation, { width, height, textScale, measure, hint: HINTS[notation] })
-        : { width, height, marks: [], texts: [] },
-    [drawing, values, notation, width, height, textScale],
-  );
+  const build = (measure: MeasureText) =>
+    drawing
+      ? sceneOf(drawing, values, notation, { width, height, textScale, measure, hint: HINTS[notation] })
+      : { width, height, marks: [], texts: [] };
   return (
     <Pressable
       testID={testID}

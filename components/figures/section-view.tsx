@@ -1,16 +1,16 @@
-import { Actions } from '@/components/item/actions';
 import { Group } from '@/components/ui/group';
 import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
 import { useTheme } from '@/components/ui/theme';
 import { useAssume, useNotation } from '@/hooks/use-display';
-import type { Action, Choice, Section } from '@/lib/catalog/types';
+import type { Choice, Section } from '@/lib/catalog/types';
 import type { Value } from '@/lib/figures/types';
 import { exactInches } from '@/lib/units/reading';
 import { measured, wordsIn } from '@/lib/units/words';
 import { DrawingView } from './drawing-view';
 import { GridView } from './grid-view';
-import { ValueRows } from './value-row';
+import { LinkButtons } from './link-buttons';
+import { ValueRows, ValueTiles } from './value-row';
 
 const DRAWING_HEIGHT = 260;
 
@@ -31,11 +31,10 @@ type Props = {
   allValues: Value[];
   width: number;
   paintsDrawings: boolean;
-  onAction(action: Action): void;
   onChoose(choice: Choice): void;
 };
 
-export function SectionView({ section, allValues, width, paintsDrawings, onAction, onChoose }: Props) {
+export function SectionView({ section, allValues, width, paintsDrawings, onChoose }: Props) {
   const { title, grid, drawing, assumption, values, notes = [], actions = [] } = section;
   const height = Math.round(DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, width / 480, 1), 1.4));
   return (
@@ -52,10 +51,10 @@ export function SectionView({ section, allValues, width, paintsDrawings, onActio
           />
         )}
         {assumption && <AssumptionControl {...assumption} />}
-        <ValueRows values={values} />
+        {section.isCompact ? <ValueTiles values={values} /> : <ValueRows values={values} />}
       </Group>
       <Notes notes={notes} />
-      <Actions actions={actions} onAction={onAction} />
+      <LinkButtons actions={actions} />
     </>
   );
 }

@@ -2,40 +2,42 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useRowStyles } from '@/components/ui/group';
 import { Text } from '@/components/ui/text';
-import { RADIUS, themedStyles } from '@/components/ui/theme';
+import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/use-display';
 import type { Value } from '@/lib/figures/types';
-import { isUnconfirmed, smallPrint, termsText, UNCONFIRMED } from '@/lib/figures/wording';
+import { markOf, smallPrint, termsText, UNCONFIRMED, type Doubt } from '@/lib/figures/wording';
 import { formatReading } from '@/lib/units/reading';
 
 export function UnconfirmedMark() {
+  return <Text variant="label" tone="onAccent" style={useStyles().mark}>{` ${UNCONFIRMED} `}</Text>;
+}
+
+export function SmallPrint({ text, mark }: { text: string; mark: Doubt | undefined }) {
   return (
-    <Text variant="label" tone="onAccent" style={useStyles().mark}>
-      {UNCONFIRMED}
+    <Text variant="small" tone="muted" style={useStyles().line}>
+      {mark === 'quiet' ? `${text} · ${UNCONFIRMED}` : `${text} `}
+      {mark === 'loud' && <UnconfirmedMark />}
     </Text>
   );
 }
 
-type RowProps = {
+type Props = {
   id: string;
   label: string;
   figure: string;
   small: string;
   working: string;
-  isMarked: boolean;
-  isMain?: boolean;
+  mark: Doubt | undefined;
 };
 
 // Its props are plain text, so a row that a turn of the wheel leaves unchanged is not rendered again.
-const Row = memo(function Row({ id, label, figure, small, working, isMarked, isMain }: RowProps) {
+const ValueRow = memo(function ValueRow({ id, label, figure, small, working, mark }: Props) {
   const styles = useRowStyles();
   const own = useStyles();
   return (
-    <View style={[styles.row, own.row, isMain && own.mainRow]}>
-      <Text variant={isMain ? 'strong' : 'body'} style={styles.words}>
-        {label}
-      </Text>
-      <Text testID={`value-${id}`} variant={isMain ? 'display' : 'figure'} style={own.figure}>
+    <View style={[styles.row, own.row]}>
+      <Text style={styles.words}>{label}</Text>
+      <Text testID={`value-${id}`} variant="figure" style={own.figure}>
         {figure}
       </Text>
       {working !== '' && (
@@ -43,37 +45,61 @@ const Row = memo(function Row({ id, label, figure, small, working, isMarked, isM
           {working}
         </Text>
       )}
-      <View style={[own.line, own.smallPrint]}>
-        <Text variant="small" tone="muted" style={styles.words}>
-          {small}
-        </Text>
-        {isMarked && <UnconfirmedMark />}
-      </View>
+      <SmallPrint text={small} mark={mark} />
     </View>
   );
 });
 
-export function ValueRows({ values, isMain }: { values: readonly Value[]; isMain?: boolean }) {
+export function ValueRows({ values }: { values: readonly Value[] }) {
   const notation = useNotation();
   return values.map((value) => (
-    <Row
+    <ValueRow
       key={value.id}
       id={value.id}
       label={value.label}
       figure={formatReading(value.reading, notation)}
       small={smallPrint(value, notation)}
-      working={isMain ? '' : termsText(value, notation)}
-      isMarked={isUnconfirmed(value)}
-      isMain={isMain}
+      working={termsText(value, notation)}
+      mark={markOf(value)}
     />
   ));
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+/** Values of one kind side by side, over the small print that they share. */
+export function ValueTiles({ values }: { values: readonly Value[] }) {
+  const styles = useStyles();
+  const notation = useNotation();
+  const [first] = values;
+  return (
+    <View style={styles.tiles}>
+      {values.map(({ id, label, reading }, place) => (
+        <View key={place} style={styles.tile}>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+          <Text testID={`value-${id}`} variant="strong">
+            {formatReading(reading, notation)}
+          </Text>
+        </View>
+      ))}
+      {first && <SmallPrint text={smallPrint(first, notation)} mark={markOf(first)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, textScale }) => ({
   row: { columnGap: 8 },
-  mainRow: { paddingTop: 2, paddingBottom: 5 },
   figure: { marginLeft: 'auto', flexShrink: 1 },
   line: { width: '100%' },
-  smallPrint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 8 },
-  mark: { paddingHorizontal: 5, borderRadius: RADIUS, backgroundColor: colors.accent },
+  mark: { borderRadius: RADIUS, backgroundColor: colors.accent },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  tile: { minWidth: textScale > 1.2 ? '50%' : '33%', paddingRight: 6 },
 }));

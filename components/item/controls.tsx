@@ -1,46 +1,100 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { ButtonRow } from '@/components/ui/button';
+import { Group } from '@/components/ui/group';
+import { OptionGrid, type OptionsProps } from '@/components/ui/option-grid';
 import { Segments } from '@/components/ui/segments';
-import { themedStyles } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Wheel } from '@/components/ui/wheel';
 import { useSizeLabel } from '@/hooks/use-display';
+import { useLiveItem, useTurn } from '@/hooks/use-selection';
 import { optionLabel } from '@/lib/catalog/axes';
-import type { Control } from '@/lib/catalog/controls';
+import { controlsFor, type Control } from '@/lib/catalog/controls';
+import type { Selection } from '@/lib/catalog/selection';
 import type { Axis } from '@/lib/catalog/types';
 
 type OnTurn = (axis: Axis, value: string) => void;
+type Props = Control & { onTurn: OnTurn };
 
-const AxisControl = memo(function AxisControl({
-  axis,
-  value,
-  values,
-  ready,
-  onTurn,
-}: Control & { onTurn: OnTurn }) {
+/** The wheels' widths are given for a row this wide, and wheels of words grow with the row. */
+const NARROWEST_ROW = 312;
+
+function useOptions({ axis, value, values, ready, onTurn }: Props): OptionsProps {
   const sizeLabel = useSizeLabel();
-  const options = useMemo(
-    () => values.map((id) => ({ id, label: optionLabel(axis, id, sizeLabel), isDim: !ready.includes(id) })),
-    [axis, values, ready, sizeLabel],
+  return {
+    label: axis.kind === 'size' && !axis.startsLast ? `${axis.label} ${sizeLabel}` : axis.label,
+    options: values.map((id) => ({
+      id,
+      label: optionLabel(axis, id, sizeLabel),
+      isDim: !ready.includes(id),
+    })),
+    value,
+    onChange: (id) => onTurn(axis, id),
+    isWords: axis.kind === 'word',
+  };
+}
+
+type Fit = { stretch: number; neighborHeight?: number };
+
+// The compiler does not skip a list's unchanged members, and most steps change one control.
+const AxisControl = memo(function AxisControl({ stretch, neighborHeight, ...control }: Props & Fit) {
+  const props = useOptions(control);
+  const { control: kind, width } = control.axis;
+  if (kind === 'segments') return <Segments {...props} />;
+  return (
+    <Wheel
+      {...props}
+      width={width && width * (props.isWords ? stretch : 1)}
+      neighborHeight={neighborHeight}
+    />
   );
-  const onChange = useCallback((id: string) => onTurn(axis, id), [axis, onTurn]);
-  const props = { options, value, onChange };
-  if (axis.control === 'segments') return <Segments label={axis.label} {...props} />;
-  const label = axis.kind === 'size' ? `${axis.label} ${sizeLabel}` : axis.label;
-  return <Wheel label={label} width={axis.width} isWords={axis.kind === 'word'} {...props} />;
 });
 
-export function Controls({ controls, onTurn }: { controls: Control[]; onTurn: OnTurn }) {
+export function AxisGrid(control: Props) {
+  const props = useOptions(control);
+  return (
+    <Group title={props.label}>
+      <OptionGrid {...props} />
+    </Group>
+  );
+}
+
+type ControlsProps = { controls: Control[]; onTurn: OnTurn; width?: number; neighborHeight?: number };
+
+/** Sizes and ratings stand first, then the wheels of words, and below them any segments. */
+export function Controls({ controls, onTurn, width = NARROWEST_ROW, neighborHeight }: ControlsProps) {
   const styles = useStyles();
-  const render = (control: Control) => <AxisControl key={control.axis.id} {...control} onTurn={onTurn} />;
+  const stretch = Math.max(1, width / NARROWEST_ROW / useTheme().textScale);
+  const render = (control: Control) => (
+    <AxisControl
+      key={control.axis.id}
+      {...control}
+      onTurn={onTurn}
+      stretch={stretch}
+      neighborHeight={neighborHeight}
+    />
+  );
+  const wheels = controls
+    .filter(({ axis }) => axis.control === 'wheel')
+    .sort((a, b) => Number(a.axis.kind === 'word') - Number(b.axis.kind === 'word'));
   const segments = controls.filter(({ axis, values }) => axis.control === 'segments' && values.length > 1);
   return (
     <>
-      <View style={styles.wheels}>{controls.filter(({ axis }) => axis.control === 'wheel').map(render)}</View>
-      {segments.length > 0 && <ButtonRow>{segments.map(render)}</ButtonRow>}
+      <View style={styles.wheels}>{wheels.map(render)}</View>
+      {segments.length > 0 && <View style={styles.segments}>{segments.map(render)}</View>}
     </>
   );
 }
+
+export const LiveControls = ({
+  selection,
+  ...fit
+}: { selection: Selection } & Pick<ControlsProps, 'width' | 'neighborHeight'>) => (
+  <Controls
+    controls={controlsFor(selection.catalog, useLiveItem(selection).choice)}
+    onTurn={useTurn(selection)}
+    {...fit}
+  />
+);
 
 const useStyles = themedStyles(({ colors }) => ({
   wheels: {
@@ -51,4 +105,5 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 1,
     backgroundColor: colors.rule,
   },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: 6, paddingTop: 3 },
 }));

@@ -1,118 +1,82 @@
-import { useRouter } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
 import { DrawingView } from '@/components/figures/drawing-view';
-import { ValueRows } from '@/components/figures/value-row';
-import { PipeLengthSheet } from '@/components/tools/pipe-length-sheet';
-import { Column } from '@/components/ui/column';
-import { Notes } from '@/components/ui/notes';
-import { themedStyles, useTheme } from '@/components/ui/theme';
-import { useRoom } from '@/hooks/use-room';
-import type { useSelection } from '@/hooks/use-selection';
-import { controlsFor } from '@/lib/catalog/controls';
-import { allValues } from '@/lib/catalog/detail';
-import type { Action, Catalog, Choice, Detail } from '@/lib/catalog/types';
-import { Actions } from './actions';
-import { Controls } from './controls';
+import { useAssumptions } from '@/hooks/use-display';
+import { useRecentAfterDwell } from '@/hooks/use-lists';
+import { useDetail, useLiveItem, useRestedItem } from '@/hooks/use-selection';
+import { allValues, detailOf } from '@/lib/catalog/detail';
+import { findItem, itemLink } from '@/lib/catalog/links';
+import type { Selection } from '@/lib/catalog/selection';
+import type { Choice, Item } from '@/lib/catalog/types';
+import { required } from '@/lib/data/table';
+import { GoesWith } from './goes-with';
 import { ItemTable } from './item-table';
+import { MainFigure } from './main-figure';
+import { KeyFigures, Shortcuts } from './shortcuts';
+import { UntilStale, WheelPage } from './wheel-page';
 
-const LEAST_DRAWING_HEIGHT = 244;
-const FOUR_WHEELS_WIDTH = 312;
-const MAIN_FIGURE_HEIGHT = 62;
-/** The wheels, one row of segments and the actions. */
-const CONTROLS_HEIGHT = 278;
-/** No section's drawing starts nearer than this to the top of the table. */
-const TABLE_ABOVE_DRAWINGS = 200;
+type Props = { selection: Selection; width: number };
 
-function usePanes() {
-  const { width, height, column, isLandscape } = useRoom();
-  const least = LEAST_DRAWING_HEIGHT * Math.min(Math.max(useTheme().textScale, 1), 1.6);
-  const drawingWidth = isLandscape
-    ? Math.round(Math.min(width / 2, Math.max(width - FOUR_WHEELS_WIDTH, width * 0.4)))
-    : column;
-  const spare = height - MAIN_FIGURE_HEIGHT - (isLandscape ? 0 : CONTROLS_HEIGHT);
-  const drawingHeight = Math.round(Math.max(least, Math.min(spare, drawingWidth * 0.95)));
-  const tableInView = isLandscape ? height - CONTROLS_HEIGHT : spare - drawingHeight;
-  return {
-    isLandscape,
-    drawingWidth,
-    drawingHeight,
-    tableWidth: isLandscape ? Math.min(width - drawingWidth - 1, column) : column,
-    showsMuchTable: tableInView > TABLE_ABOVE_DRAWINGS,
-  };
+function LiveDrawing({ selection, width, height }: Props & { height: number }) {
+  const detail = useDetail(useLiveItem(selection));
+  return (
+    <DrawingView
+      testID="drawing"
+      drawing={detail.drawing}
+      values={allValues(detail)}
+      width={width}
+      height={height}
+    />
+  );
 }
 
-type Props = { catalog: Catalog; choice: Choice; detail: Detail } & Omit<
-  ReturnType<typeof useSelection>,
-  'item'
->;
-
-/** Drawing, wheels and table for any module's item: stacked upright, side by side in landscape. */
-export function ItemView({ catalog, choice, detail, onTurn, onChoose }: Props) {
-  const styles = useStyles();
-  const router = useRouter();
-  const { isLandscape, drawingWidth, drawingHeight, tableWidth, showsMuchTable } = usePanes();
-  const values = useMemo(() => allValues(detail), [detail]);
-  const [hasScrolled, setScrolled] = useState(false);
-  const [isLengthOpen, setLengthOpen] = useState(false);
-  const [typedLength, setTypedLength] = useState('');
-  const onAction = useCallback(
-    (action: Action) => ('sheet' in action ? setLengthOpen(true) : router.push(action.href)),
-    [router],
-  );
-  // The drawing and the main figure take the first frame; the table follows as soon as they are painted.
-  const tableDetail = useDeferredValue<Detail | null>(detail, null);
-
-  const figure = (
+function LiveAnswer({ selection, width, onSection }: Props & { onSection(title: string): void }) {
+  const { main, keyFigures, actions, place } = useDetail(useLiveItem(selection));
+  return (
     <>
-      <DrawingView
-        testID="drawing"
-        drawing={detail.drawing}
-        values={values}
-        width={drawingWidth}
-        height={drawingHeight}
-      />
-      <ValueRows values={[detail.main]} isMain />
+      <MainFigure value={main} width={width} />
+      {keyFigures && place?.boltUp && <KeyFigures words={keyFigures} href={place.boltUp} width={width} />}
+      <Shortcuts actions={actions} onSection={onSection} />
     </>
   );
+}
 
+function Below({ selection, width, item }: Props & { item: Item }) {
+  const detail = useDetail(item);
+  useRecentAfterDwell(itemLink(selection.catalog, item.choice));
+  const onChoose = (choice: Choice) => selection.show(required(findItem(selection.catalog, choice)));
   return (
-    <View style={styles.panes}>
-      {isLandscape && <ScrollView style={[styles.side, { width: drawingWidth + 1 }]}>{figure}</ScrollView>}
-      <Column onScroll={hasScrolled ? undefined : () => setScrolled(true)}>
-        {!isLandscape && figure}
-        <Controls controls={controlsFor(catalog, choice)} onTurn={onTurn} />
-        {detail.description && <Notes notes={[detail.description]} />}
-        <Actions actions={detail.actions} onAction={onAction} leads />
-        {tableDetail && (
-          <ItemTable
-            detail={tableDetail}
-            width={tableWidth}
-            paintsDrawings={hasScrolled || showsMuchTable}
-            onAction={onAction}
-            onChoose={onChoose}
-          />
-        )}
-      </Column>
-      {isLengthOpen && (
-        <PipeLengthSheet
-          choice={choice}
-          typed={typedLength}
-          onType={setTypedLength}
-          onClose={() => setLengthOpen(false)}
-        />
+    <>
+      {detail.place && (
+        <UntilStale selection={selection} item={item} keepsLook>
+          <GoesWith place={detail.place} shown={detail.actions} />
+        </UntilStale>
       )}
-    </View>
+      <UntilStale selection={selection} item={item}>
+        <ItemTable detail={detail} width={width} onChoose={onChoose} />
+      </UntilStale>
+    </>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  side: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderRightWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.sheet,
-  },
-}));
+function RestedTable(props: Props) {
+  const item = useRestedItem(props.selection);
+  return item && <Below {...props} item={item} />;
+}
+
+/** Any module's item. The drawing and the answer follow the finger; the table catches up when the wheels rest. */
+export function ItemView({ selection }: { selection: Selection }) {
+  const assumptions = useAssumptions();
+  const [hasShortcuts] = useState(() => {
+    const { keyFigures, actions } = detailOf(selection.live(), assumptions);
+    return keyFigures !== undefined || actions.length > 0;
+  });
+  return (
+    <WheelPage
+      selection={selection}
+      hasShortcuts={hasShortcuts}
+      drawing={(size) => <LiveDrawing selection={selection} {...size} />}
+      answer={(width, onSection) => <LiveAnswer selection={selection} width={width} onSection={onSection} />}
+      rest={(width) => <RestedTable selection={selection} width={width} />}
+    />
+  );
+}

@@ -5,9 +5,10 @@ import { Heading, Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
 import { useSizeLabel } from '@/hooks/use-display';
 import { useAddRecent, useEntries } from '@/hooks/use-lists';
-import { readSavedLink } from '@/lib/store/saved-link';
-import { capitalized, sizeAndRating } from '@/lib/catalog/title';
+import { sizeAndRating } from '@/lib/catalog/title';
 import type { ListName } from '@/lib/store/lists';
+import { readSavedLink } from '@/lib/store/saved-link';
+import { capitalized } from '@/lib/units/words';
 
 const SHOWN = 8;
 

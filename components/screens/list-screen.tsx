@@ -12,9 +12,10 @@ import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
 import { useSizeLabel } from '@/hooks/use-display';
 import { useAddRecent, useEditableList } from '@/hooks/use-lists';
-import { readSavedLink } from '@/lib/store/saved-link';
-import { capitalized, itemTitle } from '@/lib/catalog/title';
+import { itemTitle } from '@/lib/catalog/title';
 import type { ListEntry, ListName } from '@/lib/store/lists';
+import { readSavedLink } from '@/lib/store/saved-link';
+import { capitalized } from '@/lib/units/words';
 
 const Row = memo(function Row({ entry, remove }: { entry: ListEntry; remove(entries: ListEntry[]): void }) {
   const router = useRouter();

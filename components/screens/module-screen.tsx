@@ -1,30 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { ItemButtons } from '@/components/item/item-buttons';
+import { ItemTitle } from '@/components/item/item-title';
 import { ItemView } from '@/components/item/item-view';
 import { Screen } from '@/components/ui/screen';
-import { useAssumptions, useSizeLabel } from '@/hooks/use-display';
-import { useSelection } from '@/hooks/use-selection';
+import { useLinkedItem, useSelection } from '@/hooks/use-selection';
+import type { Catalog, Item } from '@/lib/catalog/types';
 import { findCatalog } from '@/lib/modules/registry';
-import { capitalized, sizeAndRating } from '@/lib/catalog/title';
-import type { Catalog } from '@/lib/catalog/types';
+import { capitalized } from '@/lib/units/words';
 import { NoSuchItem, NoSuchPage } from './dead-ends';
 
-function CatalogScreen({ catalog }: { catalog: Catalog }) {
-  const { item, onTurn, onChoose } = useSelection(catalog);
-  const sizeLabel = useSizeLabel();
-  const assumptions = useAssumptions();
-  const detail = useMemo(() => item?.detail(assumptions), [item, assumptions]);
-  if (!item || !detail) return <NoSuchItem catalog={catalog} />;
+function ItemScreen({ catalog, linked }: { catalog: Catalog; linked: Item }) {
+  const selection = useSelection(catalog, catalog.id, linked);
   return (
     <Screen
-      title={sizeAndRating(item.choice, sizeLabel)}
-      subtitle={capitalized(catalog.name(item.choice))}
-      buttons={<ItemButtons catalog={catalog} choice={item.choice} detail={detail} />}
+      title={<ItemTitle selection={selection} name={(choice) => capitalized(catalog.name(choice))} />}
+      buttons={<ItemButtons selection={selection} />}
     >
-      <ItemView catalog={catalog} choice={item.choice} detail={detail} onTurn={onTurn} onChoose={onChoose} />
+      <ItemView selection={selection} />
     </Screen>
   );
+}
+
+function CatalogScreen({ catalog }: { catalog: Catalog }) {
+  const linked = useLinkedItem(catalog, catalog.id);
+  return linked ? <ItemScreen catalog={catalog} linked={linked} /> : <NoSuchItem catalog={catalog} />;
 }
 
 export function ModuleScreen() {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CONTROL_TEXT_LIMIT } from '@/hooks/use-room';
 import { themedStyles } from './theme';
-import { WHEEL_TEXT_LIMIT } from './wheel';
 
 /** One narrow wheel, with what it governs or explains on its right. */
 export function Beside({ wheel, children }: { wheel: ReactNode; children: ReactNode }) {
@@ -16,6 +16,6 @@ export function Beside({ wheel, children }: { wheel: ReactNode; children: ReactN
 
 const useStyles = themedStyles(({ textScale }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  wheel: { width: 80 * Math.min(textScale, WHEEL_TEXT_LIMIT), flexDirection: 'row' },
+  wheel: { width: 80 * Math.min(textScale, CONTROL_TEXT_LIMIT), flexDirection: 'row' },
   rest: { flex: 1 },
 }));

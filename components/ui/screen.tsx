@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_HEIGHT } from '@/hooks/use-room';
+import { useBarHeight } from '@/hooks/use-room';
 import { BarButton } from './button';
 import { Heading, Text } from './text';
 import { GUTTER, themedStyles } from './theme';
@@ -13,7 +13,14 @@ function BackButton() {
   return <BarButton icon="arrow-back" label="Back" onPress={goBack} />;
 }
 
-type Props = { title: string; subtitle?: string; isHome?: boolean; buttons?: ReactNode; children: ReactNode };
+/** A title that is not text is a control, which fills the bar. */
+type Props = {
+  title: ReactNode;
+  subtitle?: string;
+  isHome?: boolean;
+  buttons?: ReactNode;
+  children: ReactNode;
+};
 
 export function Screen({ title, subtitle, isHome, buttons, children }: Props) {
   const styles = useStyles();
@@ -21,18 +28,22 @@ export function Screen({ title, subtitle, isHome, buttons, children }: Props) {
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="banner" style={[styles.bar, sides, { paddingTop: top }]}>
+      <View role="banner" style={[styles.bar, sides, { paddingTop: top, minHeight: top + useBarHeight() }]}>
         {!isHome && <BackButton />}
-        <View style={[styles.titles, isHome && styles.homeTitle]}>
-          <Heading level={1} variant="title" tone="onBar">
-            {title}
-            {subtitle && (
-              <Text variant="subtitle" tone="onBarMuted">
-                {`\n${subtitle}`}
-              </Text>
-            )}
-          </Heading>
-        </View>
+        {typeof title === 'string' ? (
+          <View style={[styles.titles, isHome && styles.homeTitle]}>
+            <Heading level={1} variant="title" tone="onBar">
+              {title}
+              {subtitle && (
+                <Text variant="subtitle" tone="onBarMuted">
+                  {`\n${subtitle}`}
+                </Text>
+              )}
+            </Heading>
+          </View>
+        ) : (
+          title
+        )}
         {buttons}
       </View>
       <View role="main" style={[styles.fill, sides]}>
@@ -46,6 +57,6 @@ const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.bar },
-  titles: { flex: 1, minHeight: BAR_HEIGHT, justifyContent: 'center', paddingVertical: 2 },
+  titles: { flex: 1, justifyContent: 'center', paddingVertical: 2 },
   homeTitle: { paddingLeft: GUTTER },
 }));

@@ -61,6 +61,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.outline,
     overflow: 'hidden',
   },
-  segment: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 8, backgroundColor: colors.sheet },
+  segment: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 6, backgroundColor: colors.sheet },
   chosen: { backgroundColor: colors.ink },
 }));

@@ -44,7 +44,7 @@ export function Table({ label, corner, heads, rows }: Props) {
       tabIndex={minWidth > useRoom().column ? 0 : -1}
       contentContainerStyle={[styles.track, { minWidth }]}
     >
-      <View role="table" aria-label={label} style={styles.table}>
+      <View role="table" aria-label={label} collapsable={false} style={styles.table}>
         {row(corner, heads, true)}
         {rows.map((each) => row(each.label, each.cells, false))}
       </View>

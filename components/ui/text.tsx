@@ -7,16 +7,21 @@ const typeStyle = (size: number, fontFamily: string): TextStyle => ({
   lineHeight: Math.round(size * 1.25),
 });
 
+const widthOf = (text: string) => text.length * 0.58;
+/** Past this a text wraps instead. */
+const SMALLEST_FIT = 0.6;
+
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 const useVariants = themedStyles(({ textScale }) => ({
   display: { ...typeStyle(28 * Math.min(textScale, 1.5), FONTS.strong), ...TABULAR },
   figure: { ...typeStyle(18 * textScale, FONTS.strong), ...TABULAR },
   title: typeStyle(18 * Math.min(textScale, 1.5), FONTS.strong),
-  subtitle: typeStyle(14 * Math.min(textScale, 1.5), FONTS.regular),
+  subtitle: typeStyle(13 * Math.min(textScale, 1.5), FONTS.regular),
   key: typeStyle(22 * Math.min(textScale, 1.6), FONTS.strong),
   keySmall: typeStyle(16 * Math.min(textScale, 1.3), FONTS.strong),
   strong: typeStyle(16 * textScale, FONTS.strong),
+  notice: typeStyle(15 * Math.min(textScale, 1.5), FONTS.strong),
   body: typeStyle(16 * textScale, FONTS.regular),
   label: typeStyle(13 * textScale, FONTS.strong),
   small: typeStyle(13 * textScale, FONTS.regular),
@@ -43,6 +48,20 @@ export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props)
       {...props}
     />
   );
+}
+
+type Variant = NonNullable<Props['variant']>;
+
+export const useFits = (width: number, variant: Variant, text: string) =>
+  (useVariants()[variant].fontSize ?? 0) * widthOf(text) <= width;
+
+/** Sizes for texts that share one line of `width`: their own, or less by as much as it takes to fit. */
+export function useFitted(width: number, ...texts: [Variant, string][]): TextStyle[] {
+  const variants = useVariants();
+  const sizeOf = (variant: Variant) => variants[variant].fontSize ?? 0;
+  const natural = texts.reduce((total, [variant, text]) => total + sizeOf(variant) * widthOf(text), 0);
+  const scale = Math.max(SMALLEST_FIT, Math.min(1, width / natural));
+  return texts.map(([variant]) => ({ fontSize: Math.floor(sizeOf(variant) * scale) }));
 }
 
 export function Heading({ level, ...props }: Props & { level: 1 | 2 }) {

@@ -1,25 +1,41 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastMessage } from '@/hooks/use-toast';
+import { useBarHeight } from '@/hooks/use-room';
+import { useToast } from '@/hooks/use-toast';
+import { Tap } from './tap';
 import { Text } from './text';
 import { GUTTER, RADIUS, themedStyles } from './theme';
 
 export function Toast() {
   const styles = useStyles();
-  const message = useToastMessage();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { message, area, dismiss } = useToast();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const barHeight = useBarHeight();
+  const place = [
+    area?.isAtTop ? { top: top + barHeight } : { bottom },
+    area?.width ? { left, width: area.width } : { left, right },
+  ];
   return (
-    <View role="status" aria-live="polite" style={[styles.layer, { bottom, left, right }]}>
+    <View role="status" aria-live="polite" collapsable={false} style={[styles.layer, place]}>
       {message && (
-        <Text testID="toast" variant="strong" tone="sheet" style={styles.toast}>
-          {message}
-        </Text>
+        <Tap testID="toast" look={styles.toast} pressedLook={styles.pressed} onPress={dismiss}>
+          <Text variant="notice" tone="sheet">
+            {message}
+          </Text>
+        </Tap>
       )}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  layer: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
-  toast: { margin: 8, padding: GUTTER, borderRadius: RADIUS, backgroundColor: colors.ink },
+  layer: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    margin: 6,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderRadius: RADIUS,
+    backgroundColor: colors.ink,
+  },
+  pressed: { opacity: 0.8 },
 }));

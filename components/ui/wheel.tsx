@@ -1,31 +1,34 @@
-import { memo, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useRef, useState } from 'react';
+import { Platform, Pressable, ScrollView, View, type ViewInstance, type ViewProps } from 'react-native';
+import { CONTROL_TEXT_LIMIT } from '@/hooks/use-room';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useWheelScroll } from '@/hooks/use-wheel-scroll';
+import { OptionGrid, type OptionsProps, type WheelOption } from './option-grid';
 import { radioKeys, radioTabIndex } from './radio-keys';
+import { Sheet } from './sheet';
 import { Tap } from './tap';
 import { Text } from './text';
 import { TextScaleLimit, themedStyles, TOUCH, useTheme } from './theme';
 
-export type WheelOption = { id: string; label: string; isDim?: boolean };
-
-type Props = {
-  label: string;
-  options: readonly WheelOption[];
-  value: string;
-  onChange(id: string): void;
+type Props = OptionsProps & {
   /** The least width, at normal text size. */
   width?: number;
-  isWords?: boolean;
+  /** How much of the row above and below shows, where less than a whole row. */
+  neighborHeight?: number;
 };
 
 const NARROW = 66;
-/** Any larger and the wheels would leave nothing on a small phone to scroll the page by. */
-export const WHEEL_TEXT_LIMIT = 1.5;
+const STEPS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 const rowHeightAt = (textScale: number) => Math.max(TOUCH, Math.round(40 * textScale));
 
-type RowProps = WheelOption & { isChosen: boolean; isWords: boolean; onChange(id: string): void };
+type RowProps = WheelOption & {
+  isChosen: boolean;
+  isWords: boolean;
+  onPress(id: string, isChosen: boolean): void;
+};
 
-const Row = memo(function Row({ id, label, isDim, isChosen, isWords, onChange }: RowProps) {
+// The compiler does not skip a list's unchanged rows, and a step changes only two.
+const WheelRow = memo(function WheelRow({ id, label, isDim, isChosen, isWords, onPress }: RowProps) {
   const styles = useStyles();
   const variant = isWords || label.length > 6 ? 'strong' : 'figure';
   return (
@@ -33,7 +36,7 @@ const Row = memo(function Row({ id, label, isDim, isChosen, isWords, onChange }:
       role="radio"
       aria-checked={isChosen}
       tabIndex={radioTabIndex(isChosen)}
-      onPress={() => onChange(id)}
+      onPress={() => onPress(id, isChosen)}
       look={styles.row}
     >
       <Text
@@ -48,54 +51,109 @@ const Row = memo(function Row({ id, label, isDim, isChosen, isWords, onChange }:
   );
 });
 
-function SizedWheel({ label, options, value, onChange, width = NARROW, isWords = false }: Props) {
+/** A radio group in a browser. On a phone, one element that a screen reader steps through. */
+function accessProps(
+  { label, options, onChange }: OptionsProps,
+  index: number,
+  onOpen: () => void,
+): ViewProps {
+  const onIndex = (next: number) => options[next] && onChange(options[next].id);
+  if (Platform.OS === 'web')
+    return {
+      role: 'radiogroup',
+      'aria-label': label,
+      tabIndex: -1,
+      ...radioKeys(index, options.length, onIndex),
+    };
+  return {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: options[index]?.label },
+    accessibilityActions: STEPS,
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      actionName === 'activate' ? onOpen() : onIndex(index + (actionName === 'increment' ? 1 : -1)),
+  };
+}
+
+function SizedWheel(props: Props) {
+  const { label, options, value, onChange, width = NARROW, isWords = false, neighborHeight } = props;
   const styles = useStyles();
   const { textScale } = useTheme();
+  const [isOpen, setOpen] = useState(false);
   const rowHeight = rowHeightAt(textScale);
+  const margin = neighborHeight ? neighborHeight * textScale : rowHeight;
   const index = options.findIndex(({ id }) => id === value);
-  const onIndex = (next: number) => onChange(options[next]?.id ?? value);
-  const scroll = useWheelScroll(index, options.length, rowHeight, onIndex);
-  const size = useMemo(() => ({ flexBasis: width * textScale, flexGrow: width }), [width, textScale]);
+  const { scrollProps, stop } = useWheelScroll(index, options.length, rowHeight, (next) =>
+    onChange(options[next]?.id ?? value),
+  );
+  const group = useRef<ViewInstance>(null);
+  function open() {
+    // A browser gives the focus back when the grid closes, and would scroll a focused row back under the band.
+    if (Platform.OS === 'web') group.current?.focus();
+    setOpen(true);
+  }
+  const onPress = useStableHandler((id: string, isChosen: boolean) => {
+    const wasMoving = stop();
+    if (!isChosen) onChange(id);
+    else if (!wasMoving) open();
+  });
+  function choose(id: string) {
+    setOpen(false);
+    onChange(id);
+  }
+  // Numbers share what the words leave, so a wheel of words stays put when another wheel comes or goes.
+  const size = { flexBasis: width * textScale, flexGrow: isWords ? 1 : 1000 };
   return (
     <View style={[styles.wheel, size]}>
-      <Text aria-hidden variant="label" tone="muted" style={styles.heading}>
-        {label}
-      </Text>
+      <Pressable aria-hidden tabIndex={-1} onPress={open} style={styles.heading}>
+        <Text variant="label" tone="muted" numberOfLines={1} style={styles.centered}>
+          {label}
+        </Text>
+      </Pressable>
       <View
-        role="radiogroup"
-        aria-label={label}
-        style={styles.window}
-        {...radioKeys(index, options.length, onIndex)}
+        ref={group}
+        style={{ height: rowHeight + 2 * margin, outlineOffset: -2 }}
+        {...accessProps(props, index, open)}
       >
-        <View style={styles.cursor} />
+        <View style={[styles.band, { top: margin }]}>
+          <View style={styles.opensMark} />
+        </View>
         <ScrollView
-          {...scroll}
+          {...scrollProps}
+          testID={`wheel-${label}`}
+          importantForAccessibility="no-hide-descendants"
           nestedScrollEnabled
           snapToInterval={rowHeight}
           decelerationRate="fast"
           scrollEventThrottle={16}
           scrollsToTop={false}
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.track}
+          contentContainerStyle={{ paddingVertical: margin }}
         >
           {options.map((option) => (
-            <Row
+            <WheelRow
               key={option.id}
               {...option}
               isChosen={option.id === value}
               isWords={isWords}
-              onChange={onChange}
+              onPress={onPress}
             />
           ))}
         </ScrollView>
       </View>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <OptionGrid {...props} onChange={choose} />
+        </Sheet>
+      )}
     </View>
   );
 }
 
-/** Three rows show. It turns by drag, tap, mouse wheel, arrow keys or screen reader. */
+/** Three rows show. It turns by drag, tap, mouse wheel, keys or screen reader; its chosen row opens a grid of all. */
 export const Wheel = (props: Props) => (
-  <TextScaleLimit most={WHEEL_TEXT_LIMIT}>
+  <TextScaleLimit most={CONTROL_TEXT_LIMIT}>
     <SizedWheel {...props} />
   </TextScaleLimit>
 );
@@ -104,11 +162,9 @@ const useStyles = themedStyles(({ colors, textScale }) => {
   const height = rowHeightAt(textScale);
   return {
     wheel: { flexShrink: 1, backgroundColor: colors.sheet },
-    heading: { textAlign: 'center', paddingVertical: 2, backgroundColor: colors.ground },
-    window: { height: 3 * height },
-    cursor: {
+    heading: { paddingVertical: 1, backgroundColor: colors.ground },
+    band: {
       position: 'absolute',
-      top: height,
       left: 0,
       right: 0,
       height,
@@ -117,7 +173,16 @@ const useStyles = themedStyles(({ colors, textScale }) => {
       borderTopWidth: 2,
       borderBottomWidth: 2,
     },
-    track: { paddingVertical: height },
+    // A corner triangle, the usual sign that a cell opens a list.
+    opensMark: {
+      position: 'absolute',
+      right: 0,
+      bottom: 0,
+      borderLeftWidth: 9,
+      borderBottomWidth: 9,
+      borderLeftColor: 'transparent',
+      borderBottomColor: colors.accent,
+    },
     row: { height, paddingHorizontal: 3 },
     centered: { textAlign: 'center', userSelect: 'none' },
   };

@@ -7,7 +7,10 @@ export const optionsOf = (labels: Record<string, string>): Option[] =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
 
 // The everyday steel classes stand together, so that 150 to 300 is one step and passes no iron class.
-export const CLASSES = '150 300 400 600 900 1500 2500 75 125 250 2000 3000 6000 9000'.split(' ');
+const FLANGE_CLASSES = '150 300 400 600 900 1500 2500 75 125 250'.split(' ');
+export const CLASSES = [...FLANGE_CLASSES, '2000', '3000', '6000', '9000'];
+export const isFlangeClass = (id: string | undefined): id is string => FLANGE_CLASSES.includes(id ?? '');
+
 export const SCHEDULES = '5 10 20 30 STD 40 60 XS 80 100 120 140 160 XXS 5S 10S 40S 80S'.split(' ');
 
 const axis = (base: Pick<Axis, 'id' | 'label' | 'kind'> & Partial<Axis>): Axis => ({

@@ -8,7 +8,7 @@ type PipeParams = Size & { schedule: string };
 /** The screens that code links to by name, with their parameters. Any module's own items have `itemLink`. */
 type Routes = {
   flanges: FlangeParams;
-  'bolt-up': FlangeParams;
+  'bolt-up': FlangeParams & { insert?: string };
   'bolt-chart': { class: string; ends?: Facing };
   sequence: { bolts: string };
   ratings: { class: string };

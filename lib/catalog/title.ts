@@ -14,4 +14,5 @@ export function sizeAndRating(choice: Choice, sizeLabel: SizeLabel): string {
 export const itemTitle = (catalog: Catalog, choice: Choice, sizeLabel: SizeLabel) =>
   `${sizeAndRating(choice, sizeLabel)} ${catalog.name(choice)}`;
 
-export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+/** The name that a module gives a link's value. */
+export const nameIn = (names: Readonly<Record<string, string>>, id = '') => names[id] ?? id;

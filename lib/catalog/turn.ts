@@ -1,8 +1,8 @@
 import { required } from '@/lib/data/table';
 import type { SizeLabel } from '@/lib/units/size';
+import { capitalized } from '@/lib/units/words';
 import { optionLabel, optionPhrase } from './axes';
 import { closestItem, itemsLike, namesOf } from './select';
-import { capitalized } from './title';
 import type { Axis, Catalog, Choice, Item } from './types';
 
 /** An axis that gave way. No item has its `wanted` value together with the shown values of `causes`. */

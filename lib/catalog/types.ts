@@ -1,5 +1,6 @@
 import type { Drawing } from '@/lib/drawing/types';
 import type { Value } from '@/lib/figures/types';
+import type { Facing } from '@/lib/parts/flange';
 import type { Words } from '@/lib/units/words';
 import type { Link } from './routes';
 
@@ -65,7 +66,19 @@ export type Catalog = {
   items(): Item[];
 };
 
-export type Action = { label: string } & ({ href: Link } | { sheet: 'pipe-length' });
+export type LinkAction = { label: string; href: Link };
+/** Opens another screen, or scrolls to a section by its title. */
+export type Action = LinkAction | { label: string; section: string };
+
+/** Where in a line a part goes, which decides what goes with it. */
+export type Place = {
+  kind: 'Flange' | 'Pipe' | 'Gasket' | 'Blank' | 'Valve' | 'Bolt-up' | 'Ratings';
+  nps?: string;
+  class?: string;
+  series?: string;
+  facing?: Facing | 'BW';
+  boltUp?: Link;
+};
 
 /** Neighboring items side by side. A tap on a cell switches to its item. */
 export type Grid = {
@@ -80,9 +93,11 @@ export type Section = {
   notes?: Words[];
   drawing?: Drawing;
   grid?: Grid;
+  /** The values are of one kind, with one small print, and stand in columns. */
+  isCompact?: boolean;
   /** A thickness that the user picks, in inches. */
   assumption?: { id: string; label: string; options: number[]; value: number };
-  actions?: Action[];
+  actions?: LinkAction[];
 };
 
 export type Detail = {
@@ -93,6 +108,10 @@ export type Detail = {
   /** Absent when there is nothing to draw. */
   drawing?: Drawing;
   notes: Words[];
+  /** Its joint's bolting in one line, which opens its Bolt-up. */
+  keyFigures?: Words;
+  /** At most three, beside the main figure. Every item of a module has these or key figures, or none has. */
   actions: Action[];
+  place?: Place;
   sections: Section[];
 };

@@ -14,3 +14,9 @@ export const BOLTS = defineTable(() => require('@/lib/data/tables/bolts.json'), 
   nut_thickness_status: status,
 });
 export type BoltRow = RowOf<typeof BOLTS>;
+
+export const WASHERS = defineTable(() => require('@/lib/data/tables/washers.json'), {
+  bolt_dia: figure,
+  thickness_min: figure,
+  thickness_max: figure,
+});

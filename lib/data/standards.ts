@@ -14,7 +14,9 @@ export const STANDARDS = {
   'B16.11': { cite: 'ASME B16.11-2016', edition: '2016', covers: 'Socket-weld and threaded fittings' },
   'SP-97': { cite: 'MSS SP-97', covers: 'Branch outlets' },
   'B16.48': { cite: 'ASME B16.48', covers: 'Line blanks' },
-  'B16.21': { cite: 'ASME B16.21', covers: 'Gaskets' },
+  'B16.21': { cite: 'ASME B16.21', covers: 'Flat gaskets' },
+  'B16.20': { cite: 'ASME B16.20', covers: 'Spiral-wound and ring-joint gaskets' },
+  F436: { cite: 'ASTM F436', covers: 'Bolt-up: washers' },
 } as const;
 
 export type Standard = keyof typeof STANDARDS;

@@ -1,5 +1,5 @@
 import type { Status } from '@/lib/data/status';
-import type { Reading } from '@/lib/units/reading';
+import type { Length, Reading } from '@/lib/units/reading';
 import type { Words } from '@/lib/units/words';
 
 /** What a figure rests on. */
@@ -19,4 +19,6 @@ export type Value = {
   reading: Reading;
   basis: Basis;
   terms?: Term[];
+  /** What the terms add up to, where the figure is the next stock length. */
+  beforeRounding?: Length;
 };

@@ -59,7 +59,7 @@ export function sum(
 ): Value {
   const terms = allTerms.filter(({ reading }) => reading.kind !== 'length' || reading.inches !== 0);
   const rule = joinTerms(terms, (each) => each.label);
-  const basis = calculated(rule, ...terms.map((each) => each.basis));
+  const basis = calculated(rule, ...allTerms.map((each) => each.basis));
   let total = 0;
   for (const { reading, times, label: name } of terms) {
     if (reading.kind !== 'length')

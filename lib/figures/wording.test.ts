@@ -6,7 +6,7 @@ import { wordsIn } from '@/lib/units/words';
 import { figuresAt, valuesAt } from '@/test/items';
 import { provenance } from './provenance';
 import { calculated, sum, term } from './value';
-import { confidenceSummary, convertedNote, smallPrint, termsText } from './wording';
+import { confidenceSummary, convertedNote, isUnconfirmed, smallPrint, termsText } from './wording';
 
 const NOTATIONS = ['decimal', 'fraction', 'mm'];
 const everyValue = (catalog, assumptions = {}) =>
@@ -25,7 +25,7 @@ function read(text) {
 }
 
 function addsUp(value, notation) {
-  const [working, stated] = termsText(value, notation).split(' = ');
+  const [working, stated] = termsText(value, notation).split(/ = |, rounded up/);
   const [, figure, aside] = /^(\S+) \w+(?: \((\S+)\))?$/.exec(
     stated ?? formatReading(value.reading, notation),
   );
@@ -93,7 +93,7 @@ test.each(CATALOGS.map((catalog) => [catalog.id, catalog]))(
       const words = [
         ...[detail, ...detail.sections].flatMap(({ notes = [] }) => notes),
         ...values
-          .filter(({ id }) => !id.startsWith('stud_r'))
+          .filter(({ id }) => !/^stud_(r|length)/.test(id))
           .flatMap(({ note, basis }) => [note, basis.rule]),
       ];
       for (const each of words) if (each) sentences.add(wordsIn(each, 'mm'));
@@ -132,4 +132,16 @@ test('what a standard does not print is not cited to it', () => {
   expect(cite('/valves?nps=6&class=150&type=check&pattern=wafer_long', 'tolerance')).toBe(
     "not in this app's data",
   );
+});
+
+test('no main figure is one that must not be cut to, and its small print fits two lines', () => {
+  const prints = new Set(
+    CATALOGS.flatMap((catalog) =>
+      catalog.items().map((item) => {
+        const { main } = item.detail({});
+        return smallPrint(main, 'mm') + (isUnconfirmed(main) ? ' Unconfirmed' : '');
+      }),
+    ),
+  );
+  expect([...prints].filter((text) => /not a (take-off|cut)/.test(text) || text.length > 84)).toEqual([]);
 });

@@ -11,6 +11,14 @@ export const isUnconfirmed = ({ reading, basis }: Figure) => reading.kind !== 'm
 
 export const UNCONFIRMED = 'Unconfirmed';
 
+export type Doubt = 'loud' | 'quiet';
+
+/** Nobody cuts to a tolerance, so its mark does not shout over the length that it belongs to. */
+export function markOf(figure: Figure): Doubt | undefined {
+  if (!isUnconfirmed(figure)) return undefined;
+  return figure.reading.kind === 'length' && figure.reading.style === 'tolerance' ? 'quiet' : 'loud';
+}
+
 const STATUS_LINES: Record<Status, string> = {
   agreed: 'Matches two or more published tables',
   single: 'From one published table',
@@ -56,11 +64,13 @@ export const smallPrint = ({ note, reading, basis }: Value, notation: Notation) 
   (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : citation(basis));
 
 /** A sum term by term: "valve 22.12 in + 2 × ring gap 0.19 in". */
-export function termsText({ reading, terms = [] }: Value, notation: Notation): string {
+export function termsText({ reading, terms = [], beforeRounding }: Value, notation: Notation): string {
   const working = joinTerms(terms, (each) => {
     const flag = isUnconfirmed(each) ? ` (${UNCONFIRMED})` : '';
     return `${each.label} ${formatUnrounded(each.reading, notation)}${flag}`;
   });
+  if (beforeRounding)
+    return `${working} = ${formatUnrounded(beforeRounding, notation)}, rounded up to 1/4 in`;
   // A total that is no 32nd is shown rounded, so the working ends on its decimal.
   const isRounded =
     notation === 'fraction' && reading.kind === 'length' && !isMultipleOf(1 / 32, reading.inches);

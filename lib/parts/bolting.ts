@@ -1,11 +1,23 @@
 import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
-import { count, NOT_IN_APP, stockSize, threadSize } from '@/lib/units/reading';
+import { isUnconfirmed, UNCONFIRMED } from '@/lib/figures/wording';
+import { fractionText } from '@/lib/units/numbers';
+import {
+  count,
+  formatParts,
+  formatReading,
+  MISSING_NOTES,
+  stockSize,
+  threadSize,
+  type Reading,
+} from '@/lib/units/reading';
 import { numberValue } from '@/lib/units/typed-text';
-import { flangeBasis, isIron } from './flange';
+import { capitalized, type Words } from '@/lib/units/words';
+import { flangeBasis } from './flange';
+import { GASKET_NAMES, gasketsOf } from './gasket';
 import type { Joint } from './joint';
 import { ringNumber } from './ring-joint';
-import { machineBoltLength, studLength } from './stud-length';
+import { fastenerLength, studLength } from './stud-length';
 
 const fastenerName = ({ fastener }: Joint) => (fastener === 'stud' ? 'Stud' : 'Bolt');
 
@@ -23,15 +35,6 @@ export function fastenerDiameter(joint: Joint): Value {
       note: `${bolt.threads_per_in} threads per inch, ${bolt.thread_series}`,
     },
   );
-}
-
-export function fastenerLength({ flange, holdsPart }: Joint): Value {
-  if (isIron(flange.row)) return machineBoltLength(flange.row);
-  const ofFlanges = studLength(flange);
-  if (!holdsPart) return ofFlanges;
-  return value('through_stud', 'Through-stud length', NOT_IN_APP, ofFlanges.basis, {
-    note: 'Longer than the flange’s own studs: take the valve maker’s figure',
-  });
 }
 
 export const wrenchSize = ({ bolt }: Joint) =>
@@ -55,24 +58,58 @@ export const boltingValues = (joint: Joint): Value[] => [
   wrenchSize(joint),
 ];
 
-/** What to take to the job for `joints` like joints. */
-export function kitValues(joint: Joint, joints: number): Value[] {
-  const { flange, fastener, fasteners, nuts, gaskets, rings, holdsPart } = joint;
-  const tally = (id: string, label: string, each: number, rule: string) =>
-    value(id, label, count(each * joints), calculated(rule, flangeBasis(flange.row)), { note: rule });
+function sealNote({ flange, rings }: Joint): string {
+  const names = gasketsOf(flange).map(({ type }) => GASKET_NAMES[type]);
+  if (names.length === 0) return rings > 0 ? 'Type R' : `Their size is ${MISSING_NOTES['not-in-app']}`;
+  return capitalized(rings > 0 ? 'type R, oval or octagonal' : names.join(' or '));
+}
+
+/** The nuts, wrench and seals of `joints` like joints. */
+export function hardwareValues(joint: Joint, joints = 1): Value[] {
+  const { flange, fastener, fasteners, nuts, gaskets, rings, washers } = joint;
+  const tally = (id: string, label: string, each: number, rule: string, note = rule) =>
+    value(id, label, count(each * joints), calculated(rule, flangeBasis(flange.row)), { note });
+  const seals = (id: string, label: string, each: number) =>
+    tally(id, label, each, 'one for each pair of faces', sealNote(joint));
   return [
-    tally(
-      'stud_count',
-      `${fastenerName(joint)}s`,
-      fasteners,
-      holdsPart ? 'One set, through both flanges' : `${joints} joints × ${fasteners}`,
-    ),
-    fastenerDiameter(joint),
-    fastenerLength(joint),
     tally('nut_count', 'Nuts', nuts, `${nuts / fasteners} for each ${fastener}`),
+    ...(washers?.count
+      ? [tally('washer_count', 'Washers', washers.count * fasteners, `${washers.count} for each ${fastener}`)]
+      : []),
     wrenchSize(joint),
     ...(rings > 0
-      ? [tally('ring_count', 'Rings', rings, '1 for each joint'), ringNumber(flange.row)]
-      : [tally('gasket_count', 'Gaskets', gaskets, '1 for each joint')]),
+      ? [seals('ring_count', 'Rings', rings), ringNumber(flange.row)]
+      : [seals('gasket_count', 'Gaskets', gaskets)]),
   ];
+}
+
+/** What to take to fit a part: it has a joint at each end, unless it is clamped in one. */
+export function kitValues(joint: Joint): Value[] {
+  const joints = joint.insert ? 1 : 2;
+  const note = joint.insert ? 'One set, through both flanges' : `2 joints × ${joint.fasteners}`;
+  const basis = calculated(note, flangeBasis(joint.flange.row));
+  return [
+    value('stud_count', `${fastenerName(joint)}s`, count(joints * joint.fasteners), basis, { note }),
+    fastenerDiameter(joint),
+    fastenerLength(joint),
+    ...hardwareValues(joint, joints),
+  ];
+}
+
+/** "12 studs 3/4 × 4-3/4 · wrench 1-1/4". In millimeters each size says that it is inches. */
+export function boltingLine(joint: Joint): Words {
+  const length = fastenerLength(joint);
+  const write = (text: (reading: Reading) => string) => {
+    const diameter = fractionText(joint.bolt.bolt_dia);
+    const size =
+      length.reading.kind === 'missing'
+        ? text(threadSize(joint.bolt.bolt_dia))
+        : `${diameter} × ${text(length.reading)}`;
+    const mark = isUnconfirmed(length) ? ` (${UNCONFIRMED})` : '';
+    return `${joint.fasteners} ${joint.fastener}s ${size}${mark} · wrench ${text(wrenchSize(joint).reading)}`;
+  };
+  return {
+    in: write((reading) => formatParts(reading, 'fraction').figure),
+    mm: write((reading) => formatReading(reading, 'mm')),
+  };
 }

@@ -1,5 +1,5 @@
-import { sum, term, value } from '@/lib/figures/value';
-import { count, ifKnown, roundedFraction } from '@/lib/units/reading';
+import { calculated, sum, term, value } from '@/lib/figures/value';
+import { count, exactInches, ifKnown, roundedFraction } from '@/lib/units/reading';
 import { flangeBasis, ringOf, type Facing, type FlangeRow, type SteelFlangeRow } from './flange';
 
 export const outsideDiameter = (flange: FlangeRow, label: string) =>
@@ -20,18 +20,29 @@ export function drillingValues(flange: FlangeRow) {
   ];
 }
 
+/** What a thickness or a hub length rests on. The standards tabulate no flat-faced steel flange. */
+export const bodyBasis = (flange: SteelFlangeRow, facing: Facing) =>
+  facing === 'FF'
+    ? calculated('the tabulated figure, with no raised face added', {
+        ...flangeBasis(flange),
+        status: 'derived',
+      })
+    : flangeBasis(flange);
+
 /** How far the sealing face stands from the front of the flange. */
 export function faceHeight(flange: SteelFlangeRow, facing: Facing) {
+  if (facing === 'FF')
+    return term('raised face', { reading: exactInches(0), basis: bodyBasis(flange, facing) });
   if (facing !== 'RTJ')
     return term('raised face', { reading: roundedFraction(flange.rf_height), basis: flangeBasis(flange) });
   const ring = ringOf(flange);
-  return term('ring-joint land', {
+  return term('RTJ face', {
     reading: ifKnown(ring?.groove_depth, roundedFraction, 3),
     basis: flangeBasis(flange, ring),
   });
 }
 
-export const faceName = (facing: Facing) => (facing === 'RTJ' ? 'Top of land' : 'Gasket face');
+export const faceName = (facing: Facing) => (facing === 'RTJ' ? 'RTJ face' : 'Gasket face');
 
 export const weldNeckLength = (flange: SteelFlangeRow, facing: Facing) =>
   sum(

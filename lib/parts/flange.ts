@@ -40,9 +40,11 @@ export function findFlange({
     : (B16_5.find(size) ?? B16_47.find({ ...size, series }));
 }
 
-/** Ring grooves are in the data for B16.5 only. */
-export const ringOf = ({ nps, class: pressureClass }: FlangeRow) =>
-  GROOVES.find({ nps, class: pressureClass });
+export const seriesOf = (flange: FlangeRow) => (isLarge(flange) ? flange.series : undefined);
+
+/** Series B's grooves are not in the data. */
+export const ringOf = (flange: FlangeRow) =>
+  seriesOf(flange) === 'B' ? undefined : GROOVES.find({ nps: flange.nps, class: flange.class });
 
 export function facingsOf(row: FlangeRow, type: FlangeType): Facing[] {
   if (isIron(row)) return [row.rf_dia ? 'RF' : 'FF'];
@@ -51,7 +53,9 @@ export function facingsOf(row: FlangeRow, type: FlangeType): Facing[] {
   const hasRingJoint = isLarge(row)
     ? Number(row.nps) <= 36 && Number(row.class) >= 300
     : row.stud_rtj !== undefined;
-  return hasRingJoint ? ['RF', 'RTJ'] : ['RF'];
+  const facings: Facing[] = hasRingJoint ? ['RF', 'RTJ'] : ['RF'];
+  // A Class 150 flange is faced flat to meet iron.
+  return row.class === '150' ? [...facings, 'FF'] : facings;
 }
 
 /** The flange that a full set of link parameters names. */

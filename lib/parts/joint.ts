@@ -1,17 +1,27 @@
-import { BOLTS, type BoltRow } from '@/lib/data/bolts';
+import { BOLTS, WASHERS, type BoltRow } from '@/lib/data/bolts';
 import { required } from '@/lib/data/table';
 import { VALVE_RING_JOINTS } from '@/lib/data/valves';
 import type { Figure, Term } from '@/lib/figures/types';
-import { fromMemory, term } from '@/lib/figures/value';
-import { exactInches, roundedFraction } from '@/lib/units/reading';
+import { cited, fromMemory, term } from '@/lib/figures/value';
+import { exactInches, ifKnown, roundedFraction } from '@/lib/units/reading';
 import { isIron, type Flange } from './flange';
 import { ringGap } from './ring-joint';
 
+/** Something clamped between the flanges, with a seal on each side of it. */
+export type Insert = { name: string; thickness: Figure };
+
+/** What lengthens a joint's studs. */
+export type Contents = {
+  insert?: Insert;
+  /** A lap joint's two stub-end laps together. */
+  laps?: Figure;
+  /** On each stud. Where no thickness is given, it is the table's. */
+  washers?: { count: number; thickness?: Figure };
+};
+
 /** Two like flanges bolted together, and what that takes. */
-export type Joint = {
+export type Joint = Contents & {
   flange: Flange;
-  /** Something is clamped between the flanges, such as a wafer check, with a seal on each side of it. */
-  holdsPart: boolean;
   /** Iron takes machine bolts. */
   fastener: 'stud' | 'bolt';
   bolt: BoltRow;
@@ -21,13 +31,13 @@ export type Joint = {
   rings: number;
 };
 
-export function jointOf(flange: Flange, holdsPart = false): Joint {
+export function jointOf(flange: Flange, contents: Contents = {}): Joint {
   const { row, facing } = flange;
   const fastener = isIron(row) ? 'bolt' : 'stud';
-  const seals = holdsPart ? 2 : 1;
+  const seals = contents.insert ? 2 : 1;
   return {
     flange,
-    holdsPart,
+    ...contents,
     fastener,
     bolt: required(BOLTS.find({ bolt_dia: row.bolt_dia })),
     fasteners: row.bolt_count,
@@ -36,6 +46,9 @@ export function jointOf(flange: Flange, holdsPart = false): Joint {
     rings: facing === 'RTJ' ? seals : 0,
   };
 }
+
+/** The gasket that tabulated studs allow for, in inches. */
+export const USUAL_GASKET = 1 / 8;
 
 /** The user's own figure never weakens a sum. */
 export const chosenLength = (inches: number): Figure => ({
@@ -55,4 +68,14 @@ export function faceSpacing({ flange: { row }, rings }: Joint, gasketInches: num
     unchecked ? { reading: roundedFraction(unchecked), basis: fromMemory('B16.10') } : tabulated,
     times,
   );
+}
+
+/** The thickest that the standard allows, so that a stud is never short. */
+export function washerThickness({ bolt, washers }: Joint): Figure {
+  if (washers?.thickness) return washers.thickness;
+  const row = WASHERS.find({ bolt_dia: bolt.bolt_dia });
+  return {
+    reading: ifKnown(row?.thickness_max, exactInches, 3),
+    basis: row ? cited('F436', row) : fromMemory('F436'),
+  };
 }

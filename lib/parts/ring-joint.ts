@@ -16,28 +16,35 @@ export function ringNumber(flange: FlangeRow): Value {
 export function ringGap(flange: FlangeRow): Value {
   const ring = ringOf(flange);
   return value('gap', 'Ring gap', ifKnown(ring?.gap), flangeBasis(flange, ring, ring?.gap_status), {
-    note: 'Approximate, between the lands when made up',
+    note: 'Approximate, between the RTJ faces when made up',
   });
 }
 
-export function grooveValues(flange: FlangeRow): Value[] {
+export function grooveSize(flange: FlangeRow): Value[] {
   const ring = ringOf(flange);
   const basis = flangeBasis(flange, ring);
-  const detail = flangeBasis(flange, ring, ring?.detail_status);
   return [
-    ringNumber(flange),
     value('pitch_dia', 'Groove pitch diameter', ifKnown(ring?.pitch_dia, exactInches, 3), basis, {
       caption: 'Groove pitch',
       note: 'Through the groove’s center',
     }),
     value('groove_depth', 'Groove depth', ifKnown(ring?.groove_depth, exactInches, 3), basis, {
-      note: 'Also the height of the land',
+      note: 'Also the height of the RTJ face',
     }),
     value('groove_width', 'Groove width', ifKnown(ring?.groove_width, exactInches, 3), basis, {
       note: 'Across the top',
     }),
+  ];
+}
+
+export function grooveValues(flange: FlangeRow): Value[] {
+  const ring = ringOf(flange);
+  const detail = flangeBasis(flange, ring, ring?.detail_status);
+  return [
+    ringNumber(flange),
+    ...grooveSize(flange),
     value('groove_radius', 'Groove corner radius', ifKnown(ring?.groove_radius, exactInches), detail),
-    value('rtj_face_dia', 'Land diameter', ifKnown(ring?.rtj_face_dia), detail),
+    value('rtj_face_dia', 'RTJ face diameter', ifKnown(ring?.rtj_face_dia), detail),
     ringGap(flange),
   ];
 }

@@ -1,11 +1,27 @@
 import type { IronFlangeRow } from '@/lib/data/flanges';
-import type { Basis, Value } from '@/lib/figures/types';
-import { calculated, value } from '@/lib/figures/value';
+import type { Basis, Term, Value } from '@/lib/figures/types';
+import { calculated, sum, term, value } from '@/lib/figures/value';
 import { trueFraction } from '@/lib/units/numbers';
-import { ifKnown, NOT_IN_APP, NOT_TABULATED, stockSize, type Reading } from '@/lib/units/reading';
-import { flangeBasis, isIron, isLarge, type Flange } from './flange';
+import {
+  exactInches,
+  ifKnown,
+  NOT_IN_APP,
+  NOT_TABULATED,
+  stockSize,
+  type Reading,
+} from '@/lib/units/reading';
+import { capitalized } from '@/lib/units/words';
+import { flangeBasis, isIron, isLarge, type Facing, type Flange } from './flange';
+import { faceSpacing, USUAL_GASKET, washerThickness, type Joint } from './joint';
 
 const studInches = (length: number | undefined) => ifKnown(length, stockSize);
+
+const QUARTER = 1 / 4;
+const FACING_NOTES = { RF: '', FF: 'As for raised faces; ', RTJ: 'For a ring joint; ' };
+const THREADS = 'thread to thread, chamfers not included';
+const studNote = (facing: Facing) => capitalized(FACING_NOTES[facing] + THREADS);
+
+const roundedUp = (inches: number) => Math.ceil(inches / QUARTER - 1e-6) * QUARTER;
 
 /** For two flanges with nothing between them but their gasket or ring. */
 export function studLength({ row: flange, type, facing }: Flange): Value {
@@ -14,10 +30,11 @@ export function studLength({ row: flange, type, facing }: Flange): Value {
     value(id, 'Stud length', reading, basis, { note });
   const tabulated = flangeBasis(flange, flange, flange.stud_status);
   if (isIron(flange)) return stud(NOT_IN_APP, tabulated);
-  if (type === 'LJ') return stud(NOT_TABULATED, tabulated, 'The stub-end laps add to it');
+  if (type === 'LJ')
+    return stud(NOT_TABULATED, tabulated, 'The stub-end laps add to it: give their thickness in Bolt-up');
 
   const length = flange[id];
-  const note = `${facing === 'RTJ' ? 'Ring joint' : 'Raised face'}; excludes the points`;
+  const note = studNote(facing);
   if (!isLarge(flange)) return stud(studInches(length), tabulated, note);
 
   // B16.47 prints no stud lengths.
@@ -29,7 +46,7 @@ export function studLength({ row: flange, type, facing }: Flange): Value {
     return stud(studInches(length), catalog, `${note}; two weld necks`);
   const extra = Math.max(0, trueFraction(flange.blind_thickness) - trueFraction(flange.thickness));
   return stud(
-    studInches(Math.ceil((length + extra) * 4) / 4),
+    studInches(roundedUp(length + extra)),
     calculated(
       'catalog length + the blind’s extra thickness, rounded up to 1/4 in',
       catalog,
@@ -47,3 +64,31 @@ export const machineBoltLength = (flange: IronFlangeRow) =>
     flangeBasis(flange, flange, flange.stud_status),
     { note: 'From under the head' },
   );
+
+/** What a joint's contents add to the tabulated length. Washers alone add no gasket. */
+function addedTerms(joint: Joint): Term[] {
+  const { insert, laps, washers } = joint;
+  return [
+    ...(laps ? [term('laps', laps)] : []),
+    ...(insert ? [term(insert.name, insert.thickness), faceSpacing(joint, USUAL_GASKET, 1)] : []),
+    ...(washers?.count ? [term('washer', washerThickness(joint), washers.count)] : []),
+  ];
+}
+
+/** The stud, or an iron joint's machine bolt, to order. */
+export function fastenerLength(joint: Joint): Value {
+  const { flange, laps, fastener } = joint;
+  const bare = isIron(flange.row)
+    ? machineBoltLength(flange.row)
+    : studLength(laps ? { ...flange, type: 'WN' } : flange);
+  const added = addedTerms(joint);
+  if (added.length === 0 || bare.reading.kind !== 'length') return bare;
+
+  const usual = term(`usual ${fastener}`, { ...bare, reading: exactInches(bare.reading.inches) });
+  const total = sum('stud_length', bare.label, [usual, ...added], {
+    note: fastener === 'stud' ? studNote(flange.facing) : bare.note,
+  });
+  if (total.reading.kind !== 'length') return total;
+  const { inches } = total.reading;
+  return { ...total, reading: stockSize(roundedUp(inches)), beforeRounding: exactInches(inches, 3) };
+}

@@ -40,7 +40,7 @@ export const TERMS: Term[] = [
   term('Series B', ENDS, /^(flanges|gaskets).* B\b/, 'seriesb serb b16.47b api605'),
 
   term('raised face', ENDS, / RF|^gaskets ring/, 'rf raisedface raised'),
-  term('ring joint', ENDS, / RTJ/, 'rtj rj ringjoint ringtypejoint ringjt ringtype'),
+  term('ring joint', ENDS, / RTJ|ringJoint/, 'rtj rj ringjoint ringtypejoint ringjt ringtype'),
   term('flat or full face', ENDS, / FF|fullFace/, 'ff flatface'),
   term('flanged', ENDS, /^flanges|^valves.* (RF|FF|RTJ) (?!wafer)/, 'flanged flgd'),
   term('butt weld', ENDS, / BW|^olets weld/, 'bw buttweld buttwelded buttwelding butt bwe weldend'),
@@ -125,6 +125,7 @@ export const TERMS: Term[] = [
   term('spacer', ACCESSORY, /^blanks spacer/, 'spacer spcr ringspacer spacerring'),
 
   term('gasket', ACCESSORY, /^gaskets/, 'gasket gskt gkt gsk gask'),
+  term('spiral wound gasket', ACCESSORY + 1, /^gaskets spiral/, 'spiralwound spiral spw b16.20'),
   term('ring', ENDS, /^gaskets ring/, 'ring'),
   term('flat ring', STYLE, /^gaskets ring/, 'flatring ibc'),
   term('full face', STYLE, /fullFace/, 'fullface fullfaced'),
@@ -142,7 +143,6 @@ export const TWO_SIZE_TERMS = TERMS.filter(({ label }) => /outlet|reducing|centr
 
 /** Parts that the app lacks. Naming one must not bring up a look-alike, unless a shipped part is named too. */
 export const NOT_SHIPPED: Term[] = [
-  term('spiral wound gasket', ACCESSORY + 1, NOTHING, 'spiralwound spiral spw b16.20'),
   term('orifice flange', PART - 1, NOTHING, 'orifice'),
   term('long weld neck', PART - 1, NOTHING, 'lwn longweldneck'),
   term('street elbow', PART + 1, NOTHING, 'street'),

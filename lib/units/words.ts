@@ -15,3 +15,5 @@ export function measured(text: TemplateStringsArray, ...readings: Reading[]): Wo
     );
   return { in: write('fraction'), mm: write('mm') };
 }
+
+export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -50,7 +50,7 @@ test('check 6: mm and DN apply everywhere and survive a restart', async ({ page 
 
 test('check 7: bolt-up gives the count, the order and the torque', async ({ page }) => {
   await page.goto('/flanges?nps=6&class=150');
-  await press(page, 'Bolt-up');
+  await follow(page, 'Bolt-up');
   await expect(figure(page, 'bolt_count')).toHaveText('8');
   await expect(byId(page, 'bolt-order')).toHaveText('1-5-3-7, 2-6-4-8');
   await expect(byId(page, 'bolt-ring')).toHaveAccessibleName(/1, 5, 3, 7, 2, 6, 4, 8$/);
@@ -121,7 +121,7 @@ test('passing a size that lacks the class does not lose the class', async ({ pag
 test('going back returns to the item and the scroll position', async ({ page }) => {
   await page.goto('/flanges?nps=6&class=150');
   await choose(page, 'Class', '300');
-  await press(page, 'Bolt-up');
+  await follow(page, 'Bolt-up');
   await expect(byId(page, 'bolt-order')).toHaveText('1-7-4-10, 2-8-5-11, 3-9-6-12');
   await page.goBack();
   await page.waitForTimeout(400);
@@ -187,7 +187,7 @@ test('corrupt stored files give the defaults', async ({ page }) => {
 test.describe('a render fault', () => {
   test.use({ expectedErrors: /not a function/ });
   test('shows a way back to Home', async ({ page }) => {
-    await patchScript(page, /\.toFixed\(/g, '.broken(');
+    await patchScript(page, /\.replace\((['"])-\1,/, '.broken("-",');
     await store(page, 'settings', { unit: 'mm', sizeLabel: 'NPS', fractionDefault: false });
     await page.goto('/');
     await follow(page, /^Flanges/);

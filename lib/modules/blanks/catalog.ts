@@ -1,20 +1,20 @@
 import { classAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { defineCatalog } from '@/lib/catalog/define';
+import { placeOf } from '@/lib/catalog/detail';
 import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
+import { nameIn } from '@/lib/catalog/title';
 import type { Detail } from '@/lib/catalog/types';
 import { BLANKS } from '@/lib/data/blanks';
-import { unverifiedEdition } from '@/lib/data/standards';
+import { required } from '@/lib/data/table';
 import { cited } from '@/lib/figures/value';
-import { BLANK_TYPES, blankFrom, type Blank } from '@/lib/parts/blank';
+import { BLANK_NAMES, BLANK_TYPES, blankFrom, blankInsert, type Blank } from '@/lib/parts/blank';
+import { boltingLine, kitValues } from '@/lib/parts/bolting';
+import { findFlange } from '@/lib/parts/flange';
+import { jointOf } from '@/lib/parts/joint';
 import { blankDrawing } from './drawing';
 
-const NAMES: Record<string, string> = {
-  spectacle: 'spectacle blind',
-  paddle: 'paddle blank',
-  spacer: 'ring spacer',
-};
-
-function blankDetail({ row, type }: Blank): Detail {
+function blankDetail(blank: Blank): Detail {
+  const { row, type } = blank;
   const isSpectacle = type === 'spectacle';
   const values = columnValues(row, cited('B16.48', row), {
     thickness: { label: 'Thickness', note: 'Minimum, through the plate' },
@@ -32,13 +32,21 @@ function blankDetail({ row, type }: Blank): Detail {
       web_width: { label: 'Web width', note: 'Across the tie bar' },
     }),
   });
-  return plainDetail(values, blankDrawing(row, type), [
-    'For raised-face B16.5 flanges. It adds its thickness and a second gasket to the joint, so the flange’s own studs are too short.',
+  const plate = plainDetail(values, blankDrawing(row, type), [
     !isSpectacle &&
       `The handle is not tabulated. A ${type === 'spacer' ? 'spacer’s has a hole' : 'blank’s is solid'}, so that it can be told when installed.`,
-    'The inch figures were restored from a metric table.',
-    unverifiedEdition('B16.48'),
+    'For raised-face B16.5 flanges. The inch figures were restored from a metric table; edition not verified.',
   ]);
+  const joint = jointOf(
+    { row: required(findFlange(row)), type: 'WN', facing: 'RF' },
+    { insert: blankInsert(blank) },
+  );
+  return {
+    ...plate,
+    keyFigures: boltingLine(joint),
+    place: placeOf('Blank', joint.flange, type),
+    sections: [...plate.sections, { title: 'What to take', values: kitValues(joint) }],
+  };
 }
 
 export const blanks = defineCatalog({
@@ -57,7 +65,7 @@ export const blanks = defineCatalog({
   ],
   start: { nps: '6', class: '150' },
   picture: { nps: '6', class: '150' },
-  name: ({ type = '' }) => NAMES[type] ?? type,
+  name: ({ type = '' }) => nameIn(BLANK_NAMES, type),
   offers: () =>
     BLANKS.rows().flatMap(({ nps, class: pressureClass }) =>
       BLANK_TYPES.map((type) => ({ choice: { nps, class: pressureClass, type } })),

@@ -7,7 +7,7 @@ import { forgedDrawing } from './forged-drawing';
 import type { ForgedRow } from './tables';
 
 const SOCKET_NOTE = measured`Leave about ${exactInches(1 / 16)} between the pipe and the socket bottom. The standard gives no outside size or overall length.`;
-const THREAD_NOTE = 'Not a take-out: subtract the thread engagement.';
+const THREAD_NOTE = 'For the take-off, subtract the thread engagement.';
 
 export function forgedDetail(row: ForgedRow): Detail {
   const isSocket = row.ends === 'SW';
@@ -28,17 +28,17 @@ export function forgedDetail(row: ForgedRow): Detail {
     socket_bore_max: { label: 'Socket bore', note: 'Maximum', decimals: 3, isDecimal: true },
     socket_wall_avg: {
       label: 'Socket wall',
-      note: 'Least average',
+      note: 'Minimum average',
       decimals: 3,
       isDecimal: true,
       basis: detail,
     },
     bore_max: { label: 'Flow bore', note: 'Maximum', decimals: 3, isDecimal: true, basis: detail },
     band_od: { label: row.center_to_end ? 'Band OD' : 'Body OD', basis: shared },
-    thread_perfect: { label: 'Perfect thread', isDecimal: true, note: 'Least length', basis: detail },
+    thread_perfect: { label: 'Perfect thread', isDecimal: true, note: 'Minimum length', basis: detail },
     thread_useful: {
       label: 'Useful thread',
-      note: 'Least length',
+      note: 'Minimum length',
       decimals: row.nps === '2-1/2' ? 3 : 4,
       isDecimal: true,
       basis: detail,

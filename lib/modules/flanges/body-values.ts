@@ -1,4 +1,5 @@
 import type { IronFlangeRow, SmallFlangeRow } from '@/lib/data/flanges';
+import { required } from '@/lib/data/table';
 import type { Value } from '@/lib/figures/types';
 import { sum, term, value } from '@/lib/figures/value';
 import {
@@ -6,15 +7,16 @@ import {
   isIron,
   isLarge,
   type Facing,
+  type Flange,
   type FlangeRow,
   type FlangeType,
   type SteelFlangeRow,
 } from '@/lib/parts/flange';
-import { faceHeight, faceName, outsideDiameter, weldNeckLength } from '@/lib/parts/flange-values';
-import { exactInches, ifKnown, NOT_IN_APP, NOT_TABULATED, roundedFraction } from '@/lib/units/reading';
-import { measured } from '@/lib/units/words';
+import { bodyBasis, faceHeight, faceName, outsideDiameter, weldNeckLength } from '@/lib/parts/flange-values';
+import { exactInches, ifKnown, NOT_IN_APP, roundedFraction } from '@/lib/units/reading';
+import { capitalized, measured } from '@/lib/units/words';
 
-type Body = { main: Value; values: Value[] };
+type Body = { overall: Value; values: Value[] };
 
 const NOT_A_TAKE_OFF = 'not a take-off';
 const THICKNESS = 'Thickness';
@@ -34,16 +36,16 @@ const hubBase = (flange: SteelFlangeRow) =>
     note: 'At its base',
   });
 
-const withoutFace = (facing: Facing) => `without the ${facing === 'RTJ' ? 'land' : 'raised face'}`;
+const DATUMS = { RF: 'without the raised face', RTJ: 'without the RTJ face', FF: 'from the flat face' };
 
 const ringThickness = (flange: SteelFlangeRow, facing: Facing, id = 'thickness', figure = flange.thickness) =>
-  value(id, THICKNESS, roundedFraction(figure), flangeBasis(flange), {
-    note: `Minimum, ${withoutFace(facing)}`,
+  value(id, THICKNESS, roundedFraction(figure), bodyBasis(flange, facing), {
+    note: `Minimum, ${DATUMS[facing]}`,
   });
 
 const hubLength = (flange: SteelFlangeRow, facing: Facing, id: string, figure: number | undefined) =>
-  value(id, 'Length through hub', ifKnown(figure), flangeBasis(flange), {
-    note: `The standard’s figure, ${withoutFace(facing)}`,
+  value(id, 'Length through hub', ifKnown(figure), bodyBasis(flange, facing), {
+    note: capitalized(DATUMS[facing]),
   });
 
 const overallOf = (flange: SteelFlangeRow, facing: Facing, body: Value, name: string, end: string) =>
@@ -55,7 +57,7 @@ const overallOf = (flange: SteelFlangeRow, facing: Facing, body: Value, name: st
 function weldNeck(flange: SteelFlangeRow, facing: Facing): Body {
   const basis = flangeBasis(flange);
   return {
-    main: weldNeckLength(flange, facing),
+    overall: weldNeckLength(flange, facing),
     values: [
       ringThickness(flange, facing),
       hubLength(flange, facing, 'wn_length', flange.wn_length),
@@ -64,7 +66,6 @@ function weldNeck(flange: SteelFlangeRow, facing: Facing): Body {
         caption: 'Neck',
         note: 'At the weld bevel',
       }),
-      value('bore', 'Bore', NOT_TABULATED, basis, { note: 'Set by the pipe schedule ordered' }),
     ],
   };
 }
@@ -73,13 +74,13 @@ function blind(flange: SteelFlangeRow, facing: Facing): Body {
   const thickness = isLarge(flange)
     ? ringThickness(flange, facing, 'blind_thickness', flange.blind_thickness)
     : ringThickness(flange, facing);
-  return { main: overallOf(flange, facing, thickness, 'thickness', 'back'), values: [thickness] };
+  return { overall: overallOf(flange, facing, thickness, 'thickness', 'back'), values: [thickness] };
 }
 
 function lapJoint(flange: SmallFlangeRow): Body {
   const basis = flangeBasis(flange, flange, flange.detail_status);
   return {
-    main: value('overall_length', 'Overall length', roundedFraction(flange.lj_length), basis, {
+    overall: value('overall_length', 'Overall length', roundedFraction(flange.lj_length), basis, {
       caption: 'Overall',
       note: `Flat front to hub end; ${NOT_A_TAKE_OFF}`,
     }),
@@ -103,10 +104,14 @@ function lapJoint(flange: SmallFlangeRow): Body {
 function shortHub(flange: SmallFlangeRow, type: FlangeType, facing: Facing): Body {
   const basis = flangeBasis(flange, flange, flange.detail_status);
   const length = hubLength(flange, facing, 'so_th_sw_length', flange.so_th_sw_length);
-  const main = overallOf(flange, facing, length, 'hub length', 'hub end');
+  const overall = overallOf(flange, facing, length, 'hub length', 'hub end');
   const values = [ringThickness(flange, facing), length, hubBase(flange)];
   if (type === 'TH') {
-    const note = flange.th_counterbore ? 'Minimum, below the counterbore' : 'Minimum, raised face included';
+    const note = flange.th_counterbore
+      ? 'Minimum, below the counterbore'
+      : facing === 'RF'
+        ? 'Minimum, raised face included'
+        : 'Minimum, as on the raised-face flange';
     values.push(value('thread_length', 'Thread length', ifKnown(flange.thread_length), basis, { note }));
     if (flange.th_counterbore)
       values.push(
@@ -124,11 +129,11 @@ function shortHub(flange: SmallFlangeRow, type: FlangeType, facing: Facing): Bod
     const depth = value('socket_depth', 'Socket depth', ifKnown(flange.socket_depth), basis, {
       note: 'From the hub end',
     });
-    const terms = [term('overall length', main), term('socket depth', depth, -1)];
+    const terms = [term('overall length', overall), term('socket depth', depth, -1)];
     const note = measured`The pipe stops about ${exactInches(1 / 16)} short of it`;
     values.push(depth, sum('face_to_socket_bottom', 'Face to socket bottom', terms, { note }));
   }
-  return { main, values };
+  return { overall, values };
 }
 
 function iron(flange: IronFlangeRow, type: FlangeType): Body {
@@ -143,7 +148,7 @@ function iron(flange: IronFlangeRow, type: FlangeType): Body {
     value('thread_length', 'Thread length', NOT_IN_APP, basis),
   ];
   return {
-    main: value('overall_length', 'Overall length', ifKnown(overall), basis, {
+    overall: value('overall_length', 'Overall length', ifKnown(overall), basis, {
       caption: 'Overall',
       note: `${from}; ${NOT_A_TAKE_OFF}`,
     }),
@@ -161,8 +166,20 @@ function bodyOf(flange: FlangeRow, type: FlangeType, facing: Facing): Body {
   return type === 'LJ' ? lapJoint(flange) : shortHub(flange, type, facing);
 }
 
-export function bodyValues(flange: FlangeRow, type: FlangeType, facing: Facing): Body {
-  const { main, values } = bodyOf(flange, type, facing);
-  const face = type === 'LJ' ? [] : raisedFace(flange, facing);
-  return { main, values: [outsideDiameter(flange, 'Outside diameter'), ...values, ...face] };
+/** What each type is looked up for: its take-off where it has one. */
+const MAIN_IDS = {
+  WN: /^overall/,
+  SW: /^face_to_socket/,
+  BL: /thickness/,
+  SO: /^od$/,
+  LJ: /^od$/,
+  TH: /^od$/,
+};
+
+export function bodyValues({ row, type, facing }: Flange) {
+  const body = bodyOf(row, type, facing);
+  const face = type === 'LJ' ? [] : raisedFace(row, facing);
+  const all = [outsideDiameter(row, 'Outside diameter'), body.overall, ...body.values, ...face];
+  const main = required(all.find(({ id }) => MAIN_IDS[type].test(id)));
+  return { main, values: all.filter((each) => each !== main) };
 }

@@ -1,22 +1,17 @@
-import { href } from '@/lib/catalog/routes';
+import { placeOf } from '@/lib/catalog/detail';
 import type { Detail, Section } from '@/lib/catalog/types';
 import type { LargeFlangeRow } from '@/lib/data/flanges';
-import { boltingValues } from '@/lib/parts/bolting';
-import {
-  borrowedDimensions,
-  findFlange,
-  flangeParams,
-  isIron,
-  isLarge,
-  type Flange,
-  type FlangeRow,
-  type FlangeType,
-} from '@/lib/parts/flange';
+import { boltingLine, boltingValues } from '@/lib/parts/bolting';
+import { borrowedDimensions, findFlange, isIron, isLarge, type Flange } from '@/lib/parts/flange';
 import { drillingValues } from '@/lib/parts/flange-values';
+import { grooveDetail } from '@/lib/parts/groove-drawing';
 import { ironWarnings } from '@/lib/parts/iron';
 import { jointOf } from '@/lib/parts/joint';
 import { grooveValues } from '@/lib/parts/ring-joint';
+import { exactInches } from '@/lib/units/reading';
+import { measured, type Words } from '@/lib/units/words';
 import { bodyValues } from './body-values';
+import { boreValues } from './bores';
 import { flangeFace, flangeSection } from './drawing';
 import { flangeWeight } from './weight';
 
@@ -28,35 +23,43 @@ function seriesNote({ nps, class: pressureClass, series }: LargeFlangeRow): stri
     : 'Series A and Series B do not bolt together at this size and class.';
 }
 
-function notesFor(flange: FlangeRow, type: FlangeType): string[] {
+const FLAT_FACE_NOTE = measured`A maker may leave on the ${exactInches(1 / 16)} of the raised face: measure the flange before you cut.`;
+
+function notesFor({ row: flange, type, facing }: Flange): Words[] {
   if (isIron(flange)) return [...ironWarnings(flange), `Drilled to match ASME ${flange.bolts_up_to}.`];
   const borrowed = borrowedDimensions(flange);
   return [
+    facing === 'FF' && FLAT_FACE_NOTE,
     borrowed && `At this size, ${isLarge(flange) ? 'Series B' : `Class ${flange.class}`} ${borrowed}.`,
     isLarge(flange) && !borrowed && seriesNote(flange),
     borrowed && type === 'SW' && 'Unconfirmed: not every maker lists a socket weld flange in this class.',
     type === 'LJ' && 'The stub end carries the gasket face and sets the pipe length.',
-  ].filter((note) => typeof note === 'string');
+  ].flatMap((note) => note || []);
 }
 
 export function flangeDetail(part: Flange): Detail {
   const { row: flange, type, facing } = part;
-  const { main, values } = bodyValues(flange, type, facing);
+  const { main, values } = bodyValues(part);
+  const joint = jointOf(part);
   const sections: Section[] = [
     { title: 'Dimensions', values },
-    ...(facing === 'RTJ' ? [{ title: 'Ring joint', values: grooveValues(flange) }] : []),
+    ...(facing === 'RTJ'
+      ? [{ title: 'Ring joint', drawing: grooveDetail(flange), values: grooveValues(flange) }]
+      : []),
     { title: 'Drilling', drawing: flangeFace(flange, type, facing), values: drillingValues(flange) },
-    { title: 'Bolting', values: boltingValues(jointOf(part)) },
+    { title: 'Bolting', values: boltingValues(joint) },
+    ...(type === 'WN'
+      ? [{ title: 'Bore by schedule', values: boreValues(flange.nps), isCompact: true }]
+      : []),
     { title: 'Weight', values: [flangeWeight(flange, type, facing)] },
   ];
   return {
     main,
     drawing: flangeSection(flange, type, facing),
-    notes: notesFor(flange, type),
-    actions: [
-      { label: 'Bolt-up', href: href('bolt-up', flangeParams(part)) },
-      ...(isIron(flange) ? [] : [{ label: 'Ratings', href: href('ratings', { class: flange.class }) }]),
-    ],
+    notes: notesFor(part),
+    keyFigures: boltingLine(joint),
+    actions: [],
+    place: placeOf('Flange', part),
     sections,
   };
 }

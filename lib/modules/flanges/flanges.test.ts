@@ -1,6 +1,8 @@
 import { B16_1, B16_47, B16_5, GROOVES } from '@/lib/data/flanges';
 import { pipeSize } from '@/lib/data/pipe';
+import { citation } from '@/lib/figures/wording';
 import { findFlange } from '@/lib/parts/flange';
+import { wordsIn } from '@/lib/units/words';
 import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, near } from '@/test/rows';
 import { flanges } from './catalog';
@@ -72,7 +74,9 @@ describe('every row', () => {
   });
 
   test('is an item in each of its types', () => {
-    expect(flanges.items().filter(({ choice }) => choice.ends !== 'RTJ')).toHaveLength(1014);
+    expect(
+      flanges.items().filter(({ choice }) => choice.ends === 'RF' || choice.class === '125'),
+    ).toHaveLength(1014);
   });
 });
 
@@ -90,7 +94,13 @@ test.each([
   ['nps=4&class=150&type=LJ', { overall_length: '1.31 in', stud_rf: '—' }],
   ['nps=6&class=250&type=TH', { overall_length: '1.94 in', machine_bolt_length: '4 in', stud_rf: '—' }],
   ['nps=26&class=900&type=BL', { blind_thickness: '6.31 in', stud_rf: '19-1/4 in' }],
-  ['nps=30&class=600&ends=RTJ', { overall_length: '—', ring_number: '—' }],
+  ['nps=30&class=600&ends=RTJ', { wn_length: '9.75 in', overall_length: '10.25 in', ring_number: 'R95' }],
+  ['nps=30&class=600&series=B&ends=RTJ', { overall_length: '—', ring_number: '—' }],
+  ['nps=6&class=150&ends=FF', { overall_length: '3.44 in', thickness: '0.94 in' }],
+  [
+    'nps=6&class=300',
+    { bore_STD: '6.065 in', bore_XS: '5.761 in', bore_160: '5.187 in', bore_10: '6.357 in' },
+  ],
   ['nps=22&class=300&ends=RTJ', { gap: '—', ring_number: 'R81' }],
 ])('%s', (query, figures) => expect(figuresAt(`/flanges?${query}`)).toMatchObject(figures));
 
@@ -131,3 +141,41 @@ test.each([
 ])('%s says what is true of the other series', (query, note) =>
   expect(itemAt(`/flanges?${query}`).detail({}).notes).toEqual([note]),
 );
+
+test('a flat face is calculated, has no raised face, and warns that a maker may leave it on', () => {
+  const link = '/flanges?nps=6&class=150&ends=FF';
+  const { overall_length, thickness, rf_dia } = valuesAt(link);
+  expect([citation(overall_length.basis), citation(thickness.basis), rf_dia]).toEqual([
+    'Calculated',
+    'Calculated',
+    undefined,
+  ]);
+  expect(wordsIn(itemAt(link).detail({}).notes[0], 'mm')).toMatch('may leave on the 1.6 mm');
+  expect(itemAt('/flanges?nps=6&class=300&ends=FF')).toBeUndefined();
+});
+
+test.each([
+  ['nps=6&class=300', 'decimal', '12 studs 3/4 × 4-3/4 · wrench 1-1/4'],
+  ['nps=6&class=300', 'mm', '12 studs 3/4 × 4-3/4 in (121 mm) · wrench 1-1/4 in (32 mm)'],
+  ['nps=6&class=300&type=LJ', 'decimal', '12 studs 3/4 · wrench 1-1/4'],
+  ['nps=6&class=125', 'decimal', '8 bolts 3/4 × 3-1/2 (Unconfirmed) · wrench 1-1/4'],
+])('the bolting of %s in %s is one line', (query, notation, line) =>
+  expect(wordsIn(itemAt(`/flanges?${query}`).detail({}).keyFigures, notation)).toBe(line),
+);
+
+test.each([
+  ['WN', 'overall_length'],
+  ['SW', 'face_to_socket_bottom'],
+  ['BL', 'thickness'],
+  ['SO', 'od'],
+])('a %s flange leads with its %s', (type, id) =>
+  expect(itemAt(`/flanges?nps=2&class=300&type=${type}`).detail({}).main.id).toBe(id),
+);
+
+test('a weight is the catalog’s where there is one, and otherwise near that of a plain plate', () => {
+  expect(figuresAt('/flanges?nps=6&class=150').catalogue_lb).toBe('24 lb');
+  // An 11 in disc 0.94 thick, less eight 7/8 holes, at 0.2836 lb/in³.
+  const plate = (Math.PI / 4) * (11 ** 2 - 8 * 0.875 ** 2) * 0.94 * 0.2836;
+  const { reading } = valuesAt('/flanges?nps=6&class=150&type=BL&ends=FF').calculated_lb;
+  expect(Math.abs(reading.amount / plate - 1)).toBeLessThan(0.05);
+});

@@ -1,65 +1,87 @@
 import { classAxis, seriesAxis, sizeAxis, wordAxis } from '@/lib/catalog/axes';
 import { defineCatalog } from '@/lib/catalog/define';
-import { columnValues, plainDetail } from '@/lib/catalog/plain-detail';
+import { nameIn } from '@/lib/catalog/title';
 import type { Choice, Detail } from '@/lib/catalog/types';
-import { FLAT_GASKETS, type GasketRow } from '@/lib/data/gaskets';
-import { unverifiedEdition } from '@/lib/data/standards';
-import { cited, value } from '@/lib/figures/value';
-import { count, NOT_TABULATED } from '@/lib/units/reading';
-import { gasketDrawing } from './drawing';
+import { GROOVES } from '@/lib/data/flanges';
+import { FLAT_GASKETS, SPIRAL_GASKETS } from '@/lib/data/gaskets';
+import { offeredAt } from '@/lib/data/offered';
+import { required } from '@/lib/data/table';
+import { facingsOf, findFlange, type Facing } from '@/lib/parts/flange';
+import { GASKET_NAMES, type GasketType } from '@/lib/parts/gasket';
+import { isIronClass } from '@/lib/parts/iron';
+import { npsValue } from '@/lib/units/size';
+import { flatDetail, flatSeries, seriesAgree } from './flat';
+import { ringDetail, spiralDetail } from './metal';
 
-/** Here a Series B flange takes Series A's dimensions, and so its gasket. */
-const seriesAgree = ({ nps, class: pressureClass }: Partial<Choice>) =>
-  Number(nps) >= 38 && (pressureClass === '400' || pressureClass === '600');
+const FACINGS: Record<string, Facing> = { ringJoint: 'RTJ', fullFace: 'FF' };
 
-const seriesOf = (row: GasketRow) => /^B16\.47(.)/.exec(row.flange_standard)?.[1];
+const offer = (
+  { nps, class: pressureClass }: { nps: string; class: string },
+  type: GasketType,
+  series?: string,
+) => ({
+  choice: { nps, class: pressureClass, type, ...(series && { series }) },
+});
 
-function gasketDetail(row: GasketRow): Detail {
-  const basis = cited('B16.21', row, row.status, 'from the flange’s drilling');
-  const values = columnValues(row, basis, {
-    od: { label: 'Outside diameter', caption: 'OD' },
-    id: { label: 'Inside diameter', caption: 'ID' },
-    bolt_circle: { label: 'Bolt circle', note: 'Through the hole centers' },
-    hole_dia: { label: 'Hole diameter', caption: `${row.hole_count} holes`, decimals: 3 },
-  });
-  if (row.hole_count) values.push(value('hole_count', 'Bolt holes', count(row.hole_count), basis));
-  values.push(value('thickness', 'Thickness', NOT_TABULATED, basis, { note: 'Set by the order' }));
-  return plainDetail(values, gasketDrawing(row), [
-    `Non-metallic and flat, for ASME ${row.flange_standard.replace(/([AB])$/, ' Series $1')} flanges.`,
-    seriesAgree({ nps: row.nps, class: row.class }) && 'At this size and class it fits Series B flanges too.',
-    unverifiedEdition('B16.21'),
-  ]);
+/** The table of a gasket's own type, so that a flat gasket loads no other. */
+function ownDetail({ nps, class: pressureClass, type, series }: Choice): Detail {
+  const size = { nps, class: pressureClass };
+  if (type === 'spiral') return spiralDetail(required(SPIRAL_GASKETS.find({ ...size, series })));
+  if (type === 'ringJoint') return ringDetail(required(GROOVES.find(size)));
+  return flatDetail(
+    required(FLAT_GASKETS.filter({ ...size, style: type }).find((row) => flatSeries(row) === series)),
+  );
+}
+
+function whyAbsent(choice: Choice) {
+  const { nps = '', class: pressureClass, type = 'ring', series = 'A' } = choice;
+  if (type === 'ring' && series === 'B' && seriesAgree(choice))
+    return 'Series B is not offered here: its flange takes the Series A gasket';
+  const flange = findFlange(choice);
+  const isMade =
+    type === 'spiral'
+      ? !isIronClass(pressureClass) &&
+        pressureClass !== '75' &&
+        (nps === '22' || nps === '3-1/2' || (series === 'A' && pressureClass === '300'))
+      : type === 'ringJoint' && series === 'B' && flange && facingsOf(flange, 'WN').includes('RTJ');
+  return flange && isMade && !offeredAt('gaskets', nps, { class: pressureClass, type, series })
+    ? `That ${nameIn(GASKET_NAMES, type)} is not in this app's data`
+    : undefined;
 }
 
 export const gaskets = defineCatalog({
   id: 'gaskets',
   title: 'Gaskets',
-  standards: 'B16.21',
+  standards: 'B16.20, B16.21',
   axes: [
     sizeAxis(),
     classAxis(),
     wordAxis(
       'type',
       'Type',
-      { ring: 'Flat ring', fullFace: 'Full face' },
+      { ring: 'Flat ring', fullFace: 'Full face', spiral: 'Spiral wound', ringJoint: 'Ring joint' },
       { defaults: ['ring'], within: ['nps', 'class'], width: 130 },
     ),
     seriesAxis(),
   ],
   start: { nps: '6', class: '150' },
   picture: { nps: '4', class: '150', type: 'fullFace' },
-  name: ({ type, series }) =>
-    `${type === 'ring' ? 'flat ring' : 'full face'} gasket${series ? `, Series ${series}` : ''}`,
-  whyAbsent: (choice) =>
-    choice.series === 'B' && seriesAgree(choice)
-      ? 'Series B is not offered here: its flange takes the Series A gasket'
-      : undefined,
-  offers: () =>
-    FLAT_GASKETS.rows().map((row) => {
-      const series = seriesOf(row);
-      return { choice: { nps: row.nps, class: row.class, type: row.style, ...(series && { series }) } };
-    }),
-  partFrom: ({ nps, class: pressureClass, type, series }) =>
-    FLAT_GASKETS.filter({ nps, class: pressureClass, style: type }).find((row) => seriesOf(row) === series),
-  detail: gasketDetail,
+  name: ({ type, series }) => nameIn(GASKET_NAMES, type) + (series ? `, Series ${series}` : ''),
+  whyAbsent,
+  offers: () => [
+    ...FLAT_GASKETS.rows().map((row) => offer(row, row.style, flatSeries(row))),
+    ...SPIRAL_GASKETS.rows().map((row) => offer(row, 'spiral', row.series)),
+    ...GROOVES.rows().map((row) => offer(row, 'ringJoint', npsValue(row.nps) > 24 ? 'A' : undefined)),
+  ],
+  partFrom: (choice) => choice,
+  detail: (choice): Detail => ({
+    ...ownDetail(choice),
+    place: {
+      kind: 'Gasket',
+      nps: choice.nps,
+      class: choice.class,
+      series: choice.series,
+      facing: FACINGS[choice.type ?? ''],
+    },
+  }),
 });

@@ -1,7 +1,9 @@
-import { FLAT_GASKETS } from '@/lib/data/gaskets';
+import { GROOVES } from '@/lib/data/flanges';
+import { FLAT_GASKETS, RINGS, SPIRAL_GASKETS } from '@/lib/data/gaskets';
 import { pipeSize } from '@/lib/data/pipe';
+import { isUnconfirmed } from '@/lib/figures/wording';
 import { findFlange } from '@/lib/parts/flange';
-import { figuresAt, itemAt } from '@/test/items';
+import { figuresAt, itemAt, valuesAt } from '@/test/items';
 import { breaking, falling, figureColumns, near } from '@/test/rows';
 import { gaskets } from './catalog';
 
@@ -31,7 +33,51 @@ test('figures grow with size, except in Series A at NPS 38', () => {
 test('the series decides the gasket above NPS 24', () => {
   expect(figuresAt('/gaskets?nps=30&class=150&series=A').od).toBe('34.75 in');
   expect(figuresAt('/gaskets?nps=30&class=150&series=B').od).toBe('32.56 in');
-  expect(itemAt('/gaskets?nps=40&class=600&series=B')).toBeUndefined();
+  expect(itemAt('/gaskets?nps=40&class=600&series=B&type=ring')).toBeUndefined();
   expect(gaskets.whyAbsent({ nps: '40', class: '600', series: 'B' })).toMatch('Series A gasket');
   expect(itemAt('/gaskets?nps=6&class=300&type=fullFace')).toBeUndefined();
+});
+
+test('a spiral-wound gasket sits inside the studs, with its winding on the raised face', () => {
+  const fits = (row) => {
+    const { bolt_circle, bolt_dia, rf_dia } = findFlange(row);
+    return (
+      near(row.outer_ring_od, bolt_circle - bolt_dia, 0.016) &&
+      row.inner_ring_id < row.winding_id &&
+      row.winding_id < row.winding_od &&
+      row.winding_od <= rf_dia + 0.011
+    );
+  };
+  expect(breaking(SPIRAL_GASKETS.rows(), fits)).toEqual([]);
+});
+
+test('a ring has its groove’s pitch and is narrower, and its face clears the bolt holes', () => {
+  const fits = (groove) => {
+    const ring = RINGS.find({ ring_number: groove.ring_number });
+    const { bolt_circle, hole_dia } = findFlange(groove);
+    return (
+      near(ring.pitch_dia, groove.pitch_dia, 0.002) &&
+      ring.width < groove.groove_width &&
+      groove.rtj_face_dia <= bolt_circle - hole_dia + 0.011
+    );
+  };
+  expect(breaking(GROOVES.rows(), fits)).toEqual([]);
+});
+
+test.each([
+  ['nps=6&class=300&type=spiral', { outer_ring_od: '9.88 in', winding_od: '8.25 in' }],
+  ['nps=6&class=300&type=ringJoint', { ring_number: 'R45', width: '0.438 in', oval_height: '0.69 in' }],
+  ['nps=30&class=900&type=ringJoint', { ring_number: 'R102', octagonal_height: '1.50 in' }],
+])('%s', (query, figures) => expect(figuresAt(`/gaskets?${query}`)).toMatchObject(figures));
+
+test('only the disputed inner ring is marked, and what the data lacks is not called unmade', () => {
+  const { outer_ring_od, inner_ring_id } = valuesAt('/gaskets?nps=3&class=600&type=spiral');
+  expect([isUnconfirmed(outer_ring_od), isUnconfirmed(inner_ring_id)]).toEqual([false, true]);
+  expect(gaskets.whyAbsent({ nps: '30', class: '300', type: 'spiral', series: 'A' })).toMatch(
+    "not in this app's data",
+  );
+  expect(gaskets.whyAbsent({ nps: '30', class: '150', type: 'ringJoint', series: 'A' })).toBeUndefined();
+  const needsInnerRing = (nps) =>
+    itemAt(`/gaskets?nps=${nps}&class=1500&type=spiral`).detail({}).notes[0].includes('at this size');
+  expect([needsInnerRing(10), needsInnerRing(12)]).toEqual([false, true]);
 });

@@ -37,7 +37,7 @@ export const olets = defineCatalog({
   standards: 'MSS SP-97',
   axes: [
     sizeAxis({ label: 'Run', phrase: (size) => `run ${size}` }),
-    secondSizeAxis({ label: 'Branch', phrase: (size) => `branch ${size}`, within: ['nps'], width: 84 }),
+    secondSizeAxis({ label: 'Branch', phrase: (size) => `branch ${size}`, within: ['nps'] }),
     wordAxis(
       'type',
       'Type',

@@ -19,6 +19,15 @@ function socketValues(row: OutletRow): Value[] {
   const basis = cited('SP-97', row);
   return [
     ...columnValues(row, basis, {
+      maker_height: {
+        label: 'Crotch to face',
+        caption: 'Crotch to face: typical, maker’s figure',
+        basis: {
+          cite: 'Typical, maker’s figure',
+          status: row.detail_status ?? row.status,
+          sources: row.sources,
+        },
+      },
       socket_bottom_max: {
         label: 'Crotch to socket bottom',
         caption: 'Crotch to socket bottom, max.',
@@ -28,15 +37,6 @@ function socketValues(row: OutletRow): Value[] {
         label: 'Socket depth',
         note: 'Minimum, from the face',
         basis: repeated(row, 'equal to the B16.11 socket depth'),
-      },
-      maker_height: {
-        label: 'Crotch to face',
-        caption: 'Crotch to face: typical, maker’s figure',
-        basis: {
-          cite: 'Typical, maker’s figure',
-          status: row.detail_status ?? row.status,
-          sources: row.sources,
-        },
       },
     }),
     value('height', 'Standard overall height', NOT_TABULATED, basis),

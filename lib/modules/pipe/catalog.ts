@@ -14,17 +14,18 @@ function sameWallNotes({ nps, schedule, wall }: PipeWall): string[] {
 }
 
 function pipeDetail(row: PipeWall): Detail {
-  const { wall, od, id, steel, water, filled } = pipeValues(row);
+  const { wall, od, id, circumference, steel, water, filled } = pipeValues(row);
   return {
     main: wall,
     drawing: pipeDrawing(sectionOf(row)),
     notes: sameWallNotes(row),
     actions: [
-      { label: 'Length calculator', sheet: 'pipe-length' },
+      { label: 'Length calculator', href: href('pipe-length', { nps: row.nps, schedule: row.schedule }) },
       { label: 'Compare', href: href('compare', { nps: row.nps, schedule: row.schedule }) },
     ],
+    place: { kind: 'Pipe', nps: row.nps },
     sections: [
-      { title: 'Dimensions', values: [od, id] },
+      { title: 'Dimensions', values: [od, id, circumference] },
       { title: 'Weight', values: [steel, water, filled] },
     ],
   };

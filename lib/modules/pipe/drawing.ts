@@ -1,6 +1,6 @@
 import { across, circle, crossLines, leader, polar, shape, thinnest } from '@/lib/drawing/shapes';
 import type { Drawing } from '@/lib/drawing/types';
-import type { PipeSection } from './weights';
+import type { PipeSection } from '@/lib/parts/pipe';
 
 export function pipeDrawing({ od, wall }: PipeSection): Drawing {
   const drawnWall = Math.max(wall, thinnest(od) * 1.5);

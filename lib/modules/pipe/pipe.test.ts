@@ -31,7 +31,7 @@ test.each([
   ['nps=1/8&schedule=10S', { wall: '0.049 in' }],
   ['nps=12', { wall: '0.375 in', id: '12.000 in' }],
   ['nps=12&schedule=40', { wall: '0.406 in' }],
-  ['nps=2&schedule=40', { od: '2.375 in', id: '2.067 in', weight: '3.66 lb/ft' }],
+  ['nps=2&schedule=40', { od: '2.375 in', id: '2.067 in', weight: '3.66 lb/ft', circumference: '7.461 in' }],
 ])('%s', (query, figures) => expect(figuresAt(`/pipe?${query}`)).toMatchObject(figures));
 
 test('a stainless schedule cites B36.19M and says that its weight is for carbon steel', () => {

@@ -1,8 +1,8 @@
 import { pipeSize, type PipeWallRow } from '@/lib/data/pipe';
 import { calculated, cited, value } from '@/lib/figures/value';
+import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from '@/lib/parts/pipe';
 import { exactInches, quantity } from '@/lib/units/reading';
 import type { Words } from '@/lib/units/words';
-import { insideDiameter, STEEL_RULE, steelWeight, WATER_RULE, waterWeight } from './weights';
 
 export type PipeWall = PipeWallRow;
 
@@ -31,6 +31,13 @@ export function pipeValues(row: PipeWall) {
       {
         caption: 'ID',
       },
+    ),
+    circumference: value(
+      'circumference',
+      'Circumference',
+      exactInches(Math.PI * section.od, 3),
+      calculated('π × OD', basis),
+      { note: 'Around the bare pipe' },
     ),
     steel: perFoot('weight', 'Empty weight', steel, STEEL_RULE, steelNote(row)),
     water: perFoot('water_weight', 'Water', water, WATER_RULE),

@@ -1,9 +1,9 @@
 import type { Grid } from '@/lib/catalog/types';
 import { VALVES } from '@/lib/data/valves';
-import type { Basis, Value } from '@/lib/figures/types';
-import { cited, fromMemory, value } from '@/lib/figures/value';
-import { isAngle, isSourced, isWafer, valveParams, type Valve } from '@/lib/parts/valve';
-import { ifKnown, NOT_IN_APP, plusOrMinus } from '@/lib/units/reading';
+import type { Value } from '@/lib/figures/types';
+import { fromMemory, value } from '@/lib/figures/value';
+import { isAngle, isSourced, isWafer, valveLength, valveParams, type Valve } from '@/lib/parts/valve';
+import { NOT_IN_APP, plusOrMinus } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
 import { PATTERN_LABELS } from './patterns';
 
@@ -18,34 +18,21 @@ const STRAIGHT_DATUMS = {
   RF: 'Raised faces included',
   FF: 'Between the flat faces',
   BW: 'Bevel to bevel, no root gaps',
-  RTJ: 'Land to land, not groove bottoms',
+  RTJ: 'Over the RTJ faces, not the groove bottoms',
 };
 const ANGLE_DATUMS = {
   RF: 'Each leg, raised face included',
   FF: 'Each leg, to the flat face',
   BW: 'Each leg, no root gap',
-  RTJ: 'Each leg, to the top of the land',
+  RTJ: 'Each leg, to the RTJ face',
 };
-
-function derivation(valve: Valve): string {
-  if (isAngle(valve))
-    return `half the straight globe’s ${valve.ends === 'RTJ' ? 'RF length and ring-joint allowance' : 'length'}`;
-  if (valve.ends === 'RTJ') return 'RF length + the ring-joint allowance';
-  const twins =
-    valve.pattern === 'conduit' ? 'conduit and wedge' : valve.ends === 'BW' ? 'BW and RF' : 'check and globe';
-  return `the standard prints one column for ${twins}`;
-}
-
-function lengthBasis(valve: Valve): Basis {
-  const basis = cited('B16.10', valve, valve.status, derivation(valve));
-  return isWafer(valve) ? { ...basis, cite: 'Maker’s figure to API 594, not B16.10' } : basis;
-}
 
 export function lengthValue(valve: Valve): Value {
   const datum = isWafer(valve)
     ? 'Its own faces'
     : (isAngle(valve) ? ANGLE_DATUMS : STRAIGHT_DATUMS)[valve.ends];
-  return value('length', DIMENSION_LABELS[valve.dimension], ifKnown(valve.length), lengthBasis(valve), {
+  const { reading, basis } = valveLength(valve);
+  return value('length', DIMENSION_LABELS[valve.dimension], reading, basis, {
     note: datum,
   });
 }
@@ -56,7 +43,7 @@ export const toleranceOf = (valve: Valve) =>
 
 export const toleranceValue = (valve: Valve) =>
   isWafer(valve)
-    ? value('tolerance', 'Tolerance', NOT_IN_APP, lengthBasis(valve))
+    ? value('tolerance', 'Tolerance', NOT_IN_APP, valveLength(valve).basis)
     : value('tolerance', 'Tolerance', plusOrMinus(toleranceOf(valve)), fromMemory('B16.10'), {
         note: 'On the length',
       });

@@ -1,7 +1,7 @@
 import type { Value } from '@/lib/figures/types';
 import { calculated, cited, value } from '@/lib/figures/value';
 import { sectionOf, steelNote, type PipeWall } from '@/lib/modules/pipe/values';
-import { insideDiameter, STEEL_RULE, steelWeight, waterWeight } from '@/lib/modules/pipe/weights';
+import { insideDiameter, STEEL_RULE, steelWeight, waterWeight } from '@/lib/parts/pipe';
 import { feetInchesText, fixed, MM_PER_INCH, roundHalfAway } from '@/lib/units/numbers';
 import { parseLength, type LengthUnit } from '@/lib/units/parse-length';
 import { quantity } from '@/lib/units/reading';

@@ -1,0 +1,4 @@
+import fs from 'node:fs';
+import { INDEX_FILE, offeredIndex } from './offered-index';
+
+fs.writeFileSync(INDEX_FILE, offeredIndex());

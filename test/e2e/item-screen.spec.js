@@ -1,0 +1,153 @@
+const { test, expect, byId, figure, title, group, chosen, drag, store } = require('./app');
+
+const SCREENS = [
+  [320, 568],
+  [360, 640],
+  [430, 932],
+  [568, 320],
+  [640, 360],
+  [932, 430],
+];
+const AFTER_DOUBLE_TAP_MS = 400;
+
+const grid = (page) => page.getByRole('dialog');
+const topOf = async (locator) => (await locator.boundingBox()).y;
+const overlap = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+async function tap(page, locator) {
+  await locator.waitFor();
+  await page.waitForTimeout(AFTER_DOUBLE_TAP_MS);
+  await locator.tap();
+}
+const pick = (page, name) => tap(page, grid(page).getByRole('radio', { name, exact: true }));
+
+for (const [width, height] of SCREENS)
+  test.describe(`${width} × ${height}`, () => {
+    test.use({ viewport: { width, height } });
+
+    test('a flange: the answer with no scroll, any size in two taps, and its gasket in one', async ({
+      page,
+    }) => {
+      await page.goto('/flanges?nps=6&class=300');
+      await expect(byId(page, 'key-figures')).toHaveText('12 studs 3/4 × 4-3/4 · wrench 1-1/4');
+      for (const part of [
+        byId(page, 'drawing'),
+        figure(page, 'overall_length'),
+        byId(page, 'key-figures'),
+        chosen(page, 'Size'),
+        byId(page, 'more-below'),
+      ])
+        await expect(part).toBeInViewport({ ratio: 0.99 });
+      await expect(figure(page, 'bore_XS')).toHaveText('5.761 in');
+
+      await tap(page, chosen(page, 'Size'));
+      for (const name of ['1/2', '48'])
+        await expect(grid(page).getByRole('radio', { name, exact: true })).toBeInViewport({ ratio: 0.99 });
+      await pick(page, '24');
+      await expect(title(page)).toContainText('24" Class 300');
+
+      // A swipe that starts on the figure moves the page and no wheel.
+      await drag(page, figure(page, 'overall_length'), 0, -60);
+      await expect(title(page)).toHaveText(/24" Class 300\sWeld neck/);
+
+      await figure(page, 'stud_rf').scrollIntoViewIfNeeded();
+      const place = await topOf(figure(page, 'stud_rf'));
+      await tap(page, title(page));
+      await pick(page, '8');
+      await expect(figure(page, 'stud_rf')).toHaveText('5-1/2 in');
+      expect(Math.abs((await topOf(figure(page, 'stud_rf'))) - place)).toBeLessThan(24);
+
+      await tap(page, byId(page, 'goes-with').getByRole('link', { name: 'Gasket' }));
+      await expect(title(page)).toHaveText(/8" Class 300\sSpiral-wound gasket/);
+    });
+
+    test('a valve: a toast covers neither wheels nor figure, and its sections are one tap away', async ({
+      page,
+    }) => {
+      await page.goto('/valves?nps=6&class=600&type=gate');
+      await tap(page, page.getByText('Pattern', { exact: true }).first());
+      await pick(page, 'Short');
+      await expect(byId(page, 'toast')).toHaveText('Short pattern has butt-weld ends only — showing BW');
+      const toast = await byId(page, 'toast').boundingBox();
+      for (const part of [figure(page, 'length'), group(page, 'Size'), group(page, 'Pattern')])
+        expect(overlap(toast, await part.boundingBox())).toBe(false);
+      await tap(page, byId(page, 'toast'));
+      await expect(byId(page, 'toast')).toHaveCount(0);
+
+      await tap(page, group(page, 'Pattern').getByRole('radio', { name: 'Conduit' }));
+      await expect(figure(page, 'length')).toHaveText('22.00 in');
+      await expect(chosen(page, 'Ends')).toHaveText('RF');
+      await expect(page.getByRole('link', { name: 'Bolt-up' })).toBeInViewport();
+      await tap(page, page.getByRole('button', { name: 'What to take' }));
+      await expect(figure(page, 'stud_count')).toBeInViewport({ ratio: 1 });
+      await tap(page, page.getByRole('button', { name: 'Fit-up' }));
+      await expect(page.getByRole('heading', { name: 'Fit-up' })).toBeInViewport({ ratio: 1 });
+    });
+  });
+
+test.describe('a small phone, in millimeters', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the wheels stay put whatever the title and the note', async ({ page }) => {
+    await store(page, 'settings', { unit: 'mm', sizeLabel: 'DN', fractionDefault: false });
+    for (const [link, label] of [
+      ['/flanges?nps=2&class=300', 'Type'],
+      ['/valves?nps=1-1%2F4&class=1500&type=check&ends=RTJ', 'Pattern'],
+      ['/fittings?nps=2', 'Type'],
+      ['/olets?nps=8&nps2=1', 'Type'],
+      ['/gaskets?nps=6&class=150', 'Type'],
+    ]) {
+      await page.goto(link);
+      const wheel = group(page, label);
+      const first = await wheel.boundingBox();
+      for (let row = 1; row < (await wheel.getByRole('radio').count()); row++) {
+        await chosen(page, label).press('ArrowDown');
+        expect(await wheel.boundingBox(), await title(page).innerText()).toEqual(first);
+      }
+    }
+  });
+
+  test('socket-weld fittings and Series B are in sight', async ({ page }) => {
+    for (const [link, name] of [
+      ['/fittings', 'Socket weld'],
+      ['/flanges?nps=30&class=300', 'Series B'],
+    ]) {
+      await page.goto(link);
+      await expect(page.getByText(name, { exact: true })).toBeInViewport({ ratio: 1 });
+    }
+  });
+});
+
+test('the table is never seen stale beside the drawing', async ({ page }) => {
+  await page.goto('/flanges?nps=6&class=300');
+  await expect(figure(page, 'od')).toHaveText('12.50 in');
+  const frames = await page.evaluate(async () => {
+    const od = () => document.querySelector('[data-testid=value-od]');
+    const seen = new Set();
+    [...document.querySelectorAll('[role=radio]')].find((row) => row.textContent === '8').click();
+    while (od().textContent !== '15.00 in') {
+      await new Promise(requestAnimationFrame);
+      if (od().checkVisibility({ opacityProperty: true })) seen.add(od().textContent);
+    }
+    return [...seen];
+  });
+  expect(frames).not.toContain('12.50 in');
+});
+
+test('a double tap on the chosen row opens the grid, and on a cell chooses only that', async ({ page }) => {
+  await page.goto('/flanges?nps=6&class=300');
+  async function doubleTap(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    for (const pause of [AFTER_DOUBLE_TAP_MS, 120]) {
+      await page.waitForTimeout(pause);
+      await page.touchscreen.tap(x + width / 2, y + height / 2);
+    }
+  }
+  await doubleTap(chosen(page, 'Size'));
+  await expect(grid(page)).toBeVisible();
+  await expect(page.locator('h1')).toContainText('6" Class 300');
+  await doubleTap(grid(page).getByRole('radio', { name: '36' }));
+  await page.waitForTimeout(AFTER_DOUBLE_TAP_MS);
+  await expect(grid(page)).toHaveCount(0);
+  await expect(title(page)).toHaveText(/36" Class 300\sWeld neck flange, Series A, RF/);
+});
