@@ -1,71 +1,52 @@
-import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useDeferredValue } from 'react';
 import { Confidence } from '@/components/figures/confidence';
-import { Beside } from '@/components/ui/beside';
+import { ValueRows } from '@/components/figures/value-row';
+import { RatingAnswers } from '@/components/tools/rating-answers';
+import { RatingControls } from '@/components/tools/rating-controls';
+import { RatingPlot } from '@/components/tools/rating-plot';
 import { Column } from '@/components/ui/column';
-import { Group, useRowStyles } from '@/components/ui/group';
+import { Group } from '@/components/ui/group';
 import { Message } from '@/components/ui/message';
 import { Notes } from '@/components/ui/notes';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { Wheel } from '@/components/ui/wheel';
-import { useUnit } from '@/hooks/use-display';
-import { useLinkedState } from '@/hooks/use-linked-state';
-import { STANDARDS } from '@/lib/data/standards';
-import { citation } from '@/lib/figures/wording';
-import {
-  noRatingsReason,
-  RATED_MATERIALS,
-  ratedClasses,
-  ratingNotes,
-  ratingValues,
-} from '@/lib/tools/ratings/ratings';
-import { formatReading } from '@/lib/units/reading';
-import { wordsIn } from '@/lib/units/words';
+import { useRatings } from '@/hooks/use-ratings';
+import { answerValues } from '@/lib/tools/ratings/answers';
+import { materialTitle } from '@/lib/tools/ratings/materials';
+import { ratingNotes, tableValues, testValue } from '@/lib/tools/ratings/rating-table';
+import { serviceOf, type Service } from '@/lib/tools/ratings/service';
 
-const paramsOf = (pressureClass: string) => ({ class: pressureClass });
+/** What follows the answer. Each part names its own class, so it may catch up a frame later. */
+function Details({ service }: { service: Service }) {
+  const { material, class: pressureClass, unit } = service;
+  const rated = { material, class: pressureClass, unit };
+  const test = testValue(rated);
+  const rows = tableValues(rated);
+  return (
+    <>
+      <RatingPlot service={service} />
+      <Group title="Hydrostatic test">
+        <ValueRows values={[test]} />
+      </Group>
+      <Group title={`${material.material}, Class ${pressureClass}: greatest working pressure`}>
+        <ValueRows values={rows} />
+      </Group>
+      <Confidence values={[...rows, test, ...answerValues(service)]} />
+      <Notes notes={ratingNotes(rated)} />
+    </>
+  );
+}
 
 export function RatingsScreen() {
-  const styles = useRowStyles();
-  const unit = useUnit();
-  const linkedClass = String(useLocalSearchParams().class ?? '150');
-  const [pressureClass, setClass] = useLinkedState(linkedClass, paramsOf);
-  const values = ratingValues(pressureClass, unit);
-  const classes = [...new Set([...ratedClasses(), linkedClass])].map((id) => ({ id, label: id }));
+  const { form, linked, change, switchUnit } = useRatings();
+  const { service, refusal } = serviceOf(form);
+  const settled = useDeferredValue(service);
   return (
-    <Screen title="Pressure–temperature" subtitle={STANDARDS.ratings.cite}>
+    <Screen title="Ratings" subtitle={service && materialTitle(service.material)}>
       <Column>
-        <Beside wheel={<Wheel label="Class" options={classes} value={pressureClass} onChange={setClass} />}>
-          <Notes notes={[RATED_MATERIALS]} />
-        </Beside>
-        {values.length === 0 ? (
-          <Message title="No rating for this class" text={noRatingsReason(pressureClass)} />
-        ) : (
-          <>
-            <Group title={`Class ${pressureClass}: greatest working pressure`}>
-              {values.map(({ id, label, note, reading, basis }) => (
-                <View key={id} style={styles.row}>
-                  <View style={styles.words}>
-                    <Text>{label}</Text>
-                    <Text variant="small" tone="muted">
-                      {citation(basis)}
-                    </Text>
-                    {note && (
-                      <Text variant="label" tone="accent">
-                        {wordsIn(note, 'decimal')}
-                      </Text>
-                    )}
-                  </View>
-                  <Text testID={`value-${id}`} variant="figure">
-                    {formatReading(reading, 'decimal')}
-                  </Text>
-                </View>
-              ))}
-            </Group>
-            <Confidence values={values} />
-            <Notes notes={ratingNotes(unit)} />
-          </>
-        )}
+        <RatingControls form={form} linked={linked} onChange={change} onUnit={switchUnit} />
+        {refusal && <Message {...refusal} />}
+        {service && <RatingAnswers service={service} form={form} onChange={change} />}
+        {service && settled && <Details service={settled} />}
       </Column>
     </Screen>
   );

@@ -11,7 +11,9 @@ type Routes = {
   'bolt-up': FlangeParams & { insert?: string };
   'bolt-chart': { class: string; ends?: Facing };
   sequence: { bolts: string };
-  ratings: { class: string };
+  ratings: Partial<Record<'class' | 'group' | 'material' | 'temp' | 'pressure', string>> & {
+    unit?: 'in' | 'mm';
+  };
   identify: { part?: 'valve' | 'flange' | 'pipe' };
   compare: PipeParams;
   'pipe-length': PipeParams;

@@ -5,7 +5,7 @@ export const STANDARDS = {
   'B16.5': { cite: 'ASME B16.5-2020', edition: '2020', covers: 'Flanges to NPS 24' },
   'B16.47': { cite: 'ASME B16.47-2020', edition: '2020', covers: 'Flanges, NPS 26 to 48' },
   'B16.1': { cite: 'ASME B16.1', covers: 'Gray iron flanges' },
-  ratings: { cite: 'ASME B16.5, material group 1.1', covers: 'Pressure–temperature ratings' },
+  ratings: { cite: 'ASME B16.5', covers: 'Pressure–temperature ratings' },
   'B18.2.2': { cite: 'ASME B18.2.2', covers: 'Bolt-up: heavy hex nuts' },
   'PCC-1': { cite: 'ASME PCC-1-2019', edition: '2019', covers: 'Bolt-up: torque method, order to 24 bolts' },
   'B16.10': { cite: 'ASME B16.10', covers: 'Valves' },
