@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { formFromLink, inUnit, linkParams, type Form } from '@/lib/tools/ratings/form';
 import type { Unit } from '@/lib/units/reading';
 import { useUnit } from './use-display';
@@ -13,21 +13,13 @@ export function useRatings() {
   const linked = formFromLink(useLocalSearchParams(), useUnit());
   const [text, setText] = useLinkedState(JSON.stringify(linked), paramsOf);
   const [beforeSwitch, setBeforeSwitch] = useState<Form>();
+  const form = formOf(text);
 
-  // The handlers read the form from here, so that a keystroke does not render the wheels that they are given to.
-  const latest = useRef(text);
-  useLayoutEffect(() => {
-    latest.current = text;
-  });
-  function change(changes: Partial<Form>) {
-    latest.current = JSON.stringify({ ...formOf(latest.current), ...changes });
-    setText(latest.current);
-  }
+  const change = (changes: Partial<Form>) => setText(JSON.stringify({ ...form, ...changes }));
   function switchUnit(unit: Unit) {
-    const now = formOf(latest.current);
-    if (unit === now.unit) return;
-    setBeforeSwitch(now);
-    change(inUnit(now, unit, beforeSwitch));
+    if (unit === form.unit) return;
+    setBeforeSwitch(form);
+    change(inUnit(form, unit, beforeSwitch));
   }
-  return { form: formOf(text), linked, change, switchUnit };
+  return { form, linked, change, switchUnit };
 }

@@ -11,7 +11,7 @@ import { Notes } from '@/components/ui/notes';
 import { Screen } from '@/components/ui/screen';
 import { useRatings } from '@/hooks/use-ratings';
 import { answerValues } from '@/lib/tools/ratings/answers';
-import { materialTitle } from '@/lib/tools/ratings/materials';
+import { materialKind } from '@/lib/tools/ratings/materials';
 import { ratingNotes, tableValues, testValue } from '@/lib/tools/ratings/rating-table';
 import { serviceOf, type Service } from '@/lib/tools/ratings/service';
 
@@ -41,7 +41,7 @@ export function RatingsScreen() {
   const { service, refusal } = serviceOf(form);
   const settled = useDeferredValue(service);
   return (
-    <Screen title="Ratings" subtitle={service && materialTitle(service.material)}>
+    <Screen title="Ratings" subtitle={service && materialKind(service.material)}>
       <Column>
         <RatingControls form={form} linked={linked} onChange={change} onUnit={switchUnit} />
         {refusal && <Message {...refusal} />}

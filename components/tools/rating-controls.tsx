@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Segments } from '@/components/ui/segments';
 import { TextScaleLimit, themedStyles } from '@/components/ui/theme';
-import { Wheel, WHEEL_TEXT_LIMIT } from '@/components/ui/wheel';
+import { Wheel } from '@/components/ui/wheel';
+import { CONTROL_TEXT_LIMIT } from '@/hooks/use-room';
 import { rowsWith, type Form } from '@/lib/tools/ratings/form';
 import { materialNames } from '@/lib/tools/ratings/materials';
 import { ratedClasses } from '@/lib/tools/ratings/rating';
@@ -16,7 +17,7 @@ function MaterialWheel({ value, linked, onChange }: WheelProps) {
       label="Material"
       options={rowsWith(materialNames(), linked)}
       value={value}
-      width={130}
+      width={142}
       isWords
       onChange={(material) => onChange({ material })}
     />
@@ -43,7 +44,7 @@ export function RatingControls({ form, linked, onChange, onUnit }: Props) {
       <MaterialWheel value={form.material} linked={linked.material} onChange={onChange} />
       <ClassWheel value={form.class} linked={linked.class} onChange={onChange} />
       <View style={styles.units}>
-        <TextScaleLimit most={WHEEL_TEXT_LIMIT}>
+        <TextScaleLimit most={CONTROL_TEXT_LIMIT}>
           <Segments label="Units" options={UNIT_OPTIONS} value={form.unit} onChange={onUnit} />
         </TextScaleLimit>
       </View>
@@ -54,7 +55,7 @@ export function RatingControls({ form, linked, onChange, onUnit }: Props) {
 const useStyles = themedStyles(({ textScale }) => ({
   controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 1 },
   units: {
-    flexBasis: 108 * Math.min(textScale, WHEEL_TEXT_LIMIT),
+    flexBasis: 108 * Math.min(textScale, CONTROL_TEXT_LIMIT),
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

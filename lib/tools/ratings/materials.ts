@@ -28,5 +28,4 @@ export const ownLimit = (material: Material, unit: Unit) =>
 export const mayGraphitize = (material: Material, degrees: number, unit: Unit) =>
   material.cautions.includes('graphite') && degrees > SCALES[unit].graphiteAbove;
 
-/** "A182 F316 forging, group 2.2". */
-export const materialTitle = ({ material, form, group }: Material) => `${material} ${form}, group ${group}`;
+export const materialKind = ({ form, group }: Material) => `Group ${group} ${form}`;
