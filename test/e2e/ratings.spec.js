@@ -25,6 +25,9 @@ test('a material, a class and a service give the answers with no scroll', async 
   await expect(page).toHaveURL(/pressure=600/);
   await page.reload();
   await expect(figure(page, 'rating')).toHaveText('515 psig');
+  await field(page, 'Pressure').clear();
+  await expect(page).not.toHaveURL(/pressure/);
+  await expect(figure(page, 'lowest_class')).toHaveText('—');
 });
 
 test('the unit switch converts what was typed, and leaves Settings alone', async ({ page }) => {
@@ -61,7 +64,7 @@ for (const colorScheme of ['light', 'dark'])
     await page.emulateMedia({ colorScheme });
     await page.addInitScript({ path: require.resolve('axe-core') });
     await page.goto('/ratings?material=F316&class=600&temp=975&pressure=high');
-    await expect(page.getByRole('status').first()).toContainText('750 psigUnconfirmed');
+    await expect(page.getByRole('status').first()).toContainText(/750 psig\s*Unconfirmed/);
     const { violations } = await page.evaluate(() => window.axe.run());
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
   });
