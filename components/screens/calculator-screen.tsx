@@ -32,6 +32,7 @@ const Pad = memo(function Pad({ rows, onKey }: { rows: string[][]; onKey(key: st
             return (
               <Tap
                 key={key}
+                repeats
                 aria-label={SPOKEN[key]}
                 onPress={() => onKey(key)}
                 look={[

@@ -1,4 +1,5 @@
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Announced } from './announced';
 import { Text } from './text';
 import { FONTS, GUTTER, RADIUS, themedStyles, TOUCH, useTheme } from './theme';
 
@@ -29,13 +30,13 @@ export function Field({ label, error, hint, ...props }: Props) {
         style={[styles.input, error !== undefined && styles.invalid]}
         {...props}
       />
-      <View aria-live="polite">
+      <Announced words={below}>
         {below && (
           <Text variant={error ? 'label' : 'small'} tone={error ? 'accent' : 'muted'}>
             {below}
           </Text>
         )}
-      </View>
+      </Announced>
     </View>
   );
 }

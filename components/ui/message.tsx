@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Announced } from './announced';
 import { Text } from './text';
 import { GUTTER, themedStyles } from './theme';
 
@@ -8,10 +9,10 @@ export function Message({ title, text, children }: { title: string; text?: strin
   const styles = useStyles();
   return (
     <View>
-      <View role="status" style={styles.message}>
+      <Announced isNews words={text ? `${title}. ${text}` : title} role="status" style={styles.message}>
         <Text variant="strong">{title}</Text>
         {text && <Text tone="muted">{text}</Text>}
-      </View>
+      </Announced>
       {children}
     </View>
   );

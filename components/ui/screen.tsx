@@ -1,16 +1,15 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigate } from '@/hooks/use-navigate';
 import { useBarHeight } from '@/hooks/use-room';
 import { BarButton } from './button';
 import { Heading, Text } from './text';
 import { GUTTER, themedStyles } from './theme';
 
 function BackButton() {
-  const router = useRouter();
-  const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
-  return <BarButton icon="arrow-back" label="Back" onPress={goBack} />;
+  const { back } = useNavigate();
+  return <BarButton icon="arrow-back" label="Back" onPress={back} />;
 }
 
 /** A title that is not text is a control, which fills the bar. */

@@ -1,6 +1,9 @@
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigate } from '@/hooks/use-navigate';
+import { isSecondTap } from '@/lib/device/double-tap';
 import { IconButton } from './button';
 import { useColumnStyle } from './column';
 import { Heading } from './text';
@@ -8,41 +11,73 @@ import { GUTTER, themedStyles } from './theme';
 
 type Props = { title: string; onClose(): void; children: ReactNode };
 
-export function Sheet({ title, onClose, children }: Props) {
+function Panel({ title, onClose, children }: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onClose}
+      style={[styles.backdrop, { paddingTop: top }]}
+    >
+      <View style={[styles.sheet, { paddingLeft: left, paddingRight: right }]}>
+        <View style={styles.head}>
+          <Heading level={2} variant="title" style={styles.title}>
+            {title}
+          </Heading>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView tabIndex={0} contentContainerStyle={useColumnStyle()} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      </View>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={(event) => !isSecondTap(event) && onClose()}
+        style={styles.outside}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet(props: Props) {
+  return (
     <Modal
       transparent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: top }]}>
-        <View style={[styles.sheet, { paddingLeft: left, paddingRight: right }]}>
-          <View style={styles.head}>
-            <Heading level={2} variant="title" style={styles.title}>
-              {title}
-            </Heading>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            contentContainerStyle={useColumnStyle()}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
-        </View>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+      <Panel {...props} />
     </Modal>
+  );
+}
+
+const OVER_THE_LAST_SCREEN = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+// A browser needs the Modal for Escape and focus. On Android it is a second window, which opens with no keyboard.
+const RoutePanel = Platform.OS === 'web' ? Sheet : Panel;
+
+/** A route shown as a sheet. */
+export function SheetScreen(props: Omit<Props, 'onClose'>) {
+  const { back } = useNavigate();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <Stack.Screen options={OVER_THE_LAST_SCREEN} />
+      {isFocused && <RoutePanel {...props} onClose={back} />}
+    </>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   // Reversed, so that the sheet comes first for the keyboard and still sits at the bottom.
-  backdrop: { flex: 1, flexDirection: 'column-reverse', backgroundColor: '#000000A0' },
+  backdrop: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.backdrop },
   outside: { flexGrow: 1, minHeight: 16 },
   sheet: { flexShrink: 1, backgroundColor: colors.sheet, borderTopWidth: 3, borderColor: colors.accent },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER },

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { calculatorSlice, storedCalculator } from './calculator';
 import { comparisonSlice, storedComparison } from './comparison';
+import { lengthDraftSlice } from './length-draft';
 import { LISTS, storedFavorites, storedRecents } from './lists';
 import { selectionsSlice, storedSelections } from './selections';
 import { settingsSlice, storedSettings } from './settings';
@@ -16,10 +17,11 @@ const slices = combineSlices(
   LISTS.favorites,
   LISTS.recents,
   viewSlice,
+  lengthDraftSlice,
 );
 export type AppState = ReturnType<typeof slices>;
 
-type FileName = Exclude<keyof AppState, 'view'>;
+type FileName = Exclude<keyof AppState, 'view' | 'lengthDraft'>;
 const FILES: { [Name in FileName]: Salvage<AppState[Name]> } = {
   settings: storedSettings,
   selections: storedSelections,

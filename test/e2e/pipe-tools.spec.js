@@ -35,3 +35,28 @@ test('a sheet closes with Escape, and keeps what was typed', async ({ page }) =>
   await press(page, 'Length calculator');
   await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
 });
+
+test('the length sheet opens by link over its pipe, closes four ways, and keeps 6 m as 6 m', async ({
+  page,
+}) => {
+  const sheet = page.getByRole('dialog', { name: 'Length of 2" STD pipe' });
+  await page.goto('/pipe-length?nps=2&schedule=STD');
+  await expect(figure(page, 'wall')).toHaveText('0.154 in');
+  await expect(sheet.getByRole('textbox')).toBeFocused();
+  await page.keyboard.type('6');
+  await choose(page, 'A plain number is in', 'm');
+  for (const close of [
+    () => page.keyboard.press('Escape'),
+    () => page.goBack(),
+    () => press(page, 'Close'),
+    () => page.touchscreen.tap(100, 8),
+  ]) {
+    await expect(sheet).toContainText(`Read as 19' 8-1/4" (6.000 m)`);
+    await close();
+    await expect(sheet).toHaveCount(0);
+    await expect(page).toHaveURL('/pipe?nps=2&schedule=STD');
+    await page.goForward();
+  }
+  await page.goto('/pipe-length?nps=2&schedule=20');
+  await expect(page.getByText('No such item')).toBeVisible();
+});

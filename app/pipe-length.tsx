@@ -1,0 +1,1 @@
+export { PipeLengthScreen as default } from '@/components/screens/pipe-length-screen';

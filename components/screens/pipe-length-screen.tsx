@@ -1,0 +1,48 @@
+import { ValueRows } from '@/components/figures/value-row';
+import { Field, TAPE_KEYBOARD } from '@/components/ui/field';
+import { LabeledSegments } from '@/components/ui/segments';
+import { SheetScreen } from '@/components/ui/sheet';
+import { useSizeLabel } from '@/hooks/use-display';
+import { useLinkedPipe, usePipeLength } from '@/hooks/use-pipe-length';
+import { sizeAndRating } from '@/lib/catalog/title';
+import { pipe } from '@/lib/modules/pipe/catalog';
+import type { PipeWall } from '@/lib/modules/pipe/values';
+import { NoSuchItem } from './dead-ends';
+
+const UNITS = [
+  { id: 'ft', label: 'ft-in' },
+  { id: 'm', label: 'm' },
+] as const;
+const EXAMPLES = { ft: `For example 10, or 12' 6-1/2"`, m: 'For example 6, or 5.85' };
+
+function LengthSheet({ row }: { row: PipeWall }) {
+  const { typed, unit, totals, change } = usePipeLength(row);
+  const name = sizeAndRating({ nps: row.nps, schedule: row.schedule }, useSizeLabel());
+  const result = totals && 'values' in totals ? totals : undefined;
+  return (
+    <SheetScreen title={`Length of ${name} pipe`}>
+      <Field
+        label="Length"
+        value={typed}
+        onChangeText={(text) => change({ typed: text })}
+        keyboardType={TAPE_KEYBOARD}
+        autoFocus
+        error={totals && 'error' in totals ? totals.error : undefined}
+        hint={result ? `Read as ${result.readAs}` : EXAMPLES[unit]}
+      />
+      <LabeledSegments
+        label="A plain number is in"
+        options={UNITS}
+        value={unit}
+        onChange={(next) => change({ unit: next })}
+      />
+      {result && <ValueRows values={result.values} />}
+    </SheetScreen>
+  );
+}
+
+export function PipeLengthScreen() {
+  const { row, isAlone } = useLinkedPipe();
+  if (!row) return <NoSuchItem catalog={pipe} />;
+  return isAlone ? null : <LengthSheet row={row} />;
+}

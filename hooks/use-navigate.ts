@@ -1,0 +1,14 @@
+import { useNavigation, useRouter } from 'expo-router';
+
+/** Navigation that only the screen in front can start, so a screen on its way out opens nothing more. */
+export function useNavigate() {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const isInFront = () => navigation.isFocused();
+  return {
+    isInFront,
+    push: (link: string) => void (isInFront() && router.push(link)),
+    replace: (link: string) => void (isInFront() && router.replace(link)),
+    back: () => void (isInFront() && (router.canGoBack() ? router.back() : router.replace('/'))),
+  };
+}

@@ -1,0 +1,36 @@
+import { useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { findItem, itemLink } from '@/lib/catalog/links';
+import { linkTo } from '@/lib/catalog/routes';
+import { findPipeWall } from '@/lib/data/pipe';
+import { pipe } from '@/lib/modules/pipe/catalog';
+import { lengthDrafted, type LengthDraft } from '@/lib/store/length-draft';
+import { lengthTotals } from '@/lib/tools/pipe-length/length-totals';
+import { useUnit } from './use-display';
+import { useAppDispatch, useAppSelector } from './use-store';
+
+/** The pipe that the link names. Where the app was started by that link, the pipe's screen is put beneath. */
+export function useLinkedPipe() {
+  const router = useRouter();
+  const { nps, schedule } = useLocalSearchParams();
+  const choice = nps ? findItem(pipe, { nps, schedule })?.choice : undefined;
+  const isAlone = useNavigation().getState()?.index === 0;
+  useEffect(() => {
+    if (!choice || !isAlone) return;
+    router.replace(itemLink(pipe, choice));
+    router.push(linkTo('pipe-length', choice));
+  }, [choice, isAlone, router]);
+  return { row: choice && findPipeWall(choice.nps ?? '', choice.schedule ?? ''), isAlone };
+}
+
+export function usePipeLength(row: Parameters<typeof lengthTotals>[0]) {
+  const dispatch = useAppDispatch();
+  const usualUnit = useUnit() === 'mm' ? 'm' : 'ft';
+  const { typed, unit = usualUnit } = useAppSelector((state) => state.lengthDraft);
+  return {
+    typed,
+    unit,
+    totals: typed.trim() === '' ? undefined : lengthTotals(row, typed, unit),
+    change: (change: Partial<LengthDraft>) => dispatch(lengthDrafted({ typed, unit, ...change })),
+  };
+}

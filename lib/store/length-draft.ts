@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { settingsChanged } from './settings';
+
+/** What the length sheet holds until the app ends. A plain number is kept with its unit. */
+export type LengthDraft = { typed: string; unit?: 'ft' | 'm' };
+const initialState: LengthDraft = { typed: '' };
+
+export const lengthDraftSlice = createSlice({
+  name: 'lengthDraft',
+  initialState,
+  reducers: { lengthDrafted: (_, { payload }: PayloadAction<LengthDraft>) => payload },
+  extraReducers: (builder) =>
+    builder.addCase(settingsChanged, (draft, { payload }) =>
+      payload.unit && draft.typed === '' ? initialState : draft,
+    ),
+});
+export const { lengthDrafted } = lengthDraftSlice.actions;
