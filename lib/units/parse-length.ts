@@ -15,31 +15,43 @@ const METRIC_WORDS: Record<string, LengthUnit> = { millimet: 'mm', centimet: 'cm
 
 export type ParsedLength = { inches: number } | { error: string };
 
-const THOUSANDS = /(^|[^\d.])([1-9]\d{0,2}),(\d{3})(?!\d)/;
+const THOUSANDS = /(^|[^\d.,])([1-9]\d{0,2}(?:,\d{3})+)(?!,?\d)/;
 const UNIT_AFTER_THOUSANDS = /,\d{3}\s*([a-z'"]*)/;
+const FRACTION = /(\d+)\s*\/\s*(\d+)/g;
+const UNMARKED_FEET = new RegExp(String.raw`^(\d+)\s*-\s*(${NUMBER})"?$`);
 
 /** "1,5" is a decimal. "1,250" is thousands of feet or millimeters; of inches or meters it could be either. */
 function withoutCommas(text: string, bareUnit: LengthUnit): string | undefined {
   const unit = UNIT_AFTER_THOUSANDS.exec(text)?.[1] || bareUnit;
-  if (THOUSANDS.test(text) && !/\.\d/.test(text) && !/^('|f|mm|milli)/.test(unit)) return undefined;
-  return text.replace(THOUSANDS, '$1$2$3').replace(/(\d),(\d)/g, '$1.$2');
+  const isSurelyThousands = /\.\d|,\d{3},/.test(text) || /^('|f|mm|milli)/.test(unit);
+  if (THOUSANDS.test(text) && !isSurelyThousands) return undefined;
+  return text.replace(THOUSANDS, (number) => number.replace(/,/g, '')).replace(/(\d),(\d)/g, '$1.$2');
 }
 
-function readInches(text: string, bareUnit: LengthUnit): ParsedLength | undefined {
+function fractionFault(text: string): string | undefined {
+  for (const [, numerator, denominator] of text.matchAll(FRACTION)) {
+    if (Number(denominator) === 0) return 'A fraction cannot have 0 below the line';
+    if (Number(numerator) >= Number(denominator))
+      return `${numerator}/${denominator} is not a tape fraction. Put a space after the whole number: 15 7/8`;
+  }
+  return undefined;
+}
+
+function readInches(text: string, bareUnit: LengthUnit): number | undefined {
   const [, amount, unit] = METRIC.exec(text) ?? [];
-  if (amount && unit)
-    return { inches: numberValue(amount) * INCHES_PER[METRIC_WORDS[unit] ?? (unit as LengthUnit)] };
+  if (amount && unit) return numberValue(amount) * INCHES_PER[METRIC_WORDS[unit] ?? (unit as LengthUnit)];
 
   const [, feet, rest, inchMark] = FEET_INCHES.exec(text) ?? [];
   if (!feet && !rest) return undefined;
-  const [, numerator, denominator] = /(\d+)\s*\/\s*(\d+)/.exec(text) ?? [];
-  if (Number(denominator) === 0) return { error: 'A fraction cannot have 0 below the line' };
-  if (Number(numerator) >= Number(denominator))
-    return {
-      error: `${numerator}/${denominator} is not a tape fraction. Put a space after the whole number: 15 7/8`,
-    };
   const restUnit = feet || inchMark ? 'in' : bareUnit;
-  return { inches: numberValue(feet ?? '0') * 12 + numberValue(rest ?? '0') * INCHES_PER[restUnit] };
+  return numberValue(feet ?? '0') * 12 + numberValue(rest ?? '0') * INCHES_PER[restUnit];
+}
+
+function whyUnread(text: string, typed: string): string {
+  const [, feet, inches] = UNMARKED_FEET.exec(text) ?? [];
+  if (feet) return `For feet and inches, add the marks: ${feet}' ${inches}"`;
+  const fault = `“${typed}” is not a number with ', ", mm or m`;
+  return /\d/.test(text) ? fault : `${ABOVE_ZERO}. ${fault}`;
 }
 
 /** Reads a length as people write it. A number with no unit is in `bareUnit`. */
@@ -50,7 +62,8 @@ export function parseLength(typed: string, bareUnit: LengthUnit): ParsedLength {
   const text = withoutCommas(cleaned, bareUnit);
   if (text === undefined)
     return { error: 'That comma could mean thousands or decimals. Drop it, or use a point' };
-  const length = readInches(text, bareUnit);
-  if (!length) return { error: `${ABOVE_ZERO}. “${typed.trim()}” is not a number with ', ", mm or m` };
-  return 'inches' in length && length.inches <= 0 ? { error: ABOVE_ZERO } : length;
+  const inches = readInches(text, bareUnit);
+  if (inches === undefined) return { error: whyUnread(text, typed.trim()) };
+  const error = fractionFault(text) ?? (inches > 0 ? undefined : ABOVE_ZERO);
+  return error ? { error } : { inches };
 }

@@ -1,26 +1,20 @@
-const VULGAR_FRACTIONS: Record<string, string> = {
-  '½': '1/2',
-  '¼': '1/4',
-  '¾': '3/4',
-  '⅛': '1/8',
-  '⅜': '3/8',
-  '⅝': '5/8',
-  '⅞': '7/8',
-};
 const PLAIN = /^[ -&(-_a-~]*$/;
 
 /** Lowercases what a person typed or pasted, and reduces its quotes, dashes and fractions to ASCII. */
 export function plainText(typed: string): string {
   const text = typed.toLowerCase();
   if (PLAIN.test(text)) return text;
-  return text
-    .replace(/[-.]?([½¼¾⅛⅜⅝⅞])/g, (_, sign: string) => ` ${VULGAR_FRACTIONS[sign]}`)
-    .replace(/[‘’′´`]/g, "'")
-    .replace(/''|[“”„″]/g, '"')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/[⁄∕]/g, '/')
-    .replace(/×/g, 'x')
-    .normalize('NFKC');
+  return (
+    text
+      // Small figures stand apart from the number before them: 1¹⁄₁₆ is not 11/16.
+      .replace(/(?:(\d)[-.]?)?([¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+)/g, '$1 $2')
+      .replace(/[‘’′´`]/g, "'")
+      .replace(/''|[“”„″]/g, '"')
+      .replace(/[‐-―−]/g, '-')
+      .replace(/×/g, 'x')
+      .normalize('NFKC')
+      .replace(/[⁄∕]/g, '/')
+  );
 }
 
 /** Matches "1-1/2", "1 1/2", "1.1/2", "3/4", "1.5", ".5" and "6". */
