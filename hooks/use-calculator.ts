@@ -1,6 +1,5 @@
-import { useCallback } from 'react';
-import { amountText } from '@/lib/tools/calculator/entry';
-import { displayOf } from '@/lib/tools/calculator/keypad';
+import { amountText } from '@/lib/tools/calculator/operand';
+import { displayOf, memoryOf } from '@/lib/tools/calculator/keypad';
 import { keyPressed } from '@/lib/store/calculator';
 import { fixed, MM_PER_INCH } from '@/lib/units/numbers';
 import { useAppDispatch, useAppSelector } from './use-store';
@@ -12,13 +11,13 @@ export function useCalculator() {
   const dispatch = useAppDispatch();
   const state = useAppSelector(({ calculator }) => calculator);
   const { expression, figure, amount, refusal } = displayOf(state);
-  const memory = state.memoryInSixteenths;
+  const memory = memoryOf(state);
   return {
     expression,
     figure,
     refusal,
     converted: amount?.isLength ? inOtherUnits(amount.sixteenths) : '',
-    memory: memory === 0 ? '' : `M ${amountText({ sixteenths: memory, isLength: true })}`,
-    onKey: useCallback((key: string) => dispatch(keyPressed(key)), [dispatch]),
+    memory: memory.sixteenths === 0 ? '' : `M ${amountText(memory)}`,
+    onKey: (key: string) => dispatch(keyPressed(key)),
   };
 }

@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Announced } from '@/components/ui/announced';
 import { Screen } from '@/components/ui/screen';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
@@ -15,12 +15,17 @@ const LOWER_PAD = [
   ['7', '8', '9', '÷', '⌫'],
   ['4', '5', '6', '×', "'"],
   ['1', '2', '3', '−', '"'],
-  ['±', '0', '+', '='],
+  ['±', '0', '.', '+', '='],
 ];
 const FACES: Record<string, string> = { '±': '+/−', "'": "' ft", '"': '" in' };
-const SPOKEN: Record<string, string> = { '⌫': 'Backspace', "'": 'Feet, ft', '"': 'Inches, in' };
+const SPOKEN: Record<string, string> = {
+  '⌫': 'Backspace',
+  '.': 'Decimal point',
+  "'": 'Feet, ft',
+  '"': 'Inches, in',
+};
 
-const Pad = memo(function Pad({ rows, onKey }: { rows: string[][]; onKey(key: string): void }) {
+function Pad({ rows, onKey }: { rows: string[][]; onKey(key: string): void }) {
   const styles = useStyles();
   return (
     <View style={styles.pad}>
@@ -37,7 +42,7 @@ const Pad = memo(function Pad({ rows, onKey }: { rows: string[][]; onKey(key: st
                 onPress={() => onKey(key)}
                 look={[
                   styles.key,
-                  !/^\d/.test(key) && styles.command,
+                  !/^[\d.]/.test(key) && styles.command,
                   isFraction && styles.fraction,
                   isEquals && styles.equals,
                 ]}
@@ -56,7 +61,7 @@ const Pad = memo(function Pad({ rows, onKey }: { rows: string[][]; onKey(key: st
       ))}
     </View>
   );
-});
+}
 
 export function CalculatorScreen() {
   const styles = useStyles();
@@ -70,13 +75,17 @@ export function CalculatorScreen() {
           <Text testID="calculator-expression" tone="muted" style={styles.right}>
             {expression || ' '}
           </Text>
-          <Text testID="calculator-result" aria-live="polite" variant="display" style={styles.right}>
-            {figure}
-          </Text>
-          <View style={styles.footer}>
-            <Text variant="label" tone="accent" aria-live="polite" style={styles.shrinks}>
-              {refusal ?? memory}
+          <Announced words={figure}>
+            <Text testID="calculator-result" variant="display" style={styles.right}>
+              {figure}
             </Text>
+          </Announced>
+          <View style={styles.footer}>
+            <Announced words={refusal ?? memory} style={styles.shrinks}>
+              <Text variant="label" tone="accent">
+                {refusal ?? memory}
+              </Text>
+            </Announced>
             <Text variant="small" tone="muted">
               {refusal ? '' : converted || ' '}
             </Text>
@@ -110,6 +119,6 @@ const useStyles = themedStyles(({ colors }) => ({
   key: { flexBasis: 48, flexGrow: 1, alignItems: 'center', backgroundColor: colors.sheet },
   command: { backgroundColor: colors.ground },
   fraction: { backgroundColor: colors.accentWash },
-  equals: { flexBasis: 97, flexGrow: 2, backgroundColor: colors.accent },
+  equals: { backgroundColor: colors.accent },
   pressed: { opacity: 0.6 },
 }));

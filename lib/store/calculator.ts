@@ -8,9 +8,10 @@ const isKeyList = (text: string) => text === '' || text.split(' ').every((key) =
 
 export const storedCalculator = salvagedObject({
   memoryInSixteenths: v.fallback(
-    v.pipe(v.number(), v.integer(), v.minValue(-MOST_SIXTEENTHS), v.maxValue(MOST_SIXTEENTHS)),
+    v.pipe(v.number(), v.minValue(-MOST_SIXTEENTHS), v.maxValue(MOST_SIXTEENTHS)),
     0,
   ),
+  isMemoryPlain: v.fallback(v.optional(v.literal(true)), undefined),
   lastEntry: v.fallback(v.pipe(v.string(), v.check(isKeyList)), ''),
 });
 

@@ -25,6 +25,22 @@ test.each([
   [`2 + 3 = + 1 =`, '6"'],
   [`2 + 3 = 7`, '7'],
   [`5 ' ⌫ 2`, '52'],
+  [`0 ±`, '0'],
+  [`± 0 '`, `0'`],
+  [`± . 5`, '−0.5'],
+  [`1 . 4 . 0 8/16`, '1.40'],
+  [`1 2 " × 1 . 4 1 4 =`, `1' 4-15/16"`],
+  [`1 0 0 ' × 1 . 4 1 4 =`, `141' 4-13/16"`],
+  [`1 7 " ÷ 1 . 4 1 4 =`, `1' 0"`],
+  [`. 0 3 1 2 5 =`, '1/16"'],
+  [`. 0 3 + . 0 3 =`, '1/16"'],
+  [`1 . 1 ' =`, `1' 1-3/16"`],
+  [`3 M+ C MR`, '3'],
+  [`3 M+ 4`, '4'],
+  [`3 M+ C 5 ' × MR =`, `15' 0"`],
+  [`1 . 4 1 4 M+ C MR`, '1.414'],
+  [`1 . 4 1 4 M+ C 1 0 0 ' × MR =`, `141' 4-13/16"`],
+  [`1 . 1 M+ 1 ' M+ MR`, `1' 1-1/8"`],
   [`5 ÷ 0 =`, 'Error'],
   [`5 ÷ 0 = 7 + 1 =`, 'Error'],
   [`5 ÷ 0 = C 7`, '7'],
@@ -44,6 +60,12 @@ test('the expression runs along, and length × length is refused without losing 
   });
   expect(shown(`2 ' × 3 ' = ⌫ ⌫ =`).figure).toBe(`6' 0"`);
 });
+
+test.each([
+  [`5 ÷ 0 =`, 'Cannot divide by zero'],
+  [`9 9 9 9 9 ' + 1 =`, 'limit of 99,999 ft'],
+  [`9 9 9 9 9 ' M+ M+`, 'Memory would pass'],
+])('%s says why it is an Error', (keys, cause) => expect(shown(keys).refusal).toMatch(cause));
 
 test('memory takes sums and differences, and nothing from an Error', () => {
   expect(keyed(`1 ' M+ 2 + 1 M−`).memoryInSixteenths).toBe(9 * 16);
@@ -104,7 +126,7 @@ test('random expressions agree with arithmetic over one common denominator', () 
 });
 
 test('backspace undoes any key that did something', () => {
-  const key = fc.constantFrom(...`0 1 7 9 ' " 8/16 3/16 + − × ÷ = ± MR`.split(' '));
+  const key = fc.constantFrom(...`0 1 7 9 . ' " 8/16 3/16 + − × ÷ = ± MR`.split(' '));
   fc.assert(
     fc.property(fc.array(key, { maxLength: 25 }), key, (keys, last) => {
       const before = keys.reduce(pressKey, { ...START, memoryInSixteenths: 40 });

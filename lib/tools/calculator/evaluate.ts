@@ -2,15 +2,18 @@ import { SIXTEENTHS_PER_FOOT } from '@/lib/units/numbers';
 
 export const MOST_SIXTEENTHS = 99_999 * SIXTEENTHS_PER_FOOT;
 
+export const MOST_DECIMALS = 5;
+export const OVER_LIMIT = 'Over the limit of 99,999 ft.';
+
 export type Operator = '+' | '−' | '×' | '÷';
 
-/** A whole number of sixteenths: of an inch when it is a length. */
+/** In sixteenths: of an inch when it is a length. Only a keyed decimal is not a whole number of them. */
 export type Amount = { sixteenths: number; isLength: boolean };
 
 /** The first step's operator is +. */
 export type Step = { operator: Operator; amount: Amount };
 
-export type Outcome = { amount: Amount } | { refusal: string } | { isError: true };
+export type Outcome = { amount: Amount } | { refusal: string } | { error: string };
 
 /** An exact product, in sixteenths. `power` is 1 for a length and 0 for a plain number. */
 type Product = { top: bigint; bottom: bigint; power: number; hasLength: boolean };
@@ -26,22 +29,23 @@ function roundedHalfAway(top: bigint, bottom: bigint): number {
 export function evaluate(steps: Step[]): Outcome {
   const products: Product[] = [];
   for (const { operator, amount } of steps) {
-    const value = BigInt(amount.sixteenths);
+    const scale = Number.isInteger(amount.sixteenths) ? 1 : 10 ** MOST_DECIMALS;
+    const [value, per] = [BigInt(Math.round(amount.sixteenths * scale)), BigInt(scale)];
     const power = Number(amount.isLength);
     const last = products.at(-1);
     if (!last || operator === '+' || operator === '−') {
       products.push({
         top: operator === '−' ? -value : value,
-        bottom: 1n,
+        bottom: per,
         power,
         hasLength: amount.isLength,
       });
       continue;
     }
     const divides = operator === '÷';
-    if (divides && value === 0n) return { isError: true };
-    last.top *= divides ? 16n : value;
-    last.bottom *= divides ? value : 16n;
+    if (divides && value === 0n) return { error: 'Cannot divide by zero.' };
+    last.top *= divides ? 16n * per : value;
+    last.bottom *= divides ? value : 16n * per;
     last.power += divides ? -power : power;
     last.hasLength ||= amount.isLength;
     if (last.power > 1)
@@ -59,7 +63,7 @@ export function evaluate(steps: Step[]): Outcome {
     { top: 0n, bottom: 1n },
   );
   const sixteenths = roundedHalfAway(total.top, total.bottom);
-  if (Math.abs(sixteenths) > MOST_SIXTEENTHS) return { isError: true };
+  if (Math.abs(sixteenths) > MOST_SIXTEENTHS) return { error: OVER_LIMIT };
   // Unmarked numbers are inches beside + and −, or alone.
   return {
     amount: { sixteenths, isLength: hasLength || (!hasRatio && (products.length > 1 || steps.length === 1)) },

@@ -1,90 +1,113 @@
-import { amountOf, entryText, isBlank, withKey, type Entry } from './entry';
-import { evaluate, MOST_SIXTEENTHS, type Operator, type Outcome } from './evaluate';
+import { fixed as toPlaces } from '@/lib/units/numbers';
+import { amountOf, operandText, isBlank, withKey, type Operand } from './operand';
+import {
+  evaluate,
+  MOST_DECIMALS,
+  MOST_SIXTEENTHS,
+  type Amount,
+  type Operator,
+  type Outcome,
+} from './evaluate';
 
 /**
  * `lastEntry` is the keys pressed, separated by spaces, so backspace is simply one key fewer. A recalled
  * amount is written into it as L (a length) or N (a plain number) and its sixteenths.
  */
-export type CalcState = { memoryInSixteenths: number; lastEntry: string };
+export type CalcState = { memoryInSixteenths: number; isMemoryPlain?: true; lastEntry: string };
 
-export const STORED_KEY = /^([\d'"+−×÷=±!]|([1-9]|1[0-5])\/16|[LN]-?\d{1,8})$/;
+export const STORED_KEY = /^([\d.'"+−×÷=±!]|([1-9]|1[0-5])\/16|[LN]-?\d{1,8}(\.\d+)?)$/;
 const OVERFLOW = '!';
 const MOST_KEYS = 400;
 
-type Sheet = {
-  done: { operator: Operator; entry: Entry }[];
+type Tally = {
+  done: { operator: Operator; operand: Operand }[];
   operator: Operator;
-  entry: Entry;
-  /** The expression that `entry` is the result of. */
+  operand: Operand;
+  /** The expression that `operand` is the result of. */
   solved?: string;
   refusal?: string;
-  isError?: boolean;
+  error?: string;
 };
-const BLANK: Sheet = { done: [], operator: '+', entry: {} };
+const BLANK: Tally = { done: [], operator: '+', operand: {} };
 
 const isOperator = (key: string): key is Operator => ['+', '−', '×', '÷'].includes(key);
 
 /** A trailing operator is left out. */
-const stepsOf = ({ done, operator, entry }: Sheet) =>
-  isBlank(entry) && done.length > 0 ? done : [...done, { operator, entry }];
+const stepsOf = ({ done, operator, operand }: Tally) =>
+  isBlank(operand) && done.length > 0 ? done : [...done, { operator, operand }];
 
-const outcomeOf = (sheet: Sheet): Outcome =>
-  evaluate(stepsOf(sheet).map(({ operator, entry }) => ({ operator, amount: amountOf(entry) })));
+const outcomeOf = (tally: Tally): Outcome =>
+  evaluate(stepsOf(tally).map(({ operator, operand }) => ({ operator, amount: amountOf(operand) })));
 
-const expressionOf = (steps: Sheet['done']) =>
+const expressionOf = (steps: Tally['done']) =>
   steps
-    .map(({ operator, entry }, index) =>
-      index === 0 ? entryText(entry) || '0' : `${operator} ${entryText(entry)}`,
+    .map(({ operator, operand }, index) =>
+      index === 0 ? operandText(operand) || '0' : `${operator} ${operandText(operand)}`,
     )
     .join(' ');
 
 /** Undefined for a key that does nothing here. */
-function afterKey(sheet: Sheet, key: string): Sheet | undefined {
-  if (sheet.isError) return undefined;
-  const { done, entry, operator } = sheet;
-  if (key === OVERFLOW) return { ...sheet, isError: true };
-  if (key === '±') return { done, operator, entry: { ...entry, isNegative: !entry.isNegative } };
+function afterKey(tally: Tally, key: string): Tally | undefined {
+  if (tally.error) return undefined;
+  const { done, operand, operator } = tally;
+  if (key === OVERFLOW) return { ...tally, error: 'Memory would pass 99,999 ft, and is unchanged.' };
+  if (key === '±') return { done, operator, operand: { ...operand, isNegative: !operand.isNegative } };
   if (/^[LN]/.test(key)) {
     const fixed = { sixteenths: Number(key.slice(1)), isLength: key.startsWith('L') };
-    return { done, operator, entry: { fixed, isNegative: isBlank(entry) && entry.isNegative } };
+    return { done, operator, operand: { fixed, isNegative: isBlank(operand) && operand.isNegative } };
   }
   if (key !== '=' && !isOperator(key)) {
-    const next = withKey(entry, key);
-    return next && { done, operator, entry: next };
+    const next = withKey(operand, key);
+    return next && { done, operator, operand: next };
   }
-  if (key === '=' && (sheet.solved !== undefined || (done.length === 0 && isBlank(entry)))) return undefined;
-  const outcome = outcomeOf(sheet);
-  if ('refusal' in outcome) return sheet.refusal ? undefined : { ...sheet, refusal: outcome.refusal };
-  if (isOperator(key)) return { done: stepsOf(sheet), operator: key, entry: {} };
-  const solved = `${expressionOf(stepsOf(sheet))} =`;
+  if (key === '=' && (tally.solved !== undefined || (done.length === 0 && isBlank(operand))))
+    return undefined;
+  const outcome = outcomeOf(tally);
+  if ('refusal' in outcome) return tally.refusal ? undefined : { ...tally, refusal: outcome.refusal };
+  if (isOperator(key)) return { done: stepsOf(tally), operator: key, operand: {} };
+  const solved = `${expressionOf(stepsOf(tally))} =`;
   return 'amount' in outcome
-    ? { ...BLANK, entry: { fixed: outcome.amount }, solved }
-    : { ...BLANK, isError: true, solved };
+    ? { ...BLANK, operand: { fixed: outcome.amount }, solved }
+    : { ...BLANK, error: outcome.error, solved };
 }
 
+const keyOf = ({ sixteenths, isLength }: Amount) => `${isLength ? 'L' : 'N'}${sixteenths}`;
+export const memoryOf = ({ memoryInSixteenths, isMemoryPlain }: CalcState): Amount => ({
+  sixteenths: memoryInSixteenths,
+  isLength: !isMemoryPlain,
+});
+
 const keysOf = ({ lastEntry }: CalcState) => (lastEntry === '' ? [] : lastEntry.split(' '));
-const replay = (keys: string[]) => keys.reduce((sheet, key) => afterKey(sheet, key) ?? sheet, BLANK);
+const replay = (keys: string[]) => keys.reduce((tally, key) => afterKey(tally, key) ?? tally, BLANK);
 
 function withStoredKey(state: CalcState, key: string): CalcState {
   const keys = keysOf(state);
-  const sheet = afterKey(replay(keys), key);
-  if (!sheet) return state;
+  const tally = afterKey(replay(keys), key);
+  if (!tally) return state;
   // A long history is cut at a result. Within one expression, only = gets past the limit.
-  if (keys.length >= MOST_KEYS / 2 && key === '=' && sheet.entry.fixed && sheet.solved) {
-    const { sixteenths, isLength } = sheet.entry.fixed;
-    return { ...state, lastEntry: `${isLength ? 'L' : 'N'}${sixteenths}` };
-  }
+  if (keys.length >= MOST_KEYS / 2 && key === '=' && tally.operand.fixed && tally.solved)
+    return { ...state, lastEntry: keyOf(tally.operand.fixed) };
   return keys.length >= MOST_KEYS && key !== '=' ? state : { ...state, lastEntry: [...keys, key].join(' ') };
 }
 
+/** Ends the expression as = does, except that a plain number standing alone stays plain and exact. */
+function settled(state: CalcState): CalcState {
+  const { done, operand } = replay(keysOf(state));
+  const amount = amountOf(operand);
+  if (done.length > 0 || amount.isLength || isBlank(operand)) return withStoredKey(state, '=');
+  return operand.fixed ? state : withStoredKey(state, keyOf(amount));
+}
+
 function withMemoryChange(state: CalcState, sign: number): CalcState {
-  const solved = withStoredKey(state, '=');
-  const { entry, refusal, isError } = replay(keysOf(solved));
-  if (refusal || isError) return solved;
-  const memoryInSixteenths = state.memoryInSixteenths + sign * amountOf(entry).sixteenths;
-  return Math.abs(memoryInSixteenths) > MOST_SIXTEENTHS
-    ? withStoredKey(solved, OVERFLOW)
-    : { ...solved, memoryInSixteenths };
+  const solved = settled(state);
+  const { operand, refusal, error } = replay(keysOf(solved));
+  if (refusal || error || isBlank(operand)) return solved;
+  const [memory, amount] = [memoryOf(state), amountOf(operand)];
+  // Beside a length, a plain number is inches.
+  const isLength = amount.isLength || (memory.isLength && memory.sixteenths !== 0);
+  const sum = Number(toPlaces(memory.sixteenths + sign * amount.sixteenths, isLength ? 0 : MOST_DECIMALS));
+  if (Math.abs(sum) > MOST_SIXTEENTHS) return withStoredKey(solved, OVERFLOW);
+  return { memoryInSixteenths: sum, ...(!isLength && { isMemoryPlain: true }), lastEntry: solved.lastEntry };
 }
 
 export function pressKey(state: CalcState, key: string): CalcState {
@@ -94,9 +117,9 @@ export function pressKey(state: CalcState, key: string): CalcState {
     case '⌫':
       return { ...state, lastEntry: keysOf(state).slice(0, -1).join(' ') };
     case 'MC':
-      return { ...state, memoryInSixteenths: 0 };
+      return { memoryInSixteenths: 0, lastEntry: state.lastEntry };
     case 'MR':
-      return withStoredKey(state, `L${state.memoryInSixteenths}`);
+      return withStoredKey(state, keyOf(memoryOf(state)));
     case 'M+':
     case 'M−':
       return withMemoryChange(state, key === 'M+' ? 1 : -1);
@@ -106,13 +129,13 @@ export function pressKey(state: CalcState, key: string): CalcState {
 }
 
 export function displayOf(state: CalcState) {
-  const sheet = replay(keysOf(state));
-  const { done, operator, entry, solved, refusal, isError } = sheet;
-  const shown = isBlank(entry) && !entry.isNegative ? (done.at(-1)?.entry ?? entry) : entry;
+  const tally = replay(keysOf(state));
+  const { done, operator, operand, solved, refusal, error } = tally;
+  const shown = isBlank(operand) && !operand.isNegative ? (done.at(-1)?.operand ?? operand) : operand;
   return {
-    expression: solved ?? (done.length > 0 ? expressionOf([...done, { operator, entry }]) : ''),
-    figure: isError ? 'Error' : entryText(shown) || '0',
-    amount: isError ? undefined : amountOf(shown),
-    refusal,
+    expression: solved ?? (done.length > 0 ? expressionOf([...done, { operator, operand }]) : ''),
+    figure: error ? 'Error' : operandText(shown) || '0',
+    amount: error ? undefined : amountOf(shown),
+    refusal: error ? `${error} Press C, or ⌫ to go back.` : refusal,
   };
 }
