@@ -1,12 +1,19 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { LISTS, type ListEntry, type ListName } from '@/lib/store/lists';
+import { troubleText } from '@/lib/store/troubles';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 /** An item that has stayed on screen this long is the one the user wanted. */
 const DWELL_MS = 2000;
 
 export const useEntries = (name: ListName) => useAppSelector((state) => state[name]);
+
+/** What to say of a list whose file did not load whole. */
+export function useListTrouble(name: ListName) {
+  const trouble = useAppSelector(({ troubles }) => troubles[name]);
+  return trouble && troubleText(trouble, name);
+}
 
 export function useFavorite(link: string) {
   const dispatch = useAppDispatch();
@@ -17,7 +24,7 @@ export function useFavorite(link: string) {
 
 export function useAddRecent() {
   const dispatch = useAppDispatch();
-  return useCallback((link: string) => void dispatch(LISTS.recents.actions.added(link)), [dispatch]);
+  return (link: string) => void dispatch(LISTS.recents.actions.added(link));
 }
 
 export function useRecentAfterDwell(link: string) {
@@ -30,20 +37,18 @@ export function useRecentAfterDwell(link: string) {
   );
 }
 
-/** A list whose last removal can be undone, since a glove swipes by accident. */
+/** A list whose removals can be undone, last first, since a glove swipes by accident. */
 export function useEditableList(name: ListName) {
   const dispatch = useAppDispatch();
-  const [undoable, setUndoable] = useState<ListEntry[]>([]);
-  const remove = useCallback(
-    (entries: ListEntry[]) => {
-      dispatch(LISTS[name].actions.removed(entries.map(({ itemKey }) => itemKey)));
-      setUndoable(entries);
-    },
-    [dispatch, name],
-  );
-  function undo() {
-    dispatch(LISTS[name].actions.restored(undoable));
-    setUndoable([]);
+  const [removals, setRemovals] = useState<ListEntry[][]>([]);
+  const last = removals.at(-1) ?? [];
+  function remove(entries: ListEntry[]) {
+    dispatch(LISTS[name].actions.removed(entries.map(({ itemKey }) => itemKey)));
+    setRemovals((earlier) => [...earlier, entries]);
   }
-  return { entries: useEntries(name), remove, undo, undoCount: undoable.length };
+  function undo() {
+    dispatch(LISTS[name].actions.restored(last));
+    setRemovals(removals.slice(0, -1));
+  }
+  return { entries: useEntries(name), remove, undo, undoCount: last.length };
 }

@@ -4,7 +4,7 @@ import { LinkTap } from '@/components/ui/tap';
 import { Heading, Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
 import { useSizeLabel } from '@/hooks/use-display';
-import { useAddRecent, useEntries } from '@/hooks/use-lists';
+import { useAddRecent, useEntries, useListTrouble } from '@/hooks/use-lists';
 import { sizeAndRating } from '@/lib/catalog/title';
 import type { ListName } from '@/lib/store/lists';
 import { readSavedLink } from '@/lib/store/saved-link';
@@ -34,6 +34,8 @@ function Chip({ link }: { link: string }) {
 export function ListStrip({ name }: { name: ListName }) {
   const styles = useStyles();
   const entries = useEntries(name);
+  const trouble = useListTrouble(name);
+  const note = trouble ?? (entries.length === 0 && EMPTY_LIST[name]);
   return (
     <View testID={`${name}-strip`}>
       <LinkTap href={`/${name}`} look={styles.head}>
@@ -45,11 +47,12 @@ export function ListStrip({ name }: { name: ListName }) {
         </Text>
         <Icon name="chevron-forward" color="accent" size={18} />
       </LinkTap>
-      {entries.length === 0 ? (
-        <Text tone="muted" style={styles.track}>
-          {EMPTY_LIST[name]}
+      {note && (
+        <Text tone={trouble ? 'accent' : 'muted'} style={styles.note}>
+          {note}
         </Text>
-      ) : (
+      )}
+      {entries.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.track}>
           {entries.slice(0, SHOWN).map(({ itemKey }) => (
             <Chip key={itemKey} link={itemKey} />
@@ -64,6 +67,7 @@ const useStyles = themedStyles(({ colors }) => ({
   head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
   title: { flex: 1 },
   track: { gap: 8, paddingHorizontal: GUTTER },
+  note: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   chip: {
     paddingHorizontal: GUTTER,
     paddingVertical: 6,

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
-import { GUTTER, themedStyles } from '@/components/ui/theme';
+import { themedStyles } from '@/components/ui/theme';
 import { CATALOGS } from '@/lib/modules/registry';
 import { ModuleArt } from './module-art';
 
 const ART_SIZE = 56;
+
+const TOOLS: { href: string; title: string; icon: IconName }[] = [
+  { href: '/identify', title: 'Identify', icon: 'resize-outline' },
+  { href: '/ratings', title: 'Ratings', icon: 'speedometer-outline' },
+  { href: '/compare', title: 'Compare', icon: 'swap-horizontal-outline' },
+  { href: '/calculator', title: 'Calculator', icon: 'calculator-outline' },
+];
 
 function Tile({
   href,
@@ -34,17 +41,27 @@ function Tile({
   );
 }
 
+/** The modules, then the tools. Bolt-up, the one used most, has a full tile. */
 export function ModuleGrid() {
+  const styles = useStyles();
   return (
-    <View style={useStyles().grid}>
+    <View style={styles.grid}>
       {CATALOGS.map(({ id, title, standards }) => (
         <Tile key={id} href={`/${id}`} title={title} detail={standards}>
           <ModuleArt module={id} size={ART_SIZE} />
         </Tile>
       ))}
-      <Tile href="/calculator" title="Calculator" detail="ft, in, 16ths">
-        <Icon name="calculator-outline" size={44} />
+      <Tile href="/bolt-up" title="Bolt-up" detail="Studs, torque">
+        <Icon name="build-outline" size={36} color="accent" />
       </Tile>
+      <View style={styles.tools}>
+        {TOOLS.map(({ href, title, icon }) => (
+          <LinkTap key={href} href={href} look={styles.tool}>
+            <Icon name={icon} color="accent" />
+            <Text variant="label">{title}</Text>
+          </LinkTap>
+        ))}
+      </View>
     </View>
   );
 }
@@ -59,7 +76,16 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
     alignItems: 'center',
     gap: 8,
     paddingLeft: 8,
-    paddingVertical: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.sheet,
+  },
+  tools: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
+  tool: {
+    flexGrow: 1,
+    flexBasis: textScale > 1.15 ? '40%' : '20%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 8,
     backgroundColor: colors.sheet,
   },
   art: { width: ART_SIZE, height: ART_SIZE, alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { ListStrip } from '@/components/lists/list-strip';
 import { ModuleGrid } from '@/components/lists/module-grid';
@@ -10,18 +9,17 @@ import { Screen } from '@/components/ui/screen';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
+import { useNavigate } from '@/hooks/use-navigate';
 import { VERIFY_WARNING } from '@/lib/data/standards';
 
 export function HomeScreen() {
   const styles = useStyles();
-  const router = useRouter();
+  const { push } = useNavigate();
   return (
     <Screen
       isHome
       title="Pipe Fitting Reference"
-      buttons={
-        <BarButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
-      }
+      buttons={<BarButton icon="settings-outline" label="Settings" onPress={() => push('/settings')} />}
     >
       <Column>
         <LinkTap href="/search" look={styles.search}>

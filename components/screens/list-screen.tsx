@@ -1,5 +1,3 @@
-import { useRouter } from 'expo-router';
-import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemLabel, useItemRowStyles } from '@/components/lists/item-label';
@@ -11,20 +9,21 @@ import { Screen } from '@/components/ui/screen';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
 import { useSizeLabel } from '@/hooks/use-display';
-import { useAddRecent, useEditableList } from '@/hooks/use-lists';
+import { useAddRecent, useEditableList, useListTrouble } from '@/hooks/use-lists';
+import { useNavigate } from '@/hooks/use-navigate';
 import { itemTitle } from '@/lib/catalog/title';
 import type { ListEntry, ListName } from '@/lib/store/lists';
 import { readSavedLink } from '@/lib/store/saved-link';
 import { capitalized } from '@/lib/units/words';
 
-const Row = memo(function Row({ entry, remove }: { entry: ListEntry; remove(entries: ListEntry[]): void }) {
-  const router = useRouter();
+function EntryView({ entry, remove }: { entry: ListEntry; remove(entries: ListEntry[]): void }) {
+  const { push } = useNavigate();
   const addRecent = useAddRecent();
   const sizeLabel = useSizeLabel();
   const saved = readSavedLink(entry.itemKey);
   function open() {
     addRecent(entry.itemKey);
-    router.push(entry.itemKey);
+    push(entry.itemKey);
   }
   return (
     <SwipeRow
@@ -36,19 +35,21 @@ const Row = memo(function Row({ entry, remove }: { entry: ListEntry; remove(entr
       {saved ? <ItemLabel {...saved} /> : <Text>Unknown item</Text>}
     </SwipeRow>
   );
-});
+}
 
 function ListScreen({ name }: { name: ListName }) {
   const { entries, remove, undo, undoCount } = useEditableList(name);
   const { bottom } = useSafeAreaInsets();
+  const trouble = useListTrouble(name);
   const canClear = name === 'recents' && entries.length > 0;
   return (
     <Screen title={capitalized(name)}>
       <FlatList
         data={entries}
         keyExtractor={({ itemKey }) => itemKey}
-        renderItem={({ item }) => <Row entry={item} remove={remove} />}
-        ListEmptyComponent={<Message title={EMPTY_LIST[name]} />}
+        renderItem={({ item }) => <EntryView entry={item} remove={remove} />}
+        ListHeaderComponent={trouble ? <Message title={trouble} /> : undefined}
+        ListEmptyComponent={trouble ? undefined : <Message title={EMPTY_LIST[name]} />}
         contentContainerStyle={useColumnStyle()}
         windowSize={7}
         maxToRenderPerBatch={4}

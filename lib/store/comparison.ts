@@ -5,7 +5,11 @@ import { salvagedList, salvagedObject } from './stored-file';
 
 export const storedComparison = salvagedObject({
   nps: v.fallback(v.string(), '2'),
-  schedules: salvagedList(v.string(), (schedule) => schedule, MOST_COMPARED),
+  schedules: salvagedList(
+    v.pipe(v.string(), v.regex(/^(\d+S?|STD|XX?S)$/)),
+    (schedule) => schedule,
+    MOST_COMPARED,
+  ),
 });
 
 export const comparisonSlice = createSlice({

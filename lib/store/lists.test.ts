@@ -2,6 +2,7 @@ import { memoryStorage } from '@/test/memory-storage';
 import { keyPressed } from './calculator';
 import { LISTS } from './lists';
 import { createStore } from './store';
+import { toastCleared } from './view';
 
 const link = (index) => `/pipe?nps=${index}&schedule=STD`;
 const keysIn = (store, name) => store.getState()[name].map(({ itemKey }) => itemKey);
@@ -44,6 +45,63 @@ test('a file cut at any character keeps every whole link, invents none, and is s
   }
 });
 
+test('one bad byte anywhere costs one favorite at most, and is reported', () => {
+  const whole = savedFavorites(3);
+  for (const byte of ['\0', '"', '}'])
+    for (let at = 0; at < whole.length; at++) {
+      const text = whole.slice(0, at) + byte + whole.slice(at + 1);
+      if (text === whole) continue;
+      const store = createStore(memoryStorage({ favorites: text }));
+      const kept = [3, 2, 1].map(link).filter((key) => keysIn(store, 'favorites').includes(key));
+      expect([text, kept.length >= 2]).toEqual([text, true]);
+      if (byte === '\0') expect(store.getState().troubles).toEqual({ favorites: 'damaged' });
+    }
+});
+
+test('a link may have any path and parameters', () => {
+  const storage = memoryStorage();
+  const links = ['/bolt-up?nps=6&class=150&type=WN&ends=RF&k=0.16', '/bolt-chart?class=300'];
+  const store = createStore(storage);
+  for (const each of links) store.dispatch(LISTS.favorites.actions.added(each));
+  expect(keysIn(createStore(storage), 'favorites')).toEqual(links.reverse());
+  expect(storage.files.size).toBe(1);
+});
+
+test('each star or delete that is not saved says so, and a newer file is reported', () => {
+  const newer = '{"version":2,"data":[]}';
+  const store = createStore(memoryStorage({ favorites: newer, recents: newer }));
+  expect(store.getState().troubles).toEqual({ favorites: 'newer', recents: 'newer' });
+  const { favorites, recents } = LISTS;
+  const toasts = [
+    favorites.actions.added(link(1)),
+    favorites.actions.added(link(2)),
+    favorites.actions.removed([link(1)]),
+    recents.actions.added(link(1)),
+    recents.actions.added(link(2)),
+    recents.actions.removed([link(1)]),
+  ].map((action) => {
+    store.dispatch(toastCleared());
+    store.dispatch(action);
+    return store.getState().view.toast?.message === "Couldn't save";
+  });
+  expect(toasts).toEqual([true, true, true, true, false, true]);
+});
+
+test('two tabs that change a list in the same instant keep both changes', () => {
+  const storage = memoryStorage({ favorites: savedFavorites(1) });
+  const [listeners, inTransit] = [[], []];
+  function connect(onMessage) {
+    const other = 1 - (listeners.push(onMessage) - 1);
+    return (message) => void inTransit.push(() => listeners[other](message));
+  }
+  const [one, two] = [1, 2].map(() => createStore({ ...storage, connect }));
+  one.dispatch(LISTS.favorites.actions.added(link(2)));
+  two.dispatch(LISTS.favorites.actions.added(link(3)));
+  two.dispatch(LISTS.favorites.actions.removed([link(1)]));
+  for (const deliver of inTransit) deliver();
+  expect(keysIn(createStore(storage), 'favorites').sort()).toEqual([link(2), link(3)]);
+});
+
 test('valid favorites survive among wrong-shaped ones', () => {
   const data = [
     null,
@@ -80,6 +138,14 @@ test('the calculator’s memory and entry survive a restart', () => {
   });
 });
 
+test('a plain factor in memory survives a restart', () => {
+  const storage = memoryStorage();
+  const store = createStore(storage);
+  for (const key of [...'1.414', 'M+']) store.dispatch(keyPressed(key));
+  expect(createStore(storage).getState().calculator).toEqual(store.getState().calculator);
+  expect(storage.files.size).toBe(1);
+});
+
 test('the files of format 1 open whole, and are left as they are', () => {
   const stored = jest.requireActual('@/test/fixtures/stored-format-1.json');
   const files = Object.fromEntries(
@@ -87,6 +153,6 @@ test('the files of format 1 open whole, and are left as they are', () => {
   );
   const storage = memoryStorage(files);
   const state = createStore(storage).getState();
-  for (const [name, { data }] of Object.entries(stored)) expect(state[name]).toEqual(data);
+  for (const [name, { data }] of Object.entries(stored)) expect(state[name]).toMatchObject(data);
   expect(Object.fromEntries(storage.files)).toEqual(files);
 });

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { salvagedList } from './stored-file';
 
@@ -6,7 +6,7 @@ const MOST_RECENTS = 50;
 
 /** `itemKey` is the item's link. `at` is when it was starred or last opened. Newest first. */
 const Entry = v.object({
-  itemKey: v.pipe(v.string(), v.regex(/^\/\w+\?nps=[^&]/)),
+  itemKey: v.pipe(v.string(), v.regex(/^\/[\w-]+\?\w+=[^&]/)),
   at: v.fallback(v.string(), ''),
 });
 export type ListEntry = v.InferOutput<typeof Entry>;
@@ -46,3 +46,14 @@ export const LISTS = {
   favorites: listSlice('favorites', Infinity),
   recents: listSlice('recents', MOST_RECENTS),
 };
+
+const { favorites, recents } = LISTS;
+
+/** A change that the user asked for by name. An item enters Recents by itself. */
+export const isStarOrDelete = isAnyOf(
+  ...Object.values(favorites.actions),
+  recents.actions.removed,
+  recents.actions.restored,
+);
+export const isListChange = (action: unknown): boolean =>
+  isStarOrDelete(action) || recents.actions.added.match(action);

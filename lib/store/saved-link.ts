@@ -1,18 +1,55 @@
+import { findItem, splitLink } from '@/lib/catalog/links';
+import type { Axis, Catalog, Choice } from '@/lib/catalog/types';
 import { findPipeSize } from '@/lib/data/pipe';
 import { unlessDamaged } from '@/lib/data/table';
-import { splitLink } from '@/lib/catalog/links';
+import { flanges } from '@/lib/modules/flanges/catalog';
 import { findCatalog } from '@/lib/modules/registry';
-import type { Catalog, Choice } from '@/lib/catalog/types';
 
-/** What a stored link says of its item, without building the module's item list. Undefined if it is nonsense. */
+const INSERTS: Record<string, string> = {
+  spectacle: 'spectacle blind',
+  paddle: 'paddle blank',
+  spacer: 'spacer',
+  wafer_long: 'long wafer check',
+  wafer_short: 'short wafer check',
+};
+
+/** A bolt-up is titled as its flange, and by whatever sets it apart from another of that flange. */
+const boltUp = ({ insert, grade, k, stress }: Choice): Catalog => ({
+  ...flanges,
+  title: 'Bolt-up',
+  name: (choice) =>
+    [
+      `${flanges.name(choice)} bolt-up`,
+      insert && INSERTS[insert],
+      grade,
+      k && `K ${k}`,
+      stress && `${stress} ksi`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+});
+
+const isKnown = (axis: Axis, value: string) =>
+  axis.kind === 'size' ? findPipeSize(value) : axis.options.some((option) => option.id === value);
+
+/** Not every item has these, and a title reads well without them. */
+const OPTIONAL = ['nps2', 'class', 'schedule', 'series'];
+
+/**
+ * What a stored link says of its item; undefined if it is nonsense. A link as the app writes it is read without
+ * building the module's item list. Any other is looked up, and takes its defaults as it will when opened.
+ */
 export function readSavedLink(link: string): { catalog: Catalog; choice: Choice } | undefined {
-  const { path, params: choice } = splitLink(link);
-  const catalog = findCatalog(path);
-  const isKnown = ([id, value]: [string, string]) => {
-    const axis = catalog?.axes.find((each) => each.id === id);
-    return axis?.kind === 'size'
-      ? unlessDamaged(() => findPipeSize(value))
-      : axis?.options.some((option) => option.id === value);
+  const { path, params } = splitLink(link);
+  const catalog = path === 'bolt-up' ? boltUp(params) : findCatalog(path);
+  if (!catalog || !params.nps) return undefined;
+  const isWhole = (axis: Axis) => {
+    const value = params[axis.id];
+    return value === undefined ? OPTIONAL.includes(axis.id) : isKnown(axis, value);
   };
-  return catalog && Object.entries(choice).every(isKnown) ? { catalog, choice } : undefined;
+  const own = Object.entries(params).filter(([id]) => catalog.axes.some((axis) => axis.id === id));
+  const choice = unlessDamaged(() =>
+    catalog.axes.every(isWhole) ? Object.fromEntries(own) : findItem(catalog, params)?.choice,
+  );
+  return choice && { catalog, choice };
 }

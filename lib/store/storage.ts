@@ -7,4 +7,6 @@ export interface Storage {
   rename(name: string, newName: string): void;
   /** Reports text that another copy of the app has changed, as a second browser tab can. */
   watch?(name: string, onChange: () => void): void;
+  /** Hears the other copies of the app, and returns a function that speaks to them. */
+  connect?<Message>(onMessage: (message: Message) => void): (message: Message) => void;
 }

@@ -8,8 +8,6 @@ const DEFAULTS = { unit: 'in', sizeLabel: 'NPS', fractionDefault: false };
 const setAside = (storage) =>
   [...storage.files].filter(([name]) => name.includes('damaged')).map(([, text]) => text);
 
-beforeEach(() => jest.useFakeTimers());
-
 test('settings, wheels and the comparison survive a restart, and starting writes nothing', () => {
   const storage = memoryStorage();
   const store = createStore(storage);
@@ -17,7 +15,6 @@ test('settings, wheels and the comparison survive a restart, and starting writes
   store.dispatch(settingsChanged({ unit: 'mm' }));
   store.dispatch(itemSelected({ module: 'pipe', link: '/pipe?nps=8&schedule=80' }));
   store.dispatch(comparisonChanged({ nps: '8', schedules: ['40', '80'] }));
-  jest.runAllTimers();
   expect(createStore(storage).getState()).toMatchObject({
     settings: { ...DEFAULTS, unit: 'mm' },
     selections: { pipe: '/pipe?nps=8&schedule=80' },
@@ -39,6 +36,12 @@ test.each([
   expect(store.getState().settings).toEqual(DEFAULTS);
   store.dispatch(settingsChanged({ unit: 'mm' }));
   expect(setAside(storage)).toEqual([text]);
+});
+
+test('a file that is older than one of its fields is healthy', () => {
+  const storage = memoryStorage({ settings: '{"version":1,"data":{"sizeLabel":"DN","unit":"mm"}}' });
+  expect(createStore(storage).getState().settings).toEqual({ ...DEFAULTS, unit: 'mm', sizeLabel: 'DN' });
+  expect(setAside(storage)).toEqual([]);
 });
 
 test('a damaged file keeps its valid entries', () => {

@@ -1,4 +1,4 @@
-const { test, expect, byId, figure, title, press, drag, store } = require('./app');
+const { test, expect, byId, title, press, drag, store } = require('./app');
 
 const entry = (nps) => ({ itemKey: `/pipe?nps=${nps}&schedule=STD`, at: `2027-01-0${9 - nps}` });
 
@@ -30,15 +30,72 @@ test('a mouse swipe deletes without opening; Clear all can be undone; titles fol
   await expect(title(page)).toContainText('DN 100 STD');
 });
 
-test('two tabs do not lose each other’s favorites', async ({ page, context }) => {
-  const other = await context.newPage();
-  await page.goto('/pipe?nps=2');
-  await expect(figure(page, 'wall')).toBeVisible();
-  await other.goto('/pipe?nps=4');
-  await press(other, 'Add to favorites');
-  await press(page, 'Add to favorites');
-  await other.goto('/favorites');
-  await expect(byId(other, 'list-item')).toHaveCount(2);
+test('two tabs that star in the same instant keep both favorites', async ({ page, context }) => {
+  const tabs = [page, await context.newPage()];
+  for (const [index, tab] of tabs.entries()) await tab.goto(`/pipe?nps=${index + 2}`);
+  const stars = tabs.map((tab) => tab.getByRole('button', { name: 'Add to favorites' }));
+  for (const star of stars) await star.waitFor();
+  const starAt = (star, time) => {
+    while (Date.now() < time);
+    star.click();
+  };
+  const instant = Date.now() + 400;
+  await Promise.all(stars.map((star) => star.evaluate(starAt, instant)));
+  const saved = () => page.evaluate(() => JSON.parse(localStorage['pipe-fitting-reference/favorites']).data);
+  await page.waitForTimeout(500);
+  await expect.poll(saved).toHaveLength(2);
+});
+
+test('a double tap acts once, whatever comes under the finger', async ({ page }) => {
+  const cdp = await page.context().newCDPSession(page);
+  async function doubleTap(role, name) {
+    const target = page.getByRole(role, { name }).first();
+    await target.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await target.boundingBox();
+    await page.waitForTimeout(550);
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    const start = Date.now() / 1000;
+    for (const timestamp of [start, start + 0.15]) {
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+      await page.waitForTimeout(150);
+    }
+  }
+  await store(page, 'recents', [2, 3, 4].map(entry));
+  await page.goto('/');
+  await doubleTap('link', /^Recents/);
+  await doubleTap('button', /^Delete/);
+  await expect(byId(page, 'list-item')).toHaveCount(2);
+  await doubleTap('button', 'Clear all');
+  await expect(byId(page, 'list-item')).toHaveCount(0);
+  await doubleTap('button', /^Undo/);
+  await expect(byId(page, 'list-item')).toHaveCount(2);
+  await doubleTap('button', /^3" STD/);
+  await doubleTap('button', 'Add to favorites');
+  await expect(page.getByRole('button', { name: 'Remove from favorites' })).toBeVisible();
+  await doubleTap('button', 'Back');
+  await expect(title(page)).toHaveText('Recents');
+  await doubleTap('button', 'Back');
+  await doubleTap('link', 'Compare');
+  await doubleTap('button', /^Add /);
+  await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(3);
+  await page.goBack();
+  await doubleTap('link', 'Calculator');
+  await doubleTap('button', /^7$/);
+  await expect(byId(page, 'calculator-result')).toHaveText('77');
+});
+
+test('Home shows every tool above Favorites, and says what is wrong with a file', async ({ page }) => {
+  await store(page, 'favorites', [{ itemKey: '/valves?nps=6&class=300' }]);
+  await store(page, 'recents', [7, entry(2)]);
+  await page.goto('/');
+  for (const name of ['Search', 'Bolt-up', 'Identify', 'Ratings', 'Compare', 'Calculator', 'Gate valve, RF'])
+    await expect(page.getByRole('link', { name })).toBeInViewport({ ratio: 1 });
+  await expect(byId(page, 'recents-strip')).toContainText(/were damaged.*2" STD/);
+  await page.evaluate(() => (localStorage['pipe-fitting-reference/favorites'] = '{"version":2,"data":[]}'));
+  await page.reload();
+  await expect(byId(page, 'favorites-strip')).toContainText('saved by a newer version');
+  await expect(page.getByText('No favorites yet')).toHaveCount(0);
 });
 
 test('a favorite that names no item says so', async ({ page }) => {

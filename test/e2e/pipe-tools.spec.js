@@ -1,4 +1,4 @@
-const { test, expect, byId, figure, choose, press } = require('./app');
+const { test, expect, byId, figure, choose, press, follow } = require('./app');
 
 test('check 4: 10 ft of 2" STD weighs 51.1 lb full of water', async ({ page }) => {
   await page.goto('/pipe?nps=2');
@@ -22,7 +22,12 @@ test('check 12: a fifth schedule cannot be added, and the comparison is kept', a
   await page.goto('/compare');
   await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText('Wall, in0.3220.5000.7190.906');
   await choose(page, 'Size', '3');
-  await expect(byId(page, 'toast')).toContainText('Schedule 120 not offered at NPS 3');
+  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText('Wall, in0.2160.3000.438Not made');
+  await page.goto('/compare?nps=2&schedule=40');
+  await choose(page, 'Size', '4');
+  await page.goto('/');
+  await follow(page, 'Compare');
+  await expect(page.getByRole('row', { name: /^Wall/ })).toHaveText('Wall, in0.2370.3370.4380.531');
 });
 
 test('a sheet closes with Escape, and keeps what was typed', async ({ page }) => {

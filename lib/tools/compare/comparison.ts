@@ -1,11 +1,10 @@
 import { controlsFor } from '@/lib/catalog/controls';
 import { findPipeWall } from '@/lib/data/pipe';
-import { required } from '@/lib/data/table';
 import { convertedNote } from '@/lib/figures/wording';
 import { groupBy } from '@/lib/group-by';
 import { pipe } from '@/lib/modules/pipe/catalog';
 import { pipeValues } from '@/lib/modules/pipe/values';
-import { formatReading, type Notation } from '@/lib/units/reading';
+import { formatParts, type Notation } from '@/lib/units/reading';
 
 export const FEWEST_COMPARED = 2;
 export const MOST_COMPARED = 4;
@@ -15,18 +14,17 @@ export type Comparison = { nps: string; schedules: string[] };
 export const schedulesAt = (nps: string) => controlsFor(pipe, { nps, schedule: 'STD' })[1]?.values ?? [];
 
 /**
- * Moves a comparison to a size, adding a schedule if there is room. Schedules that the size lacks are
- * dropped, and STD or XS makes up a pair of different walls.
+ * Moves a comparison to a size, adding a schedule if there is room. STD or XS makes up a pair of different
+ * walls. The thinnest wall comes first, and schedules that the size lacks stay, at the end.
  */
-export function comparisonAt(nps: string, schedules: string[], added?: string) {
-  const wallOf = (schedule: string) => findPipeWall(nps, schedule)?.wall;
-  const dropped = schedules.filter((schedule) => !wallOf(schedule));
-  const kept = [...new Set([...schedules, ...(added ? [added] : [])])].filter(wallOf).slice(0, MOST_COMPARED);
+export function comparisonAt(nps: string, schedules: string[], added?: string): Comparison {
+  const wallOf = (schedule: string) => findPipeWall(nps, schedule)?.wall ?? Number.MAX_VALUE;
+  const kept = [...new Set([...schedules, ...(added ? [added] : [])])].slice(0, MOST_COMPARED);
   const fillers = ['STD', 'XS'].filter(
     (filler) => !kept.some((schedule) => wallOf(schedule) === wallOf(filler)),
   );
-  const count = Math.max(FEWEST_COMPARED, kept.length);
-  return { comparison: { nps, schedules: [...kept, ...fillers].slice(0, count) }, dropped };
+  const compared = [...kept, ...fillers].slice(0, Math.max(FEWEST_COMPARED, kept.length));
+  return { nps, schedules: compared.sort((a, b) => wallOf(a) - wallOf(b)) };
 }
 
 const COMPARED = [
@@ -37,20 +35,31 @@ const COMPARED = [
 ] as const;
 
 export function comparisonTable({ nps, schedules }: Comparison, notation: Notation) {
-  const valuesOf = (schedule: string) => pipeValues(required(findPipeWall(nps, schedule)));
-  const columns = schedules.map((schedule) => ({ schedule, ...valuesOf(schedule) }));
-  const cites = [...groupBy(columns, ({ wall }) => wall.basis.cite)].map(
+  const columns = schedules.map((schedule) => {
+    const row = findPipeWall(nps, schedule);
+    return row && { schedule, ...pipeValues(row) };
+  });
+  const made = columns.filter((column) => column !== undefined);
+  const cites = [...groupBy(made, ({ wall }) => wall.basis.cite)].map(
     ([cite, cited]) => `${cite} for ${cited.map(({ schedule }) => schedule).join(', ')}`,
   );
+  const rows = COMPARED.map(([key, label]) => {
+    const parts = columns.map((column) => column && formatParts(column[key].reading, notation));
+    // The unit stands once, beside the label, so that four columns fit a small phone.
+    const unit = parts.find(Boolean)?.unit;
+    const blank = key === 'wall' ? 'Not made' : '—';
+    return {
+      label: unit ? `${label}, ${unit}` : label,
+      cells: parts.map((part) => (part ? part.figure + (part.aside ? ` (${part.aside})` : '') : blank)),
+    };
+  });
+  if (made.length === 0)
+    return {
+      rows,
+      notes: ['None of these is made in this size. Choose another size, or remove one and add another.'],
+    };
   return {
-    rows: COMPARED.map(([key, label]) => {
-      // The unit stands once, beside the label, so that four columns fit a small phone.
-      const words = columns.map((column) => formatReading(column[key].reading, notation).split(' '));
-      return {
-        label: `${label}, ${words[0]?.[1]}`,
-        cells: words.map(([figure, , decimal]) => (decimal ? `${figure} ${decimal}` : figure)),
-      };
-    }),
+    rows,
     notes: [
       `Walls: ${cites.join('; ')}.`,
       'ID and weights are calculated. Weights are for carbon steel, on the stainless schedules too.',

@@ -1,0 +1,35 @@
+import { comparisonAt, comparisonTable } from './comparison';
+
+const after = (...change) => comparisonAt(...change).schedules;
+const table = (nps, schedules, notation = 'decimal') =>
+  Object.fromEntries(
+    comparisonTable({ nps, schedules }, notation).rows.map(({ label, cells }) => [label, cells]),
+  );
+
+test('a comparison holds two to four schedules, thinnest wall first', () => {
+  expect(after('2', [], '40')).toEqual(['40', 'XS']);
+  expect(after('2', [], '160')).toEqual(['STD', '160']);
+  expect(after('8', ['160', 'XXS', '20'], 'XS')).toEqual(['20', 'XS', 'XXS', '160']);
+  expect(after('8', ['10', '20', '30', '40'], '80')).toEqual(['10', '20', '30', '40']);
+});
+
+test('schedules that a size lacks are kept, and shown as not made', () => {
+  const four = ['20', '60', '100', '140'];
+  expect(after('8', after('2', four, 'STD'))).toEqual(four);
+  expect(table('2', four).Wall).toEqual(Array(4).fill('Not made'));
+  expect(table('22', after('22', ['40', '80']))['Wall, in']).toEqual(['1.125', 'Not made']);
+  expect(after('24', after('22', ['40', '80']))).toEqual(['40', '80']);
+});
+
+test('the rows are the published wall, bore and steel weight, then steel with water', () => {
+  // NPS 8 Schedules 40 and 80 are published as 28.58 and 43.43 lb/ft, and hold 21.7 and 19.8 lb/ft of water.
+  const rows = table('8', ['40', '80']);
+  expect(rows).toMatchObject({
+    'Wall, in': ['0.322', '0.500'],
+    'ID, in': ['7.981', '7.625'],
+    'Weight, lb/ft': ['28.58', '43.43'],
+  });
+  expect(rows['With water, lb/ft'].map(Number)).toEqual([expect.closeTo(50.28, 1), expect.closeTo(63.23, 1)]);
+  expect(table('8', ['40', '80'], 'mm')['Wall, mm']).toEqual(['8.2', '12.7']);
+  expect(table('2', ['40', '80'], 'fraction')['Wall, in'][0]).toBe('1/8 (0.154)');
+});
