@@ -12,9 +12,25 @@ import { useNotation, useSizeLabel } from '@/hooks/use-display';
 import { scheduleText } from '@/lib/catalog/axes';
 import { controlsFor } from '@/lib/catalog/controls';
 import { pipe } from '@/lib/modules/pipe/catalog';
-import { comparisonTable, FEWEST_COMPARED, MOST_COMPARED, schedulesAt } from '@/lib/tools/compare/comparison';
+import {
+  comparisonTable,
+  FEWEST_COMPARED,
+  MOST_COMPARED,
+  NOT_MADE,
+  schedulesAt,
+} from '@/lib/tools/compare/comparison';
 import { sizeText } from '@/lib/units/size';
 import { NoSuchItem } from './dead-ends';
+
+// Small enough to leave its row's height alone, so that the wheel below stays under the finger.
+const cellOf = (text: string) =>
+  text === NOT_MADE ? (
+    <Text variant="small" tone="muted" style={{ textAlign: 'center' }}>
+      {text}
+    </Text>
+  ) : (
+    text
+  );
 
 export function CompareScreen() {
   const { comparison, setSize, add, remove } = useComparison();
@@ -43,7 +59,12 @@ export function CompareScreen() {
   return (
     <Screen title="Compare schedules" subtitle={`${sizeText([nps], sizeLabel)} pipe`}>
       <Column>
-        <Table label="Schedules side by side" corner="Schedule" heads={heads} rows={rows} />
+        <Table
+          label="Schedules side by side"
+          corner="Schedule"
+          heads={heads}
+          rows={rows.map(({ label, cells }) => ({ label, cells: cells.map(cellOf) }))}
+        />
         <Beside
           wheel={<Controls controls={controlsFor(pipe, { nps })} onTurn={(_, size) => setSize(size)} />}
         >

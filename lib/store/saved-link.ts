@@ -19,7 +19,8 @@ const boltUp = ({ insert, grade, k, stress }: Choice): Catalog => ({
   title: 'Bolt-up',
   name: (choice) =>
     [
-      `${flanges.name(choice)} bolt-up`,
+      'bolt-up',
+      flanges.name(choice),
       insert && INSERTS[insert],
       grade,
       k && `K ${k}`,

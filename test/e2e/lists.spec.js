@@ -89,7 +89,15 @@ test('Home shows every tool above Favorites, and says what is wrong with a file'
   await store(page, 'favorites', [{ itemKey: '/valves?nps=6&class=300' }]);
   await store(page, 'recents', [7, entry(2)]);
   await page.goto('/');
-  for (const name of ['Search', 'Bolt-up', 'Identify', 'Ratings', 'Compare', 'Calculator', 'Gate valve, RF'])
+  for (const name of [
+    'Search',
+    'Bolt-up',
+    'Identify',
+    'Ratings',
+    'Compare',
+    'Calculator',
+    'Wedge gate valve, RF',
+  ])
     await expect(page.getByRole('link', { name })).toBeInViewport({ ratio: 1 });
   await expect(byId(page, 'recents-strip')).toContainText(/were damaged.*2" STD/);
   await page.evaluate(() => (localStorage['pipe-fitting-reference/favorites'] = '{"version":2,"data":[]}'));

@@ -16,7 +16,7 @@ test('a comparison holds two to four schedules, thinnest wall first', () => {
 test('schedules that a size lacks are kept, and shown as not made', () => {
   const four = ['20', '60', '100', '140'];
   expect(after('8', after('2', four, 'STD'))).toEqual(four);
-  expect(table('2', four).Wall).toEqual(Array(4).fill('Not made'));
+  expect(table('2', four)['Wall, in']).toEqual(Array(4).fill('Not made'));
   expect(table('22', after('22', ['40', '80']))['Wall, in']).toEqual(['1.125', 'Not made']);
   expect(after('24', after('22', ['40', '80']))).toEqual(['40', '80']);
 });

@@ -1,5 +1,6 @@
 import { controlsFor } from '@/lib/catalog/controls';
 import { findPipeWall } from '@/lib/data/pipe';
+import { required } from '@/lib/data/table';
 import { convertedNote } from '@/lib/figures/wording';
 import { groupBy } from '@/lib/group-by';
 import { pipe } from '@/lib/modules/pipe/catalog';
@@ -27,6 +28,8 @@ export function comparisonAt(nps: string, schedules: string[], added?: string): 
   return { nps, schedules: compared.sort((a, b) => wallOf(a) - wallOf(b)) };
 }
 
+export const NOT_MADE = 'Not made';
+
 const COMPARED = [
   ['wall', 'Wall'],
   ['id', 'ID'],
@@ -39,6 +42,7 @@ export function comparisonTable({ nps, schedules }: Comparison, notation: Notati
     const row = findPipeWall(nps, schedule);
     return row && { schedule, ...pipeValues(row) };
   });
+  const standard = pipeValues(required(findPipeWall(nps, 'STD')));
   const made = columns.filter((column) => column !== undefined);
   const cites = [...groupBy(made, ({ wall }) => wall.basis.cite)].map(
     ([cite, cited]) => `${cite} for ${cited.map(({ schedule }) => schedule).join(', ')}`,
@@ -46,10 +50,10 @@ export function comparisonTable({ nps, schedules }: Comparison, notation: Notati
   const rows = COMPARED.map(([key, label]) => {
     const parts = columns.map((column) => column && formatParts(column[key].reading, notation));
     // The unit stands once, beside the label, so that four columns fit a small phone.
-    const unit = parts.find(Boolean)?.unit;
-    const blank = key === 'wall' ? 'Not made' : '—';
+    const { unit } = formatParts(standard[key].reading, notation);
+    const blank = key === 'wall' ? NOT_MADE : '—';
     return {
-      label: unit ? `${label}, ${unit}` : label,
+      label: `${label}, ${unit}`,
       cells: parts.map((part) => (part ? part.figure + (part.aside ? ` (${part.aside})` : '') : blank)),
     };
   });
