@@ -2,7 +2,7 @@ const { test, expect, byId, figure, choose, press, follow } = require('./app');
 
 test('check 4: 10 ft of 2" STD weighs 51.1 lb full of water', async ({ page }) => {
   await page.goto('/pipe?nps=2');
-  await press(page, 'Length calculator');
+  await follow(page, 'Length calculator');
   const length = page.getByRole('textbox', { name: 'Length' });
   await length.fill('10');
   await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
@@ -15,7 +15,7 @@ test('check 4: 10 ft of 2" STD weighs 51.1 lb full of water', async ({ page }) =
 
 test('check 12: a fifth schedule cannot be added, and the comparison is kept', async ({ page }) => {
   await page.goto('/pipe?nps=8');
-  await press(page, 'Compare');
+  await follow(page, 'Compare');
   await press(page, 'Add Schedule 120');
   await press(page, 'Add Schedule 160');
   await expect(page.getByRole('button', { name: 'Add Schedule 40', exact: true })).toBeDisabled();
@@ -32,12 +32,12 @@ test('check 12: a fifth schedule cannot be added, and the comparison is kept', a
 
 test('a sheet closes with Escape, and keeps what was typed', async ({ page }) => {
   await page.goto('/pipe');
-  await press(page, 'Length calculator');
+  await follow(page, 'Length calculator');
   await expect(page.getByRole('textbox')).toBeFocused();
   await page.keyboard.type('10');
   await page.keyboard.press('Escape');
   await expect(byId(page, 'value-total_filled')).toHaveCount(0);
-  await press(page, 'Length calculator');
+  await follow(page, 'Length calculator');
   await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
 });
 
