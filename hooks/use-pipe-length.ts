@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
+import { useCanGoBack, useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { findItem, itemLink } from '@/lib/catalog/links';
 import { linkTo } from '@/lib/catalog/routes';
@@ -14,7 +14,7 @@ export function useLinkedPipe() {
   const router = useRouter();
   const { nps, schedule } = useLocalSearchParams();
   const choice = nps ? findItem(pipe, { nps, schedule })?.choice : undefined;
-  const isAlone = useNavigation().getState()?.index === 0;
+  const isAlone = !useCanGoBack();
   useEffect(() => {
     if (!choice || !isAlone) return;
     router.replace(itemLink(pipe, choice));

@@ -37,6 +37,8 @@ test('a sheet closes with Escape, and keeps what was typed', async ({ page }) =>
   await page.keyboard.type('10');
   await page.keyboard.press('Escape');
   await expect(byId(page, 'value-total_filled')).toHaveCount(0);
+  // The same link again at once would be the second half of a double tap.
+  await page.waitForTimeout(500);
   await follow(page, 'Length calculator');
   await expect(figure(page, 'total_filled')).toHaveText('51.1 lb');
 });
