@@ -4,7 +4,7 @@ const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 const types = require('@shopify/react-native-skia/lib/commonjs/skia/types');
 const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
 
-const FONT = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
+const FONT = 'assets/fonts/Inter_600SemiBold.ttf';
 
 async function headlessSkia() {
   const Skia = JsiSkApi(await initCanvasKit());

@@ -3,12 +3,10 @@ import { itemLink } from '@/lib/catalog/links';
 import { CATALOGS } from '@/lib/modules/registry';
 import { buildDatasheet } from '@/lib/datasheet/datasheet';
 
-const press = { measure: () => 1, pngBase64: () => '' };
-
 /** Rows count for most; long small print wraps into more lines. */
 function fullness(item) {
-  const { html } = buildDatasheet('', item.detail({}), 'mm', press);
-  return html.split('<tr>').length * 120 + html.replace(/<[^>]*>/g, '').length;
+  const { html } = buildDatasheet('', item.detail({}), 'mm');
+  return html.split('<tr>').length * 120 + html.replace(/<svg.*?<\/svg>|<[^>]*>/g, '').length;
 }
 
 const longest = (catalog) =>

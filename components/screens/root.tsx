@@ -1,5 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -7,17 +5,15 @@ import { useState } from 'react';
 import { Provider } from 'react-redux';
 import { FONTS, ThemeProvider } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/toast';
-import { usePainterPreload } from '@/hooks/use-painter';
 import { deviceStorage } from '@/lib/device/storage';
 import { createStore } from '@/lib/store/store';
 
 export function Root() {
   const [store] = useState(() => createStore(deviceStorage));
   const [hasFonts, fontError] = useFonts({
-    [FONTS.regular]: Inter_400Regular,
-    [FONTS.strong]: Inter_600SemiBold,
+    [FONTS.regular]: require('@/assets/fonts/Inter_400Regular.ttf'),
+    [FONTS.strong]: require('@/assets/fonts/Inter_600SemiBold.ttf'),
   });
-  usePainterPreload();
   if (!hasFonts && !fontError) return null;
   return (
     <Provider store={store}>

@@ -4,10 +4,11 @@ import { useFontScale } from '@/hooks/use-font-scale';
 import { memoize } from '@/lib/memoize';
 import { DARK, LIGHT, type Palette } from '@/lib/theme/palette';
 
+export { FONTS } from '@/lib/theme/fonts';
+
 export const TOUCH = 48;
 export const GUTTER = 12;
 export const RADIUS = 4;
-export const FONTS = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' };
 const LARGEST_TEXT_SCALE = 2;
 
 /** `textScale` is applied here, not by the platform, so that wheels and drawings can size to it. */

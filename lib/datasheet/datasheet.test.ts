@@ -3,13 +3,11 @@ import { itemTitle } from '@/lib/catalog/title';
 import { itemAt } from '@/test/items';
 import { buildDatasheet, fileNameOf } from './datasheet';
 
-const press = { measure: (text) => text.length * 0.6, pngBase64: () => 'AAAA' };
-
 test('text stays text, in the page and in the file name', () => {
   const hostile = '<script>"/../x&';
   const detail = itemAt('/valves?nps=6&class=300').detail({});
   const main = { ...detail.main, label: hostile, note: hostile };
-  const { html, fileName } = buildDatasheet(hostile, { ...detail, main, notes: [hostile] }, 'decimal', press);
+  const { html, fileName } = buildDatasheet(hostile, { ...detail, main, notes: [hostile] }, 'decimal');
   expect(html).not.toContain('<script>');
   expect(html).toContain('&lt;script&gt;&quot;/../x&amp;');
   expect(fileName).toBe('scriptin__x');
@@ -23,12 +21,7 @@ test('every item has a file name of its own', () => {
 });
 
 test('it follows the units, and marks what is unconfirmed', () => {
-  const { html, paper } = buildDatasheet(
-    'A gate',
-    itemAt('/valves?nps=32&class=150').detail({}),
-    'mm',
-    press,
-  );
+  const { html, paper } = buildDatasheet('A gate', itemAt('/valves?nps=32&class=150').detail({}), 'mm');
   expect(html).toContain('711.2 mm <mark>Unconfirmed</mark>');
   expect(html).toContain('Millimeters are converted');
   expect(paper.width).toBe(595);

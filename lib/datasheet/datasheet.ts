@@ -3,7 +3,9 @@ import { allValues } from '@/lib/catalog/detail';
 import type { Detail, Grid, Section } from '@/lib/catalog/types';
 import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
 import { DATA_VERSION } from '@/lib/data/table';
-import type { Drawing, MeasureText, Scene } from '@/lib/drawing/types';
+import { measureText } from '@/lib/drawing/measure-text';
+import { sceneSvg } from '@/lib/drawing/svg';
+import type { Drawing } from '@/lib/drawing/types';
 import { sceneOf, spokenCaptions } from '@/lib/figures/captions';
 import type { Value } from '@/lib/figures/types';
 import {
@@ -14,12 +16,12 @@ import {
   termsText,
   UNCONFIRMED,
 } from '@/lib/figures/wording';
+import { LIGHT } from '@/lib/theme/palette';
 import { formatReading, type Notation } from '@/lib/units/reading';
 import { wordsIn, type Words } from '@/lib/units/words';
 import { DATASHEET_CSS } from './style';
 
 export type Datasheet = { fileName: string; html: string; paper: { width: number; height: number } };
-export type Press = { measure: MeasureText; pngBase64(scene: Scene): string };
 
 const LETTER = { width: 612, height: 792 };
 const A4 = { width: 595, height: 842 };
@@ -76,15 +78,14 @@ function columnsOf(sections: Section[]): Section[][] {
   return right.length > 0 ? [left, right] : [left];
 }
 
-export function buildDatasheet(title: string, detail: Detail, notation: Notation, press: Press): Datasheet {
+export function buildDatasheet(title: string, detail: Detail, notation: Notation): Datasheet {
   const values = allValues(detail);
   const drawings = [detail, ...detail.sections].flatMap(({ drawing }) => drawing ?? []);
   const size = drawings.length > 1 ? DRAWING_OF_TWO : DRAWING_ALONE;
-  const imageHtml = (drawing: Drawing) => {
-    const png = press.pngBase64(
-      sceneOf(drawing, values, notation, { ...size, textScale: 1, measure: press.measure }),
-    );
-    return `<img alt="${escape(spokenCaptions(drawing, values, notation))}" src="data:image/png;base64,${png}">`;
+  const imageHtml = (drawing: Drawing, index: number) => {
+    const scene = sceneOf(drawing, values, notation, { ...size, textScale: 1, measure: measureText });
+    const label = escape(spokenCaptions(drawing, values, notation));
+    return `<div role="img" aria-label="${label}">${sceneSvg(scene, LIGHT, `drawing${index}`)}</div>`;
   };
   const columnHtml = (sections: Section[]) =>
     `<div>${sections.map((section) => sectionHtml(section, notation)).join('')}</div>`;

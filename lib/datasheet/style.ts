@@ -9,8 +9,9 @@ h1 { margin: 0 0 4px; padding-bottom: 4px; border-bottom: 3px solid ${LIGHT.acce
 h2 { margin: 0; padding: 8px 0 2px; font-size: 12px; color: ${LIGHT.accent}; }
 p { margin: 3px 0; font-size: 10px; color: ${LIGHT.muted}; }
 figure { display: flex; justify-content: center; margin: 4px 0; }
-img { width: 50%; max-height: 320px; object-fit: contain; }
-img:only-child { width: 78%; }
+figure > div { width: 50%; }
+figure > div:only-child { width: 78%; }
+svg { display: block; width: 100%; max-height: 320px; }
 .main { font-size: 16px; }
 .sections { display: flex; gap: 22px; margin-bottom: 6px; }
 .sections > div { flex: 1; }

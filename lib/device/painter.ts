@@ -1,96 +1,76 @@
 import type * as SkiaPackage from '@shopify/react-native-skia';
+import { measureText } from '@/lib/drawing/measure-text';
+import { clockwise, HATCH, PENS, type Pen, type Stroke } from '@/lib/drawing/pens';
 import { isCircle } from '@/lib/drawing/shapes';
-import type { Mark, MeasureText, Point, Scene } from '@/lib/drawing/types';
+import type { Mark, Scene } from '@/lib/drawing/types';
 import { memoize } from '@/lib/memoize';
 import type { Palette } from '@/lib/theme/palette';
 
 /** Passed in, so that Skia's headless build can stand in for the phone's. */
 type Library = Pick<typeof SkiaPackage, 'Skia' | 'PaintStyle' | 'PathVerb' | 'StrokeJoin' | 'TileMode'>;
-type Pens = Record<Mark['role'], { stroke?: SkiaPackage.SkPaint; fill?: SkiaPackage.SkPaint }>;
 
-const MEASURING_SIZE = 100;
-const HATCH_STEP = 4.2;
+/** A gradient is not anti-aliased, so each side of a hatch line fades over this many points. */
+const HATCH_FADE = 0.45;
 
-function makePens({ Skia, PaintStyle, StrokeJoin, TileMode }: Library, colors: Palette): Pens {
-  const fill = (color: string) => {
+/** A pen's paints, in the order in which they go on. */
+function paintsOf({ Skia, PaintStyle, StrokeJoin, TileMode }: Library, pen: Pen, colors: Palette) {
+  const filled = (color: keyof Palette) => {
     const paint = Skia.Paint();
     paint.setAntiAlias(true);
-    paint.setColor(Skia.Color(color));
+    paint.setColor(Skia.Color(colors[color]));
     return paint;
   };
-  const stroke = (color: string, width: number, dashes?: number[]) => {
-    const paint = fill(color);
+  const stroked = ({ color, width, dashes }: Stroke) => {
+    const paint = filled(color);
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(width);
     paint.setStrokeJoin(StrokeJoin.Round);
     if (dashes) paint.setPathEffect(Skia.PathEffect.MakeDash(dashes, 0));
     return paint;
   };
-  const hatched = fill(colors.metal);
-  hatched.setShader(
-    Skia.Shader.MakeLinearGradient(
-      { x: 0, y: 0 },
-      { x: HATCH_STEP, y: HATCH_STEP },
-      [colors.metal, colors.hatch, colors.hatch, colors.metal, colors.metal].map((color) =>
-        Skia.Color(color),
+  const hatched = (ground: keyof Palette) => {
+    const across = (distance: number) => ({ x: distance * Math.SQRT1_2, y: distance * Math.SQRT1_2 });
+    const paint = filled(ground);
+    paint.setShader(
+      Skia.Shader.MakeLinearGradient(
+        across(-HATCH_FADE / 2),
+        across(HATCH.pitch - HATCH_FADE / 2),
+        [ground, HATCH.color, HATCH.color, ground, ground].map((color) => Skia.Color(colors[color])),
+        [0, HATCH_FADE, HATCH.width, HATCH.width + HATCH_FADE, HATCH.pitch].map((at) => at / HATCH.pitch),
+        TileMode.Repeat,
       ),
-      [0, 0.08, 0.16, 0.24, 1],
-      TileMode.Repeat,
-    ),
-  );
-  // An area is stroked first and filled after, which hides half of this width and every inner seam.
-  const outline = stroke(colors.ink, 2.2);
-  return {
-    metal: { stroke: outline, fill: hatched },
-    body: { stroke: outline, fill: fill(colors.metal) },
-    void: { stroke: outline, fill: fill(colors.sheet) },
-    trim: { stroke: outline, fill: fill(colors.trim) },
-    ghost: { stroke: stroke(colors.outline, 2), fill: fill(colors.sheet) },
-    solid: { fill: fill(colors.ink) },
-    edge: { stroke: stroke(colors.ink, 1) },
-    hidden: { stroke: stroke(colors.muted, 0.9, [4, 2.5]) },
-    center: { stroke: stroke(colors.muted, 0.7, [11, 2.5, 2, 2.5]) },
-    dimension: { stroke: stroke(colors.accent, 0.9) },
-    arrow: { fill: fill(colors.accent) },
-    patch: { fill: fill(colors.sheet) },
+    );
+    return paint;
   };
-}
-
-/** Overlapping outlines of opposite winding would cancel, so all are turned the same way. */
-function woundOneWay(points: readonly Point[]): readonly Point[] {
-  let area = 0;
-  points.forEach((point, index) => {
-    const next = points[index + 1] ?? points[0] ?? point;
-    area += point[0] * next[1] - next[0] * point[1];
-  });
-  return area < 0 ? [...points].reverse() : points;
+  const fill = pen.hatched ? hatched : filled;
+  return [...(pen.stroke ? [stroked(pen.stroke)] : []), ...(pen.fill ? [fill(pen.fill)] : [])];
 }
 
 function paintMark(
   { Skia, PathVerb }: Library,
   canvas: SkiaPackage.SkCanvas,
-  mark: Mark,
-  { stroke, fill }: Pens[Mark['role']],
+  { role, outlines }: Mark,
+  paints: SkiaPackage.SkPaint[],
 ): void {
+  const isArea = PENS[role].fill !== undefined;
   const commands: number[][] = [];
-  for (const outline of mark.outlines) {
+  for (const outline of outlines) {
     if (isCircle(outline)) continue;
-    (fill ? woundOneWay(outline) : outline).forEach((point, index) =>
+    (isArea ? clockwise(outline) : outline).forEach((point, index) =>
       commands.push([index === 0 ? PathVerb.Move : PathVerb.Line, point[0], point[1]]),
     );
-    if (fill) commands.push([PathVerb.Close]);
+    if (isArea) commands.push([PathVerb.Close]);
   }
   const path = commands.length > 0 ? Skia.Path.MakeFromCmds(commands) : null;
-  const circles = mark.outlines.filter(isCircle);
-  for (const paint of [stroke, fill]) {
-    if (!paint) continue;
+  const circles = outlines.filter(isCircle);
+  for (const paint of paints) {
     if (path) canvas.drawPath(path, paint);
     for (const { center, radius } of circles) canvas.drawCircle(center[0], center[1], radius, paint);
   }
   path?.dispose();
 }
 
-/** Paints scenes for the screen, the datasheet and the build scripts. It decides nothing about placement. */
+/** Paints scenes with Skia, for phones and the build scripts. lib/drawing/svg.ts is its twin. */
 export function createPainter(library: Library, typeface: SkiaPackage.SkTypeface) {
   const { Skia } = library;
   const fontOf = memoize((size: number) => {
@@ -99,53 +79,25 @@ export function createPainter(library: Library, typeface: SkiaPackage.SkTypeface
     font.setLinearMetrics(true);
     return font;
   });
-  const pensFor = memoize((colors: Palette) => makePens(library, colors));
+  const paintsFor = memoize((colors: Palette) => memoize((pen: Pen) => paintsOf(library, pen, colors)));
   const inkOf = memoize((color: string) => {
     const paint = Skia.Paint();
     paint.setColor(Skia.Color(color));
     return paint;
   });
-  const characterWidth = memoize((character: string) => {
-    const font = fontOf(MEASURING_SIZE);
-    return (font.getGlyphWidths(font.getGlyphIDs(character))[0] ?? 0) / MEASURING_SIZE;
-  });
 
-  const measure: MeasureText = (text) => {
-    let width = 0;
-    for (let index = 0; index < text.length; index++) width += characterWidth(text.charAt(index));
-    return width;
-  };
-
-  function paint(canvas: SkiaPackage.SkCanvas, scene: Scene, colors: Palette): void {
-    const pens = pensFor(colors);
-    for (const mark of scene.marks) paintMark(library, canvas, mark, pens[mark.role]);
-    for (const { text, x, baseline, size, tone } of scene.texts)
-      canvas.drawText(text, x, baseline, inkOf(colors[tone]), fontOf(Math.round(size * 4) / 4));
-  }
-
-  function record(scene: Scene, colors: Palette) {
+  function record({ width, height, marks, texts }: Scene, colors: Palette) {
     const recorder = Skia.PictureRecorder();
-    paint(recorder.beginRecording({ x: 0, y: 0, width: scene.width, height: scene.height }), scene, colors);
+    const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
+    for (const mark of marks) paintMark(library, canvas, mark, paintsFor(colors)(PENS[mark.role]));
+    for (const { text, x, baseline, size, tone } of texts)
+      canvas.drawText(text, x, baseline, inkOf(colors[tone]), fontOf(size));
     const picture = recorder.finishRecordingAsPicture();
     recorder.dispose();
     return picture;
   }
 
-  function pngBase64(scene: Scene, colors: Palette, density: number): string {
-    const surface = Skia.Surface.Make(scene.width * density, scene.height * density);
-    if (!surface) throw new Error('No memory for the drawing');
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color(colors.sheet));
-    canvas.scale(density, density);
-    paint(canvas, scene, colors);
-    const image = surface.makeImageSnapshot();
-    const encoded = image.encodeToBase64();
-    image.dispose();
-    surface.dispose();
-    return encoded;
-  }
-
-  return { measure, record, pngBase64 };
+  return { measure: measureText, record };
 }
 
 export type Painter = ReturnType<typeof createPainter>;

@@ -48,7 +48,9 @@ test('check 11: the PDF has the drawing, the table and the citation', async ({ p
     'Verify critical dimensions',
   ])
     expect(text).toContain(words);
-  expect(output('pdfimages', '-list', path).match(/image +1200 +900/g)).toHaveLength(2);
+  // The drawings are vectors, so their captions are text in the PDF.
+  expect(html.match(/<svg/g)).toHaveLength(2);
+  expect(text).toContain('Not to scale');
 });
 
 test('the longest item of each module fits one page, on Letter and on A4', async ({

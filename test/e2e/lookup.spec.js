@@ -20,7 +20,7 @@ test('check 1: with no signal, Flanges shows its drawing and table', async ({ pa
   await expect(page.getByText('No favorites yet — tap ☆ on any item')).toBeVisible();
   await follow(page, /Flanges/);
   await expect(figure(page, 'overall_length')).toHaveText('3.50 in');
-  await expect(byId(page, 'drawing').locator('canvas')).toBeVisible();
+  await expect(byId(page, 'drawing').locator('svg')).toBeVisible();
   // A blank canvas compresses to almost nothing.
   await expect.poll(async () => (await byId(page, 'drawing').screenshot()).length).toBeGreaterThan(8000);
 });

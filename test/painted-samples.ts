@@ -1,0 +1,44 @@
+// Writes a sample of every module's scenes, as SVG and as Skia's pixels, to the file named. For the browser tests.
+import fs from 'node:fs';
+import { allValues } from '@/lib/catalog/detail';
+import { itemLink } from '@/lib/catalog/links';
+import { createPainter } from '@/lib/device/painter';
+import { layOutBoltRing } from '@/lib/drawing/bolt-ring';
+import { measureText } from '@/lib/drawing/measure-text';
+import { sceneSvg } from '@/lib/drawing/svg';
+import { sceneOf } from '@/lib/figures/captions';
+import { CATALOGS } from '@/lib/modules/registry';
+import { DARK, LIGHT } from '@/lib/theme/palette';
+import { headlessSkia } from '@/scripts/headless-skia';
+
+const ITEMS_PER_MODULE = 5;
+const DENSITY = 2;
+const SIZE = { width: 360, height: 260, textScale: 1, measure: measureText, hint: 'Tap for decimals' };
+
+function scenesOf(catalog) {
+  const items = catalog.items();
+  return Array.from({ length: ITEMS_PER_MODULE }).flatMap((_, index) => {
+    const item = items[Math.floor(((index + 0.5) * items.length) / ITEMS_PER_MODULE)];
+    const detail = item.detail({});
+    return [detail, ...detail.sections]
+      .flatMap(({ drawing }) => drawing ?? [])
+      .map((drawing) => [itemLink(catalog, item.choice), sceneOf(drawing, allValues(detail), 'fraction', SIZE)]);
+  });
+}
+
+async function main([file]) {
+  const { library, typeface } = await headlessSkia();
+  const painter = createPainter(library, typeface);
+  const ring = ['8 bolts', layOutBoltRing([1, 5, 3, 7, 2, 6, 4, 8], 300, measureText)];
+  const samples = [...CATALOGS.flatMap(scenesOf), ring].map(([name, scene], index) => {
+    const colors = index % 2 ? DARK : LIGHT;
+    const surface = library.Skia.Surface.Make(scene.width * DENSITY, scene.height * DENSITY);
+    surface.getCanvas().scale(DENSITY, DENSITY);
+    surface.getCanvas().drawPicture(painter.record(scene, colors));
+    const png = surface.makeImageSnapshot().encodeToBase64();
+    return { name, ground: colors.sheet, svg: sceneSvg(scene, colors, 'scene'), png };
+  });
+  fs.writeFileSync(file, JSON.stringify(samples));
+}
+
+main(process.argv.slice(2));
