@@ -29,7 +29,7 @@ async function main() {
     const { path, params } = splitLink(link);
     const detail = findItem(findCatalog(path), params).detail({});
     const { drawing } = detail.sections.find((section) => section.title === title) ?? detail;
-    const frame = { width: points + 16, height: points + 26, textScale: 1, measure: painter.measure };
+    const frame = { width: points + 16, height: points + 22, textScale: 1, measure: painter.measure };
     const scene = layOut({ ...drawing, toScale: true }, () => undefined, frame);
     const surface = library.Skia.Surface.Make(pixels, pixels);
     const canvas = surface.getCanvas();

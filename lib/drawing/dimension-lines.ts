@@ -6,10 +6,16 @@ const ARROW_HALF_WIDTH = 2.4;
 const SHORT_SPAN = 20;
 const CLEAR_OF_PART = 2;
 const OVERSHOOT = 3;
+const DOT_RADIUS = 2.4;
+
+/** How far a span's arrows stand out past its ends: they turn outward where they would not fit inside. */
+export const arrowsBeyond = (length: number) => (length < SHORT_SPAN ? ARROW_LENGTH : 0);
 
 /** Collects the lines and arrowheads of a scene's dimensions. */
 export class DimensionLines {
-  readonly lines: Point[][] = [];
+  readonly extensions: Point[][] = [];
+  readonly spans: Point[][] = [];
+  readonly leaders: Point[][] = [];
   readonly arrows: Outline[] = [];
 
   /** A dimension line at `level`, with extension lines from the two measured points. */
@@ -20,13 +26,15 @@ export class DimensionLines {
       const start = point[upright ? 0 : 1];
       const toward = Math.sign(level - start);
       const along = point[alongIndex];
-      this.lines.push([at(along, start + toward * CLEAR_OF_PART), at(along, level + toward * OVERSHOOT)]);
+      this.extensions.push([
+        at(along, start + toward * CLEAR_OF_PART),
+        at(along, level + toward * OVERSHOOT),
+      ]);
     }
     const low = Math.min(from[alongIndex], to[alongIndex]);
     const high = Math.max(from[alongIndex], to[alongIndex]);
-    // Arrows turn outward where they would not fit between the extension lines.
-    const inward = high - low < SHORT_SPAN ? -ARROW_LENGTH : ARROW_LENGTH;
-    this.lines.push([at(low, level), at(high, level)]);
+    const inward = arrowsBeyond(high - low) ? -ARROW_LENGTH : ARROW_LENGTH;
+    this.spans.push([at(low, level), at(high, level)]);
     const arrow = (tip: number, tail: number) =>
       this.arrows.push([
         at(tip, level),
@@ -37,9 +45,8 @@ export class DimensionLines {
     arrow(high, high - inward);
   }
 
-  /** Joins a dot at `from` to a caption in the column. */
-  leader(from: Point, bendX: number, to: Point, dotRadius: number): void {
-    this.lines.push([from, [bendX, from[1]], to]);
-    this.arrows.push(circle(from, dotRadius));
+  /** Marks the place on the part that a leader points at. */
+  dot(at: Point): void {
+    this.arrows.push(circle(at, DOT_RADIUS));
   }
 }
