@@ -1,13 +1,17 @@
-import { wrapCaption, type CaptionBlock, type MeasuredCaption } from './captions';
+import { lineHeight, wrapCaption, type CaptionBlock, type MeasuredCaption } from './captions';
 import type { Box, Dimension } from './types';
 
 /** Between a caption and its own line, and so also between that caption and the next row's line. */
 export const ROW_PADDING = 1.5;
+/** From the part to the first caption below it, and to the first dimension line above it. */
+export const CLEAR_OF_PART = 2;
 export const CLEAR_OF_ROWS = 8;
+/** With no row below, an arrow turned outward still stays off the footer. */
+const UNDER_BARE_PART = 7;
 export const LANE = 11;
 export const LEADER_RUN = 12;
 export const CAPTION_SPACING = 12;
-const COLUMN_WRAPS_EMS = [7.2, 5];
+const COLUMN_WRAPS_EMS = [8.2, 5];
 const LEAST_PART = { width: 90, height: 50 };
 /** Captions beside the part read best, so another arrangement must draw it this much larger. */
 const WORTH_CHANGING = 1.12;
@@ -42,6 +46,11 @@ const rowsHeight = (rows: Wrapped[]) => rows.reduce((total, row) => total + rowP
 const scaleToFit = (bounds: Box, room: Box) =>
   Math.min(room.width / bounds.width, room.height / bounds.height);
 
+/** More width helps only a part that is short of it, or whose rows wrap. */
+const isAsTallAsCanBe = ({ above, below, room, scale }: Arrangement, bounds: Box) =>
+  scale * bounds.height * WORTH_CHANGING >= room.height &&
+  [...above, ...below].every(({ block }) => block.height === lineHeight(block.size));
+
 /** The arrangement that draws the part largest within `sheet`, if any leaves it enough room. */
 function bestFor(captioned: Captioned[], bounds: Box, sheet: Box): Arrangement | undefined {
   const sorted = [...captioned].sort((a, b) => spanLength(a) - spanLength(b));
@@ -65,7 +74,7 @@ function bestFor(captioned: Captioned[], bounds: Box, sheet: Box): Arrangement |
     const below = wrapped(['below'], width);
     const overhead = isShelved ? [...above, ...beside] : above;
     const heightAbove = overhead.length ? rowsHeight(overhead) + CLEAR_OF_ROWS : 0;
-    const heightBelow = below.length ? rowsHeight(below) + 3 * ROW_PADDING : 0;
+    const heightBelow = below.length ? CLEAR_OF_PART + rowsHeight(below) + 2 * ROW_PADDING : UNDER_BARE_PART;
     const height = sheet.height - heightAbove - heightBelow;
     const columnHeight = column.reduce((total, { block }) => total + block.height + CAPTION_SPACING, 0);
     const fits =
@@ -82,6 +91,7 @@ function bestFor(captioned: Captioned[], bounds: Box, sheet: Box): Arrangement |
   for (const columnEms of [...COLUMN_WRAPS_EMS, undefined]) {
     const next = attempt(columnEms);
     if (next && next.scale > (best?.scale ?? 0) * WORTH_CHANGING) best = next;
+    if (best && isAsTallAsCanBe(best, bounds)) break;
   }
   return best;
 }

@@ -1,5 +1,6 @@
 import {
   arrange,
+  CLEAR_OF_PART,
   CLEAR_OF_ROWS,
   farEnd,
   ROW_PADDING,
@@ -19,6 +20,7 @@ const CAPTION_SIZE = 14;
 const FOOTER_SIZE = 11;
 const MARGIN = 8;
 const TOP_MARGIN = 4;
+const BESIDE_SPAN = 9;
 
 export type Frame = { width: number; height: number; textScale: number; measure: MeasureText; hint?: string };
 export type DimensionedScene = Scene & {
@@ -37,6 +39,23 @@ function footerTexts(toScale: boolean, { width, height, hint, measure }: Frame):
   return texts;
 }
 
+/**
+ * A caption is centered over its span. One that would hide a short span's extension lines goes beside them
+ * where there is room, on a `tail` of the dimension line.
+ */
+function placeInRow(width: number, from: number, to: number, room: Box) {
+  const low = Math.min(from, to);
+  const high = Math.max(from, to);
+  const last = room.x + room.width - width;
+  if (high - low < width / 2) {
+    const before = low - BESIDE_SPAN - width;
+    const after = high + BESIDE_SPAN;
+    if (before >= room.x) return { x: before, tail: [low, before] };
+    if (after <= last) return { x: after, tail: [high, after + width] };
+  }
+  return { x: Math.max(room.x, Math.min((low + high - width) / 2, last)) };
+}
+
 function drawDimensions(arrangement: Arrangement, part: Box, sheet: Box, project: (point: Point) => Point) {
   const { room, above, below, isShelved } = arrangement;
   const lines = new DimensionLines();
@@ -52,12 +71,12 @@ function drawDimensions(arrangement: Arrangement, part: Box, sheet: Box, project
     const { block } = row;
     const { from, to } = endsOf(row);
     lines.span(from, to, level, false);
-    const centered = (from[0] + to[0] - block.width) / 2;
-    const x = Math.max(room.x, Math.min(centered, room.x + room.width - block.width));
+    const { x, tail } = placeInRow(block.width, from[0], to[0], room);
+    if (tail) lines.leaders.push(tail.map((along) => [along, level]));
     right = Math.max(right, x + block.width);
     placed.push({ block, x, y: level - ROW_PADDING - block.height, align: { x: 0.5, y: 1 } });
   };
-  let level = part.y + part.height;
+  let level = part.y + part.height + CLEAR_OF_PART;
   for (const row of below) drawRow(row, (level += rowPitch(row)));
   level = part.y - CLEAR_OF_ROWS;
   for (const row of above) {

@@ -11,6 +11,8 @@ export type Beside = Wrapped & { from: Point; to: Point };
 export type PlacedCaption = { block: CaptionBlock; x: number; y: number; align: Alignment };
 type Lane = { x: number; top: number; bottom: number };
 
+const isSpan = ({ dimension }: Beside) => dimension.side === 'right';
+
 function drawSpan({ from, to }: Beside, x: number, lines: DimensionLines): Lane {
   lines.span(from, to, x, true);
   return { x, top: Math.min(from[1], to[1]), bottom: Math.max(from[1], to[1]) };
@@ -54,9 +56,7 @@ function stack(slots: { level: number; block: CaptionBlock; top: number }[], she
 
 /** Spans in lanes to the right of `left`, and the captions in a column beyond them. */
 export function drawColumn(beside: Beside[], left: number, sheet: Box, lines: DimensionLines) {
-  const lanes = beside
-    .filter(({ dimension }) => dimension.side === 'right')
-    .map((each, index) => drawSpan(each, left + LANE * (index + 1), lines));
+  const lanes = beside.filter(isSpan).map((each, index) => drawSpan(each, left + LANE * (index + 1), lines));
   const slots = beside.map(({ block, from }, index) => {
     const lane = lanes[index];
     if (!lane) lines.dot(from);
@@ -82,13 +82,15 @@ export function drawShelves(
   sheet: Box,
   lines: DimensionLines,
 ) {
-  return beside.map((each, index): PlacedCaption => {
-    const { block, from, dimension } = each;
-    const lane = left + LANE * (index + 1);
-    if (dimension.side === 'leader') lines.dot(from);
-    const path: Point[] =
-      dimension.side === 'leader' ? [from, [lane, from[1]]] : [[lane, drawSpan(each, lane, lines).top]];
-    const x = Math.max(sheet.x, lane - CLEAR_OF_CAPTION - block.width);
+  const first = Math.max(left + LANE, ...beside.map(({ block }) => sheet.x + block.width + CLEAR_OF_CAPTION));
+  // A leader takes an inner lane, since it would cross a span's on the way to an outer one.
+  const inOrder = [...beside].sort((a, b) => Number(isSpan(a)) - Number(isSpan(b)));
+  return inOrder.map((each, index): PlacedCaption => {
+    const { block, from } = each;
+    const lane = first + LANE * index;
+    if (!isSpan(each)) lines.dot(from);
+    const path: Point[] = isSpan(each) ? [[lane, drawSpan(each, lane, lines).top]] : [from, [lane, from[1]]];
+    const x = lane - CLEAR_OF_CAPTION - block.width;
     const y = level - ROW_PADDING - block.height;
     lines.leaders.push([...path, [lane, level], [x, level]]);
     level -= rowPitch(each);

@@ -166,11 +166,12 @@ function reducer(row: ButtWeld): Drawing {
         ],
       ),
     ],
-    [line([0, 0], [0, length * 0.6]), line([shift, length * (shift ? 0.4 : 0.6)], [shift, length])],
+    [...new Set([0, shift])].map((x) => line([x, 0], [x, length])),
     [
       span('length', 'right', [large.outer, 0], [shift + small.outer, length]),
       across('od', large.outer * 2, 0, 'below'),
       span('od2', 'above', [shift - small.outer, length], [shift + small.outer, length]),
+      ...(shift ? [span('offset', 'below', [shift, 0], [0, 0])] : []),
     ],
   );
 }

@@ -1,12 +1,14 @@
 import { pipeSize } from '@/lib/data/pipe';
 import { required } from '@/lib/data/table';
 import { femaleThread, threadCrests } from '@/lib/drawing/pipe-ends';
-import { arc, line, placed, revolve, shape, span } from '@/lib/drawing/shapes';
+import { arc, line, placed, polar, revolve, shape, span } from '@/lib/drawing/shapes';
 import type { Dimension, Drawing, Point } from '@/lib/drawing/types';
 import type { ForgedRow } from './tables';
 
 /** One end, pointing up from the origin: its half-sections, and the lines seen inside it. */
 type End = { metal: Point[]; hole: Point[]; lines: Point[][] };
+/** The body where the legs meet: its two radii, and how far along each leg its plain bore runs. */
+type Hub = { outer: number; inner: number; reach: number };
 
 /** Counterclockwise from "up", so the first leg, which is the one dimensioned, points right. */
 const LEGS: Record<string, number[]> = {
@@ -17,12 +19,21 @@ const LEGS: Record<string, number[]> = {
   coupling: [-90, 90],
 };
 
-function assemble(
-  row: ForgedRow,
-  end: End,
-  hub: { outer: number; inner: number } | undefined,
-  dimensions: Dimension[],
-): Drawing {
+/** Rounds each corner where two legs of this radius meet, with a curve that ends `reachAt` along them. */
+function crotches(turns: number[], radius: number, reachAt: (corner: number) => number): Point[][] {
+  return turns.flatMap((turn, index) => {
+    const between = ((turns[index + 1] ?? 270) - turn + 360) % 360;
+    if (between >= 180) return [];
+    const slope = Math.tan((between * Math.PI) / 360);
+    const reach = reachAt(radius / slope);
+    const fillet = reach * slope - radius;
+    if (fillet <= 0) return [];
+    const curve = arc([reach, reach * slope], fillet, fillet, 270, 90 + between);
+    return [placed([[0, 0], [reach, 0], ...curve, polar([0, 0], reach, between)], turn + 90)];
+  });
+}
+
+function assemble(row: ForgedRow, end: End, hub: Hub | undefined, dimensions: Dimension[]): Drawing {
   const turns = LEGS[row.kind] ?? [-90];
   const each = (points: Point[]) => turns.map((turn) => placed(points, turn));
   // The rounded outside of an elbow, between its two legs.
@@ -31,10 +42,13 @@ function assemble(
       ? [[[0, 0], ...arc([0, 0], radius, radius, 178 + (turns[1] ?? 0), 272, 5)]]
       : [];
   const reach = Math.max(...end.metal.map(([, y]) => y));
+  const band = Math.max(...end.metal.map(([x]) => x));
+  const outside = hub ? crotches(turns, band, (corner) => (corner + reach) / 2) : [];
+  const inside = hub ? crotches(turns, hub.inner, () => hub.reach) : [];
   return {
     shapes: [
-      shape('metal', ...each(revolve(end.metal)), ...heel(hub?.outer)),
-      shape('void', ...each(revolve(end.hole)), ...heel(hub?.inner)),
+      shape('metal', ...each(revolve(end.metal)), ...heel(hub?.outer), ...outside),
+      shape('void', ...each(revolve(end.hole)), ...heel(hub?.inner), ...inside),
       shape('edge', ...end.lines.flatMap(each)),
       shape('center', ...each(line([0, 0], [0, reach * 1.05]))),
     ],
@@ -61,7 +75,7 @@ function socketWeld(row: ForgedRow): Drawing {
   const hub =
     row.body_wall === undefined
       ? undefined
-      : { inner: bore, outer: Math.min(band, bore + row.body_wall * 1.3) };
+      : { inner: bore, outer: Math.min(band, bore + row.body_wall * 1.3), reach: bottom };
   const flow: Point[] = bore
     ? [
         [bore, 0],
@@ -87,10 +101,12 @@ function threaded(row: ForgedRow): Drawing {
   const pipe = pipeSize(row.nps).od / 2;
   const face = row.center_to_end ?? required(row.length) / (row.kind === 'coupling' ? 2 : 1);
   const depth = band * 0.07;
-  const hub =
-    row.body_wall === undefined ? undefined : { inner: pipe - depth * 1.5, outer: (band * 3 + pipe) / 4 };
   const threadLength = Math.min(required(row.thread_useful), face * (row.kind === 'elbow_45' ? 0.55 : 1));
-  const start = hub ? face - threadLength : (row.end_wall ?? 0);
+  const hub =
+    row.body_wall === undefined
+      ? undefined
+      : { inner: pipe - depth * 1.5, outer: (band * 3 + pipe) / 4, reach: face - threadLength };
+  const start = hub?.reach ?? row.end_wall ?? 0;
   const thread = femaleThread(pipe, start, face, depth);
   const end: End = {
     metal: banded(hub?.outer ?? band, band, face - threadLength * 0.7, face),

@@ -1,4 +1,5 @@
 import { pipeSize } from '@/lib/data/pipe';
+import { withMiddleOut } from '@/lib/drawing/break-lines';
 import { drilledHoles, rightmostHole } from '@/lib/drawing/drilled-face';
 import {
   across,
@@ -17,11 +18,29 @@ import { isIron, ringOf, type Facing, type FlangeRow, type FlangeType } from '@/
 import { faceProfile } from '@/lib/parts/face-profile';
 import { drawnPipeBore, profileOf } from './profile';
 
+const isFlat = (type: FlangeType, facing: Facing) => type === 'LJ' || facing === 'FF';
+
+const BROKEN_FROM_OD = 27;
+/** Width over height: a large flange flatter than the first is broken down to the second. */
+const TOO_FLAT = 4.2;
+const FILLS_SHEET = 3;
+
+/** How much of the radius to leave out. The break stays well inside the bore. */
+function middleCut(flange: FlangeRow, type: FlangeType): number {
+  const { od, nps } = flange;
+  if (od < BROKEN_FROM_OD) return 0;
+  const { top } = profileOf(flange, type, 0, thinnest(od));
+  const pipe = pipeSize(nps).od / 2;
+  const most = pipe * 0.92 - (od / 2 - pipe) * 0.45;
+  return od > top * TOO_FLAT ? Math.min(most, (od - top * FILLS_SHEET) / 2) : 0;
+}
+
 /** A section through the axis, standing on its gasket face. */
 export function flangeSection(flange: FlangeRow, type: FlangeType, facing: Facing): Drawing {
-  const least = thinnest(flange.od);
+  const cut = middleCut(flange, type);
+  const least = thinnest(flange.od - 2 * cut);
   const rim = flange.od / 2;
-  const face = type === 'LJ' || facing === 'FF' ? undefined : faceProfile(flange, facing === 'RTJ', least);
+  const face = isFlat(type, facing) ? undefined : faceProfile(flange, facing === 'RTJ', least);
   const front = face?.height ?? 0;
   const {
     thicknessId,
@@ -49,7 +68,7 @@ export function flangeSection(flange: FlangeRow, type: FlangeType, facing: Facin
     faceDimension,
     ...diameters,
   ];
-  return {
+  const whole: Drawing = {
     shapes: [
       shape('metal', revolve([...(face?.points ?? []), [rim, front], [rim, ringTop], ...hub])),
       shape(
@@ -67,12 +86,13 @@ export function flangeSection(flange: FlangeRow, type: FlangeType, facing: Facin
     dimensions: dimensions.filter((dimension) => typeof dimension === 'object'),
     toScale: !isIron(flange) && (face?.isTrue ?? true) && ['SO', 'BL', 'LJ'].includes(type),
   };
+  return cut > 0 ? withMiddleOut(whole, cut) : whole;
 }
 
 /** The gasket side, with every bolt hole. */
 export function flangeFace(flange: FlangeRow, type: FlangeType, facing: Facing): Drawing {
   const ring = facing === 'RTJ' ? ringOf(flange) : undefined;
-  const raisedFace = type === 'LJ' ? undefined : flange.rf_dia;
+  const raisedFace = isFlat(type, facing) ? undefined : flange.rf_dia;
   const steps = ring
     ? [ring.rtj_face_dia, ring.pitch_dia + ring.groove_width, ring.pitch_dia - ring.groove_width]
     : [raisedFace].filter((diameter) => diameter !== undefined);

@@ -21,7 +21,7 @@ function socketValues(row: OutletRow): Value[] {
     ...columnValues(row, basis, {
       maker_height: {
         label: 'Crotch to face',
-        caption: 'Crotch to face: typical, maker’s figure',
+        caption: 'Crotch to face, maker’s figure',
         basis: {
           cite: 'Typical, maker’s figure',
           status: row.detail_status ?? row.status,
@@ -30,7 +30,7 @@ function socketValues(row: OutletRow): Value[] {
       },
       socket_bottom_max: {
         label: 'Crotch to socket bottom',
-        caption: 'Crotch to socket bottom, max.',
+        caption: 'To socket bottom, max.',
         note: 'A maximum, not a cut dimension',
       },
       socket_depth_min: {

@@ -52,7 +52,7 @@ function topOf(row: OutletRow, heightId: string, height: number, crotch: Point):
       [pipe, height],
     ],
     lines: [line([-pipe, bottom], [pipe, bottom])],
-    dimensions: [span('socket_bottom_max', 'right', crotch, [pipe, bottom]), overall],
+    dimensions: [overall, span('socket_bottom_max', 'right', crotch, [pipe, bottom])],
   };
 }
 

@@ -1,4 +1,4 @@
-import { circle, flipX, placed, rect, shape } from '@/lib/drawing/shapes';
+import { arc, circle, flipX, placed, rect, shape } from '@/lib/drawing/shapes';
 import type { Point, Shape } from '@/lib/drawing/types';
 import { flatCover, withBonnet } from './bonnets';
 import type { Body, Proportions } from './proportions';
@@ -6,14 +6,44 @@ import { belly } from './globe';
 
 const OPEN_DEGREES = 30;
 
+/** A lug on the wall above the seat carries the pin, and the disc hangs from the pin by its arm. */
+function hingedDisc({ bore, wall }: Proportions, seatX: number): Shape[] {
+  const unit = Math.min(wall, bore * 0.26);
+  const standOff = unit * 1.9;
+  const drop = bore * 1.3;
+  const pin: Point = [seatX + standOff, drop];
+  const hung = (points: Point[]) => placed(points, OPEN_DEGREES, pin);
+  const back = unit - standOff;
+  const disc: Point[] = [
+    [-standOff, -drop + bore * 0.92],
+    [back - unit * 0.3, -drop + bore * 0.92],
+    [back, -drop + bore * 0.4],
+    [back, -drop - bore * 0.4],
+    [back - unit * 0.3, -drop - bore * 0.92],
+    [-standOff, -drop - bore * 0.92],
+  ];
+  const lug: Point[] = [
+    [seatX, drop - unit * 1.3],
+    ...arc(pin, unit * 1.05, unit * 1.05, -90, 90),
+    [seatX, drop + unit * 1.3],
+  ];
+  return [
+    shape('body', lug),
+    shape(
+      'trim',
+      hung(disc),
+      hung(rect(back - unit * 0.1, -drop - unit * 0.3, unit * 0.8, -drop + unit * 0.3)),
+    ),
+    shape('trim', hung(rect(-unit * 0.35, 0, unit * 0.35, -drop - unit * 0.7)), circle(pin, unit * 0.65)),
+    shape('solid', circle(pin, unit * 0.32)),
+  ];
+}
+
 export function swingCheck(proportions: Proportions): Body {
   const { bore, wall, rim, size } = proportions;
   const { reach, insideLower, outside } = belly(proportions);
   const lower = [...flipX(insideLower).reverse(), ...insideLower];
   const seatX = -reach * 0.48;
-  const hinge: Point = [seatX + wall * 1.3, bore * 1.22];
-  const hung = (x1: number, y1: number, x2: number, y2: number) =>
-    placed(rect(x1, y1, x2, y2), OPEN_DEGREES, hinge);
   // Upstream of the seat the passage is plain bore; the belly is all downstream.
   const chamber = [...lower, ...placed(lower, 180)].map(([x, y]): Point => [Math.max(x, seatX), y]);
   const body: Body = {
@@ -29,15 +59,7 @@ export function swingCheck(proportions: Proportions): Body {
         [-reach, -bore],
       ],
     ],
-    parts: [
-      shape(
-        'trim',
-        hung(-wall * 0.3, 0, wall * 0.3, -bore * 1.35),
-        hung(-wall * 1.2, -bore * 0.3, -wall * 0.3, -bore * 2.14),
-        circle(hinge, wall * 0.6),
-      ),
-      shape('solid', circle(hinge, wall * 0.25)),
-    ],
+    parts: hingedDisc(proportions, seatX),
   };
   return withBonnet(
     body,
