@@ -8,7 +8,7 @@ import { ringOf, type FlangeRow } from './flange';
 function seatedRing(radius: number, width: number, depth: number) {
   const shoulder = -depth * 0.12;
   const bottom = -depth * 0.8;
-  const top = width * 0.6;
+  const top = depth * 0.68 + width * 0.25;
   const halfAt = (y: number) => width / 2 + y * GROOVE_SLOPE;
   const side: Point[] = [
     [halfAt(bottom), bottom],
