@@ -1,17 +1,67 @@
-import { useMemo, useState } from 'react';
-import { furtherChecks, identify } from '@/lib/tools/identify/identify';
-import { BLANK_FORM, readForm, type Form } from '@/lib/tools/identify/identify-form';
-import { useNotation, useUnit } from './use-display';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { unlessDamaged } from '@/lib/data/table';
+import { formFrom, isBlank, paramsOf, withPart, type Form } from '@/lib/tools/identify/form';
+import { identify, prepare, whileTyping } from '@/lib/tools/identify/identify';
+import { FIELDS, firstMeasure, type Measure, type PartName } from '@/lib/tools/identify/measures';
+import { tapeGuide } from '@/lib/tools/identify/tape-guide';
+import { useNotation, useSizeLabel } from './use-display';
+import { useLinkedState } from './use-linked-state';
+
+// Linked state is compared by identity, so the form is held as text.
+const packed = (form: Form) => JSON.stringify(form);
+const unpacked = (text: string) => JSON.parse(text) as Form;
+const paramsOfPacked = (text: string) => paramsOf(unpacked(text));
 
 export function useIdentify() {
-  const unit = useUnit();
-  const notation = useNotation();
-  const [form, setForm] = useState(BLANK_FORM);
-  const result = useMemo(() => {
-    const { clues, errors } = readForm(form, unit);
-    const matches = clues ? identify(clues) : [];
-    return { clues, errors, matches, advice: furtherChecks(matches, notation) };
-  }, [form, unit, notation]);
-  const setter = (field: keyof Form) => (text: string) => setForm((now) => ({ ...now, [field]: text }));
-  return { form, setter, ...result };
+  const display = { notation: useNotation(), sizeLabel: useSizeLabel() };
+  const [text, setText] = useLinkedState(packed(formFrom(useLocalSearchParams())), paramsOfPacked);
+  const form = unpacked(text);
+  const { part } = form;
+  const [opensKeyboard, setOpensKeyboard] = useState(() => isBlank(form));
+  const [inUse, setInUse] = useState<Measure>();
+  const [typed, setTyped] = useState<Measure>();
+
+  // The index is built once the screen has painted, while the keyboard slides up.
+  useEffect(() => {
+    const timer = setTimeout(() => unlessDamaged(() => prepare(formFrom({ part }))));
+    return () => clearTimeout(timer);
+  }, [part]);
+
+  // Handlers read the form through a ref, so that a keystroke renders no field but its own.
+  const latest = useRef(form);
+  useLayoutEffect(() => {
+    latest.current = form;
+  });
+  const actions = {
+    focus: setInUse,
+    finish: () => setTyped(undefined),
+    type: (measure: Measure, entry: string) => {
+      setTyped(measure);
+      setText(packed({ ...latest.current, [measure]: entry }));
+    },
+    choose: (name: 'type' | 'ends', id: string) => {
+      setTyped(undefined);
+      setText(packed({ ...latest.current, [name]: id }));
+    },
+    setPart: (next: PartName) => {
+      setOpensKeyboard(false);
+      setInUse(undefined);
+      setTyped(undefined);
+      setText(packed(withPart(latest.current, next)));
+    },
+  };
+
+  const answer = identify(form, display);
+  const first = firstMeasure(part);
+  return {
+    form,
+    actions,
+    answer: typed ? whileTyping(answer, form, display, typed) : answer,
+    showsDeciders: answer.showsDeciders || FIELDS[part].deciders.some((measure) => measure === inUse),
+    guide: tapeGuide(part, inUse ?? first),
+    autoFocused: opensKeyboard ? first : undefined,
+  };
 }
+
+export type IdentifyActions = ReturnType<typeof useIdentify>['actions'];

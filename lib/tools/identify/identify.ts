@@ -1,113 +1,118 @@
-import { pipeSize } from '@/lib/data/pipe';
-import { VALVES } from '@/lib/data/valves';
-import { groupBy } from '@/lib/group-by';
-import { once } from '@/lib/memoize';
-import { toleranceOf } from '@/lib/modules/valves/length';
-import { DEFAULT_PATTERNS, kindName } from '@/lib/modules/valves/patterns';
-import { findFlange, type FlangeRow } from '@/lib/parts/flange';
-import { isIronClass } from '@/lib/parts/iron';
-import { isSourced, type SourcedValve } from '@/lib/parts/valve';
-import { trueFraction } from '@/lib/units/numbers';
-import { formatReading, roundedFraction, type Notation } from '@/lib/units/reading';
+import { exactInches, formatUnrounded, type Notation, type Unit } from '@/lib/units/reading';
+import { readClues, type Fault } from './clues';
+import type { Display, Finder, Result } from './finder';
+import { flangeFinder } from './flange-finder';
+import type { Form } from './form';
+import { couldGrow, endsInsideUnit, isBrokenOff } from './half-typed';
+import { match, type Candidate } from './match';
+import { FIELDS, MEASURES, measuresOf, type Clues, type Measure, type PartName } from './measures';
+import { pipeFinder } from './pipe-finder';
+import { valveFinder } from './valve-finder';
 
-const TAPE_ERROR = 1 / 16;
-/** Covers the tape, and flanges made to the older metric figures, which are rounded to 5 mm. */
-const OD_ERROR = 1 / 8;
-const WIDEST_TOLERANCE = 1 / 8;
-const SLACK = 1e-6;
+export type Answer = {
+  /** The count, or why there is none. */
+  verdict: string;
+  /** The fields at fault. */
+  faulty: Measure[];
+  notes: string[];
+  /** Worded only when shown, since a list can run to hundreds. */
+  results: (() => Result)[];
+  /** What the list leaves out. */
+  caveats: string[];
+  /** The deciding fields are asked for, or hold something. */
+  showsDeciders: boolean;
+};
 
-/** In inches. Anything left out may be anything. */
-export type Clues = { length: number; type?: string; ends?: string; boltCount?: number; flangeOd?: number };
-export type Match = { valve: SourcedValve; flange?: FlangeRow; off: number };
+const FINDERS: Record<PartName, Finder<Candidate>> = {
+  valve: valveFinder,
+  flange: flangeFinder,
+  pipe: pipeFinder,
+};
 
-const valvesByLength = once(() => [
-  ...groupBy(VALVES.rows().filter(isSourced), ({ length }) => trueFraction(length)),
-]);
-
-function fits({ valve, flange, off }: Match, { type, ends, boltCount, flangeOd }: Clues): boolean {
-  return (
-    off <= toleranceOf(valve) + TAPE_ERROR + SLACK &&
-    (!type || valve.valve_type === type) &&
-    (!ends || valve.ends === ends) &&
-    (!boltCount || flange?.bolt_count === boltCount) &&
-    (!flangeOd || (flange !== undefined && Math.abs(trueFraction(flange.od) - flangeOd) <= OD_ERROR + SLACK))
-  );
+/** Builds a part's index ahead of the first keystroke. */
+export function prepare(form: Form): void {
+  FINDERS[form.part].candidates(form);
+  FINDERS[form.part].notRuledOut?.(form, {});
 }
 
-const rarity = ({ valve }: Match) =>
-  (DEFAULT_PATTERNS.includes(valve.pattern) ? 0 : 2) +
-  Number(valve.ends !== 'RF') +
-  (isIronClass(valve.class) ? 4 : 0);
-
-/** The valves that fit, closest first, and among equals the everyday ones first. */
-export function identify(clues: Clues): Match[] {
-  return valvesByLength()
-    .filter(([length]) => Math.abs(length - clues.length) <= WIDEST_TOLERANCE + TAPE_ERROR + SLACK)
-    .flatMap(([length, valves]) =>
-      valves.map((valve) => ({
-        valve,
-        flange: valve.ends === 'BW' ? undefined : findFlange({ nps: valve.nps, class: valve.class }),
-        off: Math.abs(length - clues.length),
-      })),
-    )
-    .filter((match) => fits(match, clues))
-    .sort((a, b) => a.off - b.off || rarity(a) - rarity(b));
+function readAs(part: PartName, clues: Clues, notation: Notation): string {
+  const readings = measuresOf(part).flatMap((measure) => {
+    const amount = clues[measure];
+    if (amount === undefined) return [];
+    const text = measure === 'bolts' ? amount : formatUnrounded(exactInches(amount, 3), notation);
+    return `${MEASURES[measure].noun} ${text}`;
+  });
+  return `Read as ${readings.join(', ')}.`;
 }
 
-type Check = { ask: string; isMeasurement?: boolean; finding(match: Match, notation: Notation): string };
+const unitOf = ({ notation }: Display): Unit => (notation === 'mm' ? 'mm' : 'in');
 
-const lengthText = (figure: number | undefined, notation: Notation) =>
-  figure === undefined ? 'no flange' : formatReading(roundedFraction(figure), notation);
+const NO_RESULTS: Answer['results'] = [];
 
-/** What a tape or a look can settle, in the order that wins a tie. */
-const CHECKS: Check[] = [
-  {
-    ask: 'Count the bolts in one flange',
-    isMeasurement: true,
-    finding: ({ flange }) => String(flange?.bolt_count ?? 'no flange'),
-  },
-  {
-    ask: 'Measure the flange OD',
-    isMeasurement: true,
-    finding: ({ flange }, notation) => lengthText(flange?.od, notation),
-  },
-  {
-    ask: 'Measure the pipe OD',
-    isMeasurement: true,
-    finding: ({ valve }, notation) => lengthText(pipeSize(valve.nps).od, notation),
-  },
-  { ask: 'Look at the ends', finding: ({ valve }) => valve.ends },
-  { ask: 'Look at the body', finding: ({ valve }) => kindName(valve.valve_type, valve.pattern) },
-  { ask: 'Read the class marked on the body', finding: ({ valve }) => valve.class },
-];
+const withoutList = (form: Form, verdict: string, more?: Partial<Answer>): Answer => ({
+  verdict,
+  faulty: [],
+  notes: [],
+  results: NO_RESULTS,
+  caveats: [],
+  showsDeciders: FIELDS[form.part].deciders.some((measure) => form[measure] !== ''),
+  ...more,
+});
 
-const MOST_CHECKS = 3;
+const refusal = (form: Form, { text, fields }: Fault) => withoutList(form, text, { faulty: fields });
 
-const numbersFirst = (a: string, b: string) =>
-  (parseFloat(a) || Number.MAX_VALUE) - (parseFloat(b) || Number.MAX_VALUE);
+/** What fits the form, with every entry taken as finished. */
+export function identify(form: Form, display: Display): Answer {
+  const finder = FINDERS[form.part];
+  const { clues, faults } = readClues(form, unitOf(display));
+  if (faults[0]) return refusal(form, faults[0]);
+  if (finder.needs ? clues[finder.needs] === undefined : Object.keys(clues).length === 0)
+    return withoutList(form, finder.prompt.title, { notes: [finder.prompt.text] });
 
-/** A few checks that tell the matches apart, each the one that splits what is left most finely. */
-export function furtherChecks(matches: Match[], notation: Notation): string[] {
-  const advice: string[] = [];
-  const checks = CHECKS.map(({ ask, isMeasurement, finding }) => ({
-    ask,
-    isMeasurement,
-    findings: matches.map((match) => finding(match, notation)),
-  }));
-  let labels = matches.map(() => '');
-  while (advice.length < MOST_CHECKS) {
-    const tried = checks.map((check) => {
-      const next = check.findings.map((found, index) => `${labels[index]}|${found}`);
-      return { ...check, next, groups: new Set(next).size };
-    });
-    const groupsSoFar = new Set(labels).size;
-    const helpful = tried.filter(({ groups }) => groups > groupsSoFar);
-    // A measurement comes first while one still helps.
-    const measurements = advice.length === 0 ? helpful.filter(({ isMeasurement }) => isMeasurement) : [];
-    const [best] = (measurements.length > 0 ? measurements : helpful).sort((a, b) => b.groups - a.groups);
-    if (!best) break;
-    advice.push(`${best.ask}: ${[...new Set(best.findings)].sort(numbersFirst).join(', ')}.`);
-    labels = best.next;
+  const matches = match(finder.candidates(form), clues);
+  const [first, ...rest] = matches;
+  const notRuledOut = finder.notRuledOut?.(form, clues);
+  const caveats = notRuledOut ? [notRuledOut, finder.caveat] : [finder.caveat];
+  if (!first) {
+    const notes = [`${readAs(form.part, clues, display.notation)} ${finder.whenNone}`];
+    return withoutList(form, `No ${finder.one} matches`, { notes, caveats });
   }
-  return advice;
+  const advice = rest.length > 0 ? finder.advice([first, ...rest], clues, display) : undefined;
+  const fit = rest.length > 0 ? `${finder.many} fit` : `${finder.one} fits`;
+  return {
+    verdict: `${matches.length} ${notRuledOut ? 'listed ' : ''}${fit}`,
+    faulty: [],
+    notes: advice ? [advice.text] : [],
+    results: matches.map(
+      ({ part }) =>
+        () =>
+          finder.result(part, clues, display),
+    ),
+    caveats,
+    showsDeciders: FIELDS[form.part].deciders.some(
+      (measure) => form[measure] !== '' || advice?.asks.includes(measure),
+    ),
+  };
+}
+
+/**
+ * Holds nothing against the field being typed in while more typing could mend it. A list is handed back
+ * untouched, so that leaving the field to tap a row does not redraw the row under the finger.
+ */
+export function whileTyping(answer: Answer, form: Form, display: Display, typed: Measure): Answer {
+  if (answer.results.length > 0) return answer;
+  const unit = unitOf(display);
+  const { clues, faults } = readClues(form, unit);
+  // With no fault, "403" in inches is better told that nothing matches than to keep typing.
+  const units: Unit[] = faults.length > 0 ? [unit, 'mm'] : [unit];
+  const text = form[typed];
+  const isUnfinished =
+    (text.trim() !== '' && clues[typed] === undefined && isBrokenOff(text)) ||
+    endsInsideUnit(text) ||
+    couldGrow(text, typed, units, FINDERS[form.part].candidates(form), clues);
+  if (!isUnfinished) return answer;
+  const elsewhere = faults.find(({ fields }) => !fields.includes(typed));
+  if (elsewhere) return refusal(form, elsewhere);
+  // Only a fault, or an empty list, is held back. A prompt for the valve's length stays.
+  return faults.length > 0 || answer.caveats.length > 0 ? withoutList(form, 'Keep typing') : answer;
 }

@@ -1,0 +1,71 @@
+import type { Clues, Measure } from './measures';
+
+const SLACK = 1e-6;
+
+/** A part's figure, and the least and most that a tape may read on it. */
+export type Window = { figure: number; least: number; most: number };
+
+export const windowOf = (figure: number, under = 0, over = under): Window => ({
+  figure,
+  least: figure - under - SLACK,
+  most: figure + over + SLACK,
+});
+
+/** A measure has a window for each way that it can be taken, the usual one first. A lower `rank` is more common. */
+export type Candidate = { windows: Partial<Record<Measure, Window[]>>; rank: number };
+
+/** `off` is how far the clues are from the part's figures, all told. */
+export type Match<Part> = { part: Part; off: number };
+
+const holds = ({ least, most }: Window, reading: number) => least <= reading && reading <= most;
+
+/** The first wins a tie. */
+export const closestWindow = <Each extends Window>(windows: Each[] | undefined, reading: number) =>
+  windows?.reduce<Each | undefined>((closest, each) => {
+    const isCloser = !closest || Math.abs(each.figure - reading) < Math.abs(closest.figure - reading) - SLACK;
+    return isCloser && holds(each, reading) ? each : closest;
+  }, undefined);
+
+const given = (clues: Clues) => Object.entries(clues) as [Measure, number][];
+
+export const fitting = <Part extends Candidate>(parts: readonly Part[], clues: Clues) =>
+  given(clues).reduce((left, [measure, reading]) => {
+    const holdsReading = (window: Window) => holds(window, reading);
+    return left.filter((part) => part.windows[measure]?.some(holdsReading));
+  }, parts);
+
+/** The parts that fit every clue, closest first, and among equals the everyday ones first. */
+export function match<Part extends Candidate>(parts: readonly Part[], clues: Clues): Match<Part>[] {
+  const readings = given(clues);
+  const offOf = ({ windows }: Part) =>
+    readings.reduce(
+      (sum, [measure, reading]) =>
+        sum + Math.abs((closestWindow(windows[measure], reading)?.figure ?? reading) - reading),
+      0,
+    );
+  return fitting(parts, clues)
+    .map((part) => ({ part, off: Math.round(offOf(part) / SLACK) * SLACK }))
+    .sort((a, b) => a.off - b.off || a.part.rank - b.part.rank);
+}
+
+export const figureOf = ({ windows }: Candidate, measure: Measure) => windows[measure]?.[0]?.figure;
+
+/** Whether each of two parts, measured in the usual way, rules the other out. */
+export function tellsApart(measure: Measure, a: Candidate, b: Candidate): boolean {
+  const rulesOut = (measured: Candidate, other: Candidate) => {
+    const figure = figureOf(measured, measure);
+    return figure !== undefined && !closestWindow(other.windows[measure], figure);
+  };
+  return rulesOut(a, b) && rulesOut(b, a);
+}
+
+/** Of the measures not yet taken, the one that splits the matches most finely. The first wins a tie. */
+export function bestNextMeasure(matches: Match<Candidate>[], measures: Measure[], clues: Clues) {
+  const splits = measures
+    .filter((measure) => clues[measure] === undefined)
+    .map((measure) => ({
+      measure,
+      groups: new Set(matches.map(({ part }) => figureOf(part, measure))).size,
+    }));
+  return splits.filter(({ groups }) => groups > 1).sort((a, b) => b.groups - a.groups)[0]?.measure;
+}
