@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+import type { Link } from '@/lib/catalog/routes';
 import { LISTS, type ListEntry, type ListName } from '@/lib/store/lists';
 import { troubleText } from '@/lib/store/troubles';
 import { useAppDispatch, useAppSelector } from './use-store';
@@ -15,7 +16,7 @@ export function useListTrouble(name: ListName) {
   return trouble && troubleText(trouble, name);
 }
 
-export function useFavorite(link: string) {
+export function useFavorite(link: Link) {
   const dispatch = useAppDispatch();
   const isFavorite = useEntries('favorites').some(({ itemKey }) => itemKey === link);
   const { added, removed } = LISTS.favorites.actions;
@@ -24,17 +25,15 @@ export function useFavorite(link: string) {
 
 export function useAddRecent() {
   const dispatch = useAppDispatch();
-  return (link: string) => void dispatch(LISTS.recents.actions.added(link));
+  return (link: Link) => void dispatch(LISTS.recents.actions.added(link));
 }
 
-export function useRecentAfterDwell(link: string) {
+export function useRecentAfterDwell(link: Link) {
   const addRecent = useAddRecent();
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => addRecent(link), DWELL_MS);
-      return () => clearTimeout(timer);
-    }, [addRecent, link]),
-  );
+  useFocusEffect(() => {
+    const timer = setTimeout(() => addRecent(link), DWELL_MS);
+    return () => clearTimeout(timer);
+  });
 }
 
 /** A list whose removals can be undone, last first, since a glove swipes by accident. */

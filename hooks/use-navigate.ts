@@ -1,4 +1,5 @@
 import { useNavigation, useRouter } from 'expo-router';
+import type { Link } from '@/lib/catalog/routes';
 
 /** Navigation that only the screen in front can start, so a screen on its way out opens nothing more. */
 export function useNavigate() {
@@ -7,8 +8,8 @@ export function useNavigate() {
   const isInFront = () => navigation.isFocused();
   return {
     isInFront,
-    push: (link: string) => void (isInFront() && router.push(link)),
-    replace: (link: string) => void (isInFront() && router.replace(link)),
+    push: (link: Link) => void (isInFront() && router.push(link)),
+    replace: (link: Link) => void (isInFront() && router.replace(link)),
     back: () => void (isInFront() && (router.canGoBack() ? router.back() : router.replace('/'))),
   };
 }

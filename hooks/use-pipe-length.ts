@@ -2,8 +2,8 @@ import { useCanGoBack, useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { findItem, itemLink } from '@/lib/catalog/links';
 import { linkTo } from '@/lib/catalog/routes';
-import { findPipeWall } from '@/lib/data/pipe';
 import { pipe } from '@/lib/modules/pipe/catalog';
+import { pipeFrom, type Pipe } from '@/lib/parts/pipe';
 import { lengthDrafted, type LengthDraft } from '@/lib/store/length-draft';
 import { lengthTotals } from '@/lib/tools/pipe-length/length-totals';
 import { useUnit } from './use-display';
@@ -20,17 +20,17 @@ export function useLinkedPipe() {
     router.replace(itemLink(pipe, choice));
     router.push(linkTo('pipe-length', choice));
   }, [choice, isAlone, router]);
-  return { row: choice && findPipeWall(choice.nps ?? '', choice.schedule ?? ''), isAlone };
+  return { part: choice && pipeFrom(choice), isAlone };
 }
 
-export function usePipeLength(row: Parameters<typeof lengthTotals>[0]) {
+export function usePipeLength(part: Pipe) {
   const dispatch = useAppDispatch();
   const usualUnit = useUnit() === 'mm' ? 'm' : 'ft';
   const { typed, unit = usualUnit } = useAppSelector((state) => state.lengthDraft);
   return {
     typed,
     unit,
-    totals: typed.trim() === '' ? undefined : lengthTotals(row, typed, unit),
+    totals: typed.trim() === '' ? undefined : lengthTotals(part, typed, unit),
     change: (change: Partial<LengthDraft>) => dispatch(lengthDrafted({ typed, unit, ...change })),
   };
 }

@@ -1,22 +1,24 @@
 import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useDeferredValue, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { detailOf } from '@/lib/catalog/detail';
-import { findItem, itemLink, linkParams, namesAnItem, splitLink } from '@/lib/catalog/links';
+import { findItem, linkParams, namesAnItem, splitLink } from '@/lib/catalog/links';
+import type { Link } from '@/lib/catalog/routes';
 import { createSelection, type Selection } from '@/lib/catalog/selection';
 import { turnMessage } from '@/lib/catalog/turn';
 import type { Axis, Catalog, Choice, Item } from '@/lib/catalog/types';
 import { itemSelected } from '@/lib/store/selections';
 import { sizeSeen, toastCleared, turnExplained } from '@/lib/store/view';
 import { useAssumptions } from './use-display';
+import { useStableHandler } from './use-stable-handler';
 import { useAppDispatch, useAppStore } from './use-store';
 
 const LINK_DELAY_MS = 150;
 
-/** The item that the route names; with no parameters, the one that `storedAs` was left on. */
-export function useLinkedItem(catalog: Catalog, storedAs: string) {
+/** The item that the route names; with no parameters, the one that the wheels were left on. */
+export function useLinkedItem(catalog: Catalog) {
   const store = useAppStore();
   const params = useLocalSearchParams();
-  const [stored] = useState(() => store.getState().selections[storedAs]);
+  const [stored] = useState(() => store.getState().selections[catalog.id]);
   if (namesAnItem(catalog, params)) return findItem(catalog, params);
   return (
     (stored ? findItem(catalog, splitLink(stored).params) : undefined) ?? findItem(catalog, catalog.start)
@@ -24,7 +26,12 @@ export function useLinkedItem(catalog: Catalog, storedAs: string) {
 }
 
 /** A selection that follows a link from outside, and that the route and the stored file follow once it rests. */
-export function useSelection(catalog: Catalog, storedAs: string, linked: Item): Selection {
+export function useSelection(
+  catalog: Catalog,
+  storedAs: string,
+  linked: Item,
+  linkOf: (choice: Choice) => Link,
+): Selection {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<{ setParams(params: Partial<Choice>): void }>();
   const [selection] = useState(() => createSelection(catalog, linked));
@@ -34,14 +41,15 @@ export function useSelection(catalog: Catalog, storedAs: string, linked: Item): 
     if (linked !== inRoute.current) selection.show((inRoute.current = linked));
   }, [linked, selection]);
 
+  const store = useStableHandler(() => {
+    const { choice } = selection.live();
+    dispatch(itemSelected({ module: storedAs, link: linkOf(choice) }));
+    dispatch(sizeSeen({ nps: choice.nps, class: choice.class }));
+  });
+
   // Only while in view: a browser's Back would undo a change made to a covered screen's link.
   useFocusEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function store() {
-      const { choice } = selection.live();
-      dispatch(itemSelected({ module: storedAs, link: itemLink(catalog, choice) }));
-      dispatch(sizeSeen({ nps: choice.nps, class: choice.class }));
-    }
     function publish() {
       store();
       if (inRoute.current === selection.live()) return;
@@ -66,10 +74,12 @@ export function useSelection(catalog: Catalog, storedAs: string, linked: Item): 
 export const useLiveItem = (selection: Selection) =>
   useSyncExternalStore(selection.subscribe, selection.live);
 
-/** The item that the wheels last rested on, rendered at leisure. Undefined in the screen's first frame. */
 export const useRestedItem = (selection: Selection) =>
-  useDeferredValue<Item | null>(useSyncExternalStore(selection.subscribe, selection.rested), null) ??
-  undefined;
+  useSyncExternalStore(selection.subscribe, selection.rested);
+
+/** The rested item, rendered at leisure. Null in the screen's first frame. */
+export const useLaterItem = (selection: Selection) =>
+  useDeferredValue<Item | null>(useRestedItem(selection), null);
 
 /** True while the wheels are on another item than the one that a view shows. */
 export const useIsStale = (selection: Selection, shown: Item | undefined) =>

@@ -1,20 +1,22 @@
 import { useState } from 'react';
-import type { Detail } from '@/lib/catalog/types';
-import { buildDatasheet } from '@/lib/datasheet/datasheet';
+import type { Datasheet } from '@/lib/datasheet/page';
 import { shareDatasheet } from '@/lib/device/share';
 import { toastShown } from '@/lib/store/view';
-import { useNotation } from './use-display';
+import type { Notation } from '@/lib/units/reading';
+import type { SizeLabel } from '@/lib/units/size';
+import { useNotation, useSizeLabel } from './use-display';
 import { useAppDispatch } from './use-store';
 
 /** Android refuses a second share sheet, so the button is off while `isBusy`. */
-export function useShare(title: string, detail: Detail) {
+export function useShare(build: (notation: Notation, sizeLabel: SizeLabel) => Datasheet) {
   const dispatch = useAppDispatch();
   const notation = useNotation();
+  const sizeLabel = useSizeLabel();
   const [isBusy, setBusy] = useState(false);
   async function share() {
     setBusy(true);
     try {
-      await shareDatasheet(buildDatasheet(title, detail, notation));
+      await shareDatasheet(build(notation, sizeLabel));
     } catch {
       dispatch(toastShown("Couldn't share the datasheet"));
     }

@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 import { toastAreaSet, toastCleared } from '@/lib/store/view';
 import { useAppDispatch, useAppSelector } from './use-store';
 
@@ -12,8 +11,6 @@ export function useToast() {
   const area = useAppSelector(({ view }) => view.toastArea);
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dispatch(toastCleared()), TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast, dispatch]);

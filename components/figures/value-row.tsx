@@ -9,7 +9,7 @@ import { markOf, smallPrint, termsText, UNCONFIRMED, type Doubt } from '@/lib/fi
 import { formatReading } from '@/lib/units/reading';
 
 export function UnconfirmedMark() {
-  return <Text variant="label" tone="onAccent" style={useStyles().mark}>{` ${UNCONFIRMED} `}</Text>;
+  return <Text variant="label" tone="onAccent" style={useStyles().mark}>{`\u00a0${UNCONFIRMED}\u00a0`}</Text>;
 }
 
 export function SmallPrint({ text, mark }: { text: string; mark: Doubt | undefined }) {

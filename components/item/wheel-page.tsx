@@ -12,10 +12,8 @@ import { useColumnStyle } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS, themedStyles, TOUCH, useTheme } from '@/components/ui/theme';
 import { useRoom } from '@/hooks/use-room';
-import { useIsStale } from '@/hooks/use-selection';
 import { useToastArea } from '@/hooks/use-toast';
 import type { Selection } from '@/lib/catalog/selection';
-import type { Item } from '@/lib/catalog/types';
 import { LiveControls } from './controls';
 import { MAIN_FIGURE_HEIGHT } from './main-figure';
 import { PageScroll } from './page-scroll';
@@ -119,27 +117,6 @@ function MoreBelow() {
   );
 }
 
-/** Hides what belongs to another item than the wheels are on, until it has caught up. */
-export function UntilStale({
-  selection,
-  item,
-  keepsLook,
-  children,
-}: {
-  selection: Selection;
-  item: Item;
-  keepsLook?: boolean;
-  children: ReactNode;
-}) {
-  const styles = useStyles();
-  const isStale = useIsStale(selection, item);
-  return (
-    <View collapsable={false} style={isStale && (keepsLook ? styles.inert : styles.hidden)}>
-      {children}
-    </View>
-  );
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   side: { justifyContent: 'center', backgroundColor: colors.sheet },
@@ -153,6 +130,4 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
-  inert: { pointerEvents: 'none' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
 }));

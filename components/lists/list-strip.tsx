@@ -5,6 +5,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, themedStyles } from '@/components/ui/theme';
 import { useSizeLabel } from '@/hooks/use-display';
 import { useAddRecent, useEntries, useListTrouble } from '@/hooks/use-lists';
+import type { Link } from '@/lib/catalog/routes';
 import { sizeAndRating } from '@/lib/catalog/title';
 import type { ListName } from '@/lib/store/lists';
 import { readSavedLink } from '@/lib/store/saved-link';
@@ -17,7 +18,7 @@ export const EMPTY_LIST: Record<ListName, string> = {
   recents: 'Items that you open will appear here',
 };
 
-function Chip({ link }: { link: string }) {
+function Chip({ link }: { link: Link }) {
   const sizeLabel = useSizeLabel();
   const addRecent = useAddRecent();
   const saved = readSavedLink(link);

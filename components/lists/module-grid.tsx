@@ -4,12 +4,13 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/components/ui/theme';
+import { linkTo, type Link } from '@/lib/catalog/routes';
 import { CATALOGS } from '@/lib/modules/registry';
 import { ModuleArt } from './module-art';
 
 const ART_SIZE = 56;
 
-const TOOLS: { href: string; title: string; icon: IconName }[] = [
+const TOOLS: { href: Link; title: string; icon: IconName }[] = [
   { href: '/identify', title: 'Identify', icon: 'resize-outline' },
   { href: '/ratings', title: 'Ratings', icon: 'speedometer-outline' },
   { href: '/compare', title: 'Compare', icon: 'swap-horizontal-outline' },
@@ -22,7 +23,7 @@ function Tile({
   detail,
   children,
 }: {
-  href: string;
+  href: Link;
   title: string;
   detail: string;
   children: ReactNode;
@@ -47,7 +48,7 @@ export function ModuleGrid() {
   return (
     <View style={styles.grid}>
       {CATALOGS.map(({ id, title, standards }) => (
-        <Tile key={id} href={`/${id}`} title={title} detail={standards}>
+        <Tile key={id} href={linkTo(id)} title={title} detail={standards}>
           <ModuleArt module={id} size={ART_SIZE} />
         </Tile>
       ))}

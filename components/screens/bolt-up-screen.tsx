@@ -1,50 +1,52 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { Confidence } from '@/components/figures/confidence';
-import { ValueRows } from '@/components/figures/value-row';
-import { BoltRing } from '@/components/tools/bolt-ring';
-import { TorqueTable } from '@/components/tools/torque-table';
-import { Button, ButtonRow } from '@/components/ui/button';
-import { Column } from '@/components/ui/column';
-import { Group, TextRow } from '@/components/ui/group';
-import { Notes } from '@/components/ui/notes';
+import { useLocalSearchParams } from 'expo-router';
+import { ShareButton, StarButton } from '@/components/item/item-buttons';
+import { ItemTitle } from '@/components/item/item-title';
+import { BoltUpView } from '@/components/tools/bolt-up/bolt-up-view';
 import { Screen } from '@/components/ui/screen';
-import { useSizeLabel } from '@/hooks/use-display';
-import { href } from '@/lib/catalog/routes';
+import { useBoltUp, useNamesAJoint } from '@/hooks/use-bolt-up';
+import { findItem } from '@/lib/catalog/links';
+import type { Selection } from '@/lib/catalog/selection';
 import { itemTitle } from '@/lib/catalog/title';
+import type { Item } from '@/lib/catalog/types';
+import { buildDatasheet } from '@/lib/datasheet/datasheet';
 import { flanges } from '@/lib/modules/flanges/catalog';
-import { jointFor } from '@/lib/tools/bolt-up/bolt-up';
-import { PASSES } from '@/lib/tools/bolt-up/sequence';
+import { boltUpDetail, boltUpOf, jointName } from '@/lib/tools/bolt-up/bolt-up';
+import { jointLink, type Setup } from '@/lib/tools/bolt-up/setup';
+import type { Notation } from '@/lib/units/reading';
+import type { SizeLabel } from '@/lib/units/size';
 import { NoSuchItem } from './dead-ends';
 
-export function BoltUpScreen() {
-  const router = useRouter();
-  const sizeLabel = useSizeLabel();
-  const joint = jointFor(useLocalSearchParams());
-  if (!joint) return <NoSuchItem catalog={flanges} />;
-  const { choice, pressureClass, values, notes, steelBolt, sequence } = joint;
+function JointButtons({ selection, setup }: { selection: Selection; setup: Setup }) {
+  function sheet(notation: Notation, sizeLabel: SizeLabel) {
+    const item = selection.live();
+    return buildDatasheet(
+      `Bolt-up: ${itemTitle(flanges, item.choice, sizeLabel)}`,
+      boltUpDetail(boltUpOf(item, setup), notation),
+      notation,
+    );
+  }
   return (
-    <Screen title="Bolt-up" subtitle={itemTitle(flanges, choice, sizeLabel)}>
-      <Column>
-        <ValueRows values={values} />
-        <Confidence values={values} />
-        <Notes notes={notes} />
-        <BoltRing sequence={sequence} />
-        <Group title="Passes">
-          {PASSES.map(({ name, instruction }) => (
-            <TextRow key={name} title={name} text={instruction} />
-          ))}
-        </Group>
-        {steelBolt && <TorqueTable bolt={steelBolt} />}
-        <ButtonRow>
-          {steelBolt && (
-            <Button label="Ratings" onPress={() => router.push(href('ratings', { class: pressureClass }))} />
-          )}
-          <Button
-            label="Other bolt counts"
-            onPress={() => router.push(href('sequence', { bolts: String(sequence.order.length) }))}
-          />
-        </ButtonRow>
-      </Column>
+    <>
+      <StarButton selection={selection} linkOf={(choice) => jointLink('bolt-up', choice, setup)} />
+      <ShareButton sheet={sheet} />
+    </>
+  );
+}
+
+function JointScreen({ linked }: { linked: Item }) {
+  const { selection, setup, change } = useBoltUp(linked);
+  return (
+    <Screen
+      title={<ItemTitle selection={selection} name={jointName} />}
+      buttons={<JointButtons selection={selection} setup={setup} />}
+    >
+      <BoltUpView selection={selection} setup={setup} onChange={change} />
     </Screen>
   );
+}
+
+export function BoltUpScreen() {
+  const linked = findItem(flanges, useLocalSearchParams());
+  if (!useNamesAJoint()) return <Screen title="Bolt-up">{null}</Screen>;
+  return linked ? <JointScreen linked={linked} /> : <NoSuchItem catalog={flanges} />;
 }

@@ -3,6 +3,7 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Message } from '@/components/ui/message';
 import { Screen } from '@/components/ui/screen';
+import { linkTo } from '@/lib/catalog/routes';
 import type { Catalog } from '@/lib/catalog/types';
 import { isAnyTableDamaged } from '@/lib/data/table';
 
@@ -23,7 +24,7 @@ function DeadEnd({ title, heading, text, catalog, onLeave }: Props) {
               <Button
                 isMain
                 label={`Open ${catalog.title}`}
-                onPress={() => router.replace(`/${catalog.id}`)}
+                onPress={() => router.replace(linkTo(catalog.id))}
               />
             )}
             <Button isMain={!catalog} label="Go to Home" onPress={goHome} />

@@ -6,7 +6,7 @@ import { useSizeLabel } from '@/hooks/use-display';
 import { useLinkedPipe, usePipeLength } from '@/hooks/use-pipe-length';
 import { sizeAndRating } from '@/lib/catalog/title';
 import { pipe } from '@/lib/modules/pipe/catalog';
-import type { PipeWall } from '@/lib/modules/pipe/values';
+import type { Pipe } from '@/lib/parts/pipe';
 import { NoSuchItem } from './dead-ends';
 
 const UNITS = [
@@ -15,9 +15,9 @@ const UNITS = [
 ] as const;
 const EXAMPLES = { ft: `For example 10, or 12' 6-1/2"`, m: 'For example 6, or 5.85' };
 
-function LengthSheet({ row }: { row: PipeWall }) {
-  const { typed, unit, totals, change } = usePipeLength(row);
-  const name = sizeAndRating({ nps: row.nps, schedule: row.schedule }, useSizeLabel());
+function LengthSheet({ part }: { part: Pipe }) {
+  const { typed, unit, totals, change } = usePipeLength(part);
+  const name = sizeAndRating({ nps: part.nps, schedule: part.schedule }, useSizeLabel());
   const result = totals && 'values' in totals ? totals : undefined;
   return (
     <SheetScreen title={`Length of ${name} pipe`}>
@@ -42,7 +42,7 @@ function LengthSheet({ row }: { row: PipeWall }) {
 }
 
 export function PipeLengthScreen() {
-  const { row, isAlone } = useLinkedPipe();
-  if (!row) return <NoSuchItem catalog={pipe} />;
-  return isAlone ? null : <LengthSheet row={row} />;
+  const { part, isAlone } = useLinkedPipe();
+  if (!part) return <NoSuchItem catalog={pipe} />;
+  return isAlone ? null : <LengthSheet part={part} />;
 }

@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { Confidence } from '@/components/figures/confidence';
 import { ValueRows } from '@/components/figures/value-row';
+import { GoesWith } from '@/components/item/goes-with';
 import { RatingAnswers } from '@/components/tools/rating-answers';
 import { RatingControls } from '@/components/tools/rating-controls';
 import { RatingPlot } from '@/components/tools/rating-plot';
@@ -27,6 +28,7 @@ function Details({ service }: { service: Service }) {
       <Group title="Hydrostatic test">
         <ValueRows values={[test]} />
       </Group>
+      <GoesWith place={{ kind: 'Ratings', class: pressureClass }} />
       <Group title={`${material.material}, Class ${pressureClass}: greatest working pressure`}>
         <ValueRows values={rows} />
       </Group>

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { BoltRing } from '@/components/tools/bolt-ring';
+import { BoltRing } from '@/components/tools/bolt-up/bolt-ring';
 import { Column } from '@/components/ui/column';
 import { Screen } from '@/components/ui/screen';
 import { Wheel } from '@/components/ui/wheel';
 import { useLinkedState } from '@/hooks/use-linked-state';
+import { useRoom } from '@/hooks/use-room';
 import { boltCounts, tighteningSequence } from '@/lib/tools/bolt-up/sequence';
 import { NoSuchPage } from './dead-ends';
 
@@ -13,6 +14,7 @@ const paramsOf = (bolts: string) => ({ bolts });
 export function SequenceScreen() {
   const { bolts = '8' } = useLocalSearchParams();
   const [count, setCount] = useLinkedState(String(bolts), paramsOf);
+  const { column } = useRoom();
   const sequence = tighteningSequence(count);
   if (!sequence) return <NoSuchPage />;
   return (
@@ -26,7 +28,7 @@ export function SequenceScreen() {
             onChange={setCount}
           />
         </View>
-        <BoltRing sequence={sequence} />
+        <BoltRing sequence={sequence} width={column} />
       </Column>
     </Screen>
   );

@@ -31,6 +31,7 @@ export function OptionGrid({ label, options, value, onChange, isWords }: Options
         <Tap
           key={id}
           role="radio"
+          repeats={false}
           aria-checked={id === value}
           onPress={() => onChange(id)}
           look={[styles.cell, size, id === value && styles.chosen]}

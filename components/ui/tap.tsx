@@ -2,6 +2,7 @@ import { Link } from 'expo-router';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useNavigate } from '@/hooks/use-navigate';
 import { isSecondTap } from '@/lib/device/double-tap';
+import type { Link as AppLink } from '@/lib/catalog/routes';
 import { themedStyles, TOUCH } from './theme';
 
 export type TapProps = Omit<PressableProps, 'style'> & {
@@ -28,7 +29,7 @@ export function Tap({ look, pressedLook, repeats, onPress, ...props }: TapProps)
   );
 }
 
-export function LinkTap({ href, onPress, ...props }: TapProps & { href: string }) {
+export function LinkTap({ href, onPress, ...props }: TapProps & { href: AppLink }) {
   const { isInFront } = useNavigate();
   return (
     <Link href={href} push asChild>

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { measureText } from '@/lib/drawing/measure-text';
 import { FONTS, themedStyles } from './theme';
 
 const typeStyle = (size: number, fontFamily: string): TextStyle => ({
@@ -7,7 +8,8 @@ const typeStyle = (size: number, fontFamily: string): TextStyle => ({
   lineHeight: Math.round(size * 1.25),
 });
 
-const widthOf = (text: string) => text.length * 0.58;
+/** Tabular figures are a little wider than the drawing's. */
+const widthOf = (text: string) => measureText(text) * 1.06;
 /** Past this a text wraps instead. */
 const SMALLEST_FIT = 0.6;
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBarHeight } from '@/hooks/use-room';
 import { useToast } from '@/hooks/use-toast';
+import { Announced } from './announced';
 import { Tap } from './tap';
 import { Text } from './text';
 import { GUTTER, RADIUS, themedStyles } from './theme';
@@ -16,7 +16,7 @@ export function Toast() {
     area?.width ? { left, width: area.width } : { left, right },
   ];
   return (
-    <View role="status" aria-live="polite" collapsable={false} style={[styles.layer, place]}>
+    <Announced role="status" words={message} style={[styles.layer, place]}>
       {message && (
         <Tap testID="toast" look={styles.toast} pressedLook={styles.pressed} onPress={dismiss}>
           <Text variant="notice" tone="sheet">
@@ -24,7 +24,7 @@ export function Toast() {
           </Text>
         </Tap>
       )}
-    </View>
+    </Announced>
   );
 }
 

@@ -3,6 +3,7 @@ import { Platform, Pressable, ScrollView, View, type ViewInstance, type ViewProp
 import { CONTROL_TEXT_LIMIT } from '@/hooks/use-room';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useWheelScroll } from '@/hooks/use-wheel-scroll';
+import { isSecondTap } from '@/lib/device/double-tap';
 import { OptionGrid, type OptionsProps, type WheelOption } from './option-grid';
 import { radioKeys, radioTabIndex } from './radio-keys';
 import { Sheet } from './sheet';
@@ -35,6 +36,7 @@ const WheelRow = memo(function WheelRow({ id, label, isDim, isChosen, isWords, o
     <Tap
       role="radio"
       aria-checked={isChosen}
+      repeats={!isChosen}
       tabIndex={radioTabIndex(isChosen)}
       onPress={() => onPress(id, isChosen)}
       look={styles.row}
@@ -106,7 +108,12 @@ function SizedWheel(props: Props) {
   const size = { flexBasis: width * textScale, flexGrow: isWords ? 1 : 1000 };
   return (
     <View style={[styles.wheel, size]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={open} style={styles.heading}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => !isSecondTap(event) && open()}
+        style={styles.heading}
+      >
         <Text variant="label" tone="muted" numberOfLines={1} style={styles.centered}>
           {label}
         </Text>

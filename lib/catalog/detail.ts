@@ -1,3 +1,4 @@
+import { latest } from '@/lib/memoize';
 import { flangeParams, seriesOf, type Flange } from '@/lib/parts/flange';
 import { GASKET_NAMES, gasketsOf } from '@/lib/parts/gasket';
 import { capitalized } from '@/lib/units/words';
@@ -22,11 +23,4 @@ export const placeOf = (kind: Place['kind'], flange: Flange, insert?: string): P
   boltUp: href('bolt-up', { ...flangeParams(flange), insert }),
 });
 
-let latest: { item: Item; assumptions: Assumptions; detail: Detail } | undefined;
-
-/** The views of one step all ask for the same item, which is worked out once. */
-export function detailOf(item: Item, assumptions: Assumptions): Detail {
-  if (latest?.item !== item || latest.assumptions !== assumptions)
-    latest = { item, assumptions, detail: item.detail(assumptions) };
-  return latest.detail;
-}
+export const detailOf = latest((item: Item, assumptions: Assumptions) => item.detail(assumptions));

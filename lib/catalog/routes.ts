@@ -10,6 +10,7 @@ type Routes = {
   flanges: FlangeParams;
   'bolt-up': FlangeParams & { insert?: string };
   'bolt-chart': { class: string; ends?: Facing };
+  tighten: FlangeParams;
   sequence: { bolts: string };
   ratings: Partial<Record<'class' | 'group' | 'material' | 'temp' | 'pressure', string>> & {
     unit?: 'in' | 'mm';

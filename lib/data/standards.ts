@@ -16,6 +16,8 @@ export const STANDARDS = {
   'B16.48': { cite: 'ASME B16.48', covers: 'Line blanks' },
   'B16.21': { cite: 'ASME B16.21', covers: 'Flat gaskets' },
   'B16.20': { cite: 'ASME B16.20', covers: 'Spiral-wound and ring-joint gaskets' },
+  A193: { cite: 'ASTM A193', covers: 'Bolt-up: stud grades' },
+  A320: { cite: 'ASTM A320', covers: 'Bolt-up: low-temperature stud grades' },
   F436: { cite: 'ASTM F436', covers: 'Bolt-up: washers' },
 } as const;
 

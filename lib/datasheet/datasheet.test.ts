@@ -1,7 +1,8 @@
-import { CATALOGS } from '@/lib/modules/registry';
 import { itemTitle } from '@/lib/catalog/title';
+import { CATALOGS } from '@/lib/modules/registry';
 import { itemAt } from '@/test/items';
-import { buildDatasheet, fileNameOf } from './datasheet';
+import { buildDatasheet } from './datasheet';
+import { fileNameOf } from './page';
 
 test('text stays text, in the page and in the file name', () => {
   const hostile = '<script>"/../x&';

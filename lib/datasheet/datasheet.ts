@@ -1,8 +1,6 @@
 import escape from 'escape-html';
 import { allValues } from '@/lib/catalog/detail';
 import type { Detail, Grid, Section } from '@/lib/catalog/types';
-import { DATA_ORIGIN, VERIFY_WARNING } from '@/lib/data/standards';
-import { DATA_VERSION } from '@/lib/data/table';
 import { measureText } from '@/lib/drawing/measure-text';
 import { sceneSvg } from '@/lib/drawing/svg';
 import type { Drawing } from '@/lib/drawing/types';
@@ -18,28 +16,15 @@ import {
 } from '@/lib/figures/wording';
 import { LIGHT } from '@/lib/theme/palette';
 import { formatReading, type Notation } from '@/lib/units/reading';
-import { wordsIn, type Words } from '@/lib/units/words';
-import { DATASHEET_CSS } from './style';
+import { notesHtml, pageOf, type Datasheet } from './page';
 
-export type Datasheet = { fileName: string; html: string; paper: { width: number; height: number } };
-
-const LETTER = { width: 612, height: 792 };
-const A4 = { width: 595, height: 842 };
 const DRAWING_ALONE = { width: 540, height: 320 };
-const DRAWING_OF_TWO = { width: 400, height: 300 };
+const DRAWING_OF_SEVERAL = { width: 380, height: 280 };
 const UNIT_LINES: Record<Notation, string> = {
   decimal: 'Units: inches, as tabulated.',
   fraction: 'Units: inches, to the nearest 1/16.',
   mm: 'Units: millimeters.',
 };
-
-/** `1-1/2" Class 300 …` becomes "1-1_2in Class 300 …", which every file system takes. */
-export const fileNameOf = (title: string) =>
-  title
-    .replaceAll('"', 'in')
-    .replaceAll('/', '_')
-    .replaceAll('×', 'x')
-    .replace(/[^\w -]/g, '');
 
 const figureHtml = (value: Value, notation: Notation) =>
   escape(formatReading(value.reading, notation)) +
@@ -53,6 +38,16 @@ function rowsHtml(values: Value[], notation: Notation): string {
   return `<table>${rows.join('')}</table>`;
 }
 
+function tilesHtml(values: Value[], notation: Notation): string {
+  const tiles = values.map(
+    (value) => `<span><small>${escape(value.label)}</small><b>${figureHtml(value, notation)}</b></span>`,
+  );
+  return `<div class="tiles">${tiles.join('')}</div>${notesHtml(
+    values.slice(0, 1).map((first) => smallPrint(first, notation)),
+    notation,
+  )}`;
+}
+
 function gridHtml({ columns, rows }: Grid, notation: Notation): string {
   const head = columns.map((column) => `<th>${escape(column)}</th>`).join('');
   const body = rows.map(
@@ -62,16 +57,17 @@ function gridHtml({ columns, rows }: Grid, notation: Notation): string {
   return `<table><tr><td></td>${head}</tr>${body.join('')}</table>`;
 }
 
-const notesHtml = (notes: Words[], notation: Notation) =>
-  notes.map((note) => `<p>${escape(wordsIn(note, notation))}</p>`).join('');
-
-const sectionHtml = ({ title, grid, values, notes = [] }: Section, notation: Notation) =>
-  `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${rowsHtml(values, notation)}${notesHtml(notes, notation)}</section>`;
+const sectionHtml = ({ title, grid, values, isCompact, notes = [] }: Section, notation: Notation) =>
+  `<section><h2>${escape(title)}</h2>${grid ? gridHtml(grid, notation) : ''}${(isCompact ? tilesHtml : rowsHtml)(values, notation)}${notesHtml(notes, notation)}</section>`;
 
 /** Each section goes to the shorter of two columns. CSS columns are not relied on, as iOS prints through WebKit. */
 function columnsOf(sections: Section[]): Section[][] {
   const rowsIn = (column: Section[]) =>
-    column.reduce((rows, { values, grid }) => rows + 1 + values.length + (grid?.rows.length ?? 0), 0);
+    column.reduce(
+      (rows, { values, grid, isCompact, notes = [] }) =>
+        rows + 1 + values.length / (isCompact ? 4 : 1) + notes.length / 2 + (grid?.rows.length ?? 0),
+      0,
+    );
   const left: Section[] = [];
   const right: Section[] = [];
   for (const section of sections) (rowsIn(left) <= rowsIn(right) ? left : right).push(section);
@@ -81,7 +77,7 @@ function columnsOf(sections: Section[]): Section[][] {
 export function buildDatasheet(title: string, detail: Detail, notation: Notation): Datasheet {
   const values = allValues(detail);
   const drawings = [detail, ...detail.sections].flatMap(({ drawing }) => drawing ?? []);
-  const size = drawings.length > 1 ? DRAWING_OF_TWO : DRAWING_ALONE;
+  const size = drawings.length > 1 ? DRAWING_OF_SEVERAL : DRAWING_ALONE;
   const imageHtml = (drawing: Drawing, index: number) => {
     const scene = sceneOf(drawing, values, notation, { ...size, textScale: 1, measure: measureText });
     const label = escape(spokenCaptions(drawing, values, notation));
@@ -89,15 +85,17 @@ export function buildDatasheet(title: string, detail: Detail, notation: Notation
   };
   const columnHtml = (sections: Section[]) =>
     `<div>${sections.map((section) => sectionHtml(section, notation)).join('')}</div>`;
-  const fileName = fileNameOf(title);
-  const html = `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escape(fileName)}</title>
-<style>${DATASHEET_CSS}</style></head><body>
-<h1>${escape(title)}</h1>${notesHtml([detail.description ?? '', `${UNIT_LINES[notation]} ${notation === 'mm' ? `${convertedNote(values)} ` : ''}${confidenceSummary(values, notation)}.`], notation)}
+  const units = [
+    UNIT_LINES[notation],
+    notation === 'mm' && convertedNote(values),
+    `${confidenceSummary(values, notation)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const body = `${notesHtml([detail.description ?? '', units], notation)}
 <figure>${drawings.map(imageHtml).join('')}</figure>
 <div class="main">${rowsHtml([detail.main], notation)}</div>
 <div class="sections">${columnsOf(detail.sections).map(columnHtml).join('')}</div>
-${notesHtml(detail.notes, notation)}
-<footer><b>${escape(VERIFY_WARNING)}</b> ${escape(DATA_ORIGIN)} Pipe Fitting Reference, data version ${DATA_VERSION}.</footer>
-</body></html>`;
-  return { fileName, html, paper: notation === 'mm' ? A4 : LETTER };
+${notesHtml(detail.notes, notation)}`;
+  return pageOf(title, body, notation);
 }

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Datasheet } from '@/lib/datasheet/datasheet';
+import type { Datasheet } from '@/lib/datasheet/page';
 import { MARGIN_POINTS } from '@/lib/datasheet/style';
 
 /** Resolves in the same way whether the user shares or cancels. */

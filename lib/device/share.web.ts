@@ -1,4 +1,4 @@
-import type { Datasheet } from '@/lib/datasheet/datasheet';
+import type { Datasheet } from '@/lib/datasheet/page';
 
 const FRAME_ID = 'datasheet';
 

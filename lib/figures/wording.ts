@@ -59,9 +59,14 @@ export function citation({ cite, status }: Basis): string {
 }
 
 /** The small print under a label: the datum, then the citation or the reason for a blank. */
-export const smallPrint = ({ note, reading, basis }: Value, notation: Notation) =>
-  (note ? `${wordsIn(note, notation)} · ` : '') +
-  (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : citation(basis));
+export function smallPrint({ note, reading, basis }: Value, notation: Notation): string {
+  const words = note && wordsIn(note, notation);
+  if (words && reading.kind === 'missing' && reading.reason === 'no-answer') return words;
+  return (
+    (words ? `${words} · ` : '') +
+    (reading.kind === 'missing' ? MISSING_NOTES[reading.reason] : citation(basis))
+  );
+}
 
 /** A sum term by term: "valve 22.12 in + 2 × ring gap 0.19 in". */
 export function termsText({ reading, terms = [], beforeRounding }: Value, notation: Notation): string {

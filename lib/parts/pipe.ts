@@ -1,4 +1,15 @@
+import { findPipeWall, pipeSize, type PipeWallRow } from '@/lib/data/pipe';
+import type { PartParams } from './params';
+
 export type PipeSection = { od: number; wall: number };
+
+export type Pipe = PipeWallRow & { od: number };
+
+/** The pipe that a size and a schedule name. */
+export function pipeFrom({ nps = '', schedule = '' }: PartParams): Pipe | undefined {
+  const row = findPipeWall(nps, schedule);
+  return row && { ...row, od: pipeSize(nps).od };
+}
 
 export const insideDiameter = ({ od, wall }: PipeSection) => od - 2 * wall;
 

@@ -1,12 +1,13 @@
 import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { Link } from '@/lib/catalog/routes';
 import { salvagedList } from './stored-file';
 
 const MOST_RECENTS = 50;
 
 /** `itemKey` is the item's link. `at` is when it was starred or last opened. Newest first. */
 const Entry = v.object({
-  itemKey: v.pipe(v.string(), v.regex(/^\/[\w-]+\?\w+=[^&]/)),
+  itemKey: v.custom<Link>((key) => typeof key === 'string' && /^\/[\w-]+\?\w+=[^&]/.test(key)),
   at: v.fallback(v.string(), ''),
 });
 export type ListEntry = v.InferOutput<typeof Entry>;
@@ -29,7 +30,7 @@ function listSlice<Name extends ListName>(name: Name, limit: number) {
     initialState: [] as ListEntry[],
     reducers: {
       added: {
-        prepare: (itemKey: string) => ({ payload: { itemKey, at: new Date().toISOString() } }),
+        prepare: (itemKey: Link) => ({ payload: { itemKey, at: new Date().toISOString() } }),
         reducer: (list, { payload }: PayloadAction<ListEntry>) =>
           [payload, ...without(plain(list), [payload.itemKey])].slice(0, limit),
       },

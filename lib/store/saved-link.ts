@@ -4,30 +4,12 @@ import { findPipeSize } from '@/lib/data/pipe';
 import { unlessDamaged } from '@/lib/data/table';
 import { flanges } from '@/lib/modules/flanges/catalog';
 import { findCatalog } from '@/lib/modules/registry';
+import { savedJointName } from '@/lib/tools/bolt-up/bolt-up';
 
-const INSERTS: Record<string, string> = {
-  spectacle: 'spectacle blind',
-  paddle: 'paddle blank',
-  spacer: 'spacer',
-  wafer_long: 'long wafer check',
-  wafer_short: 'short wafer check',
-};
-
-/** A bolt-up is titled as its flange, and by whatever sets it apart from another of that flange. */
-const boltUp = ({ insert, grade, k, stress }: Choice): Catalog => ({
+const boltUp = (params: Choice): Catalog => ({
   ...flanges,
   title: 'Bolt-up',
-  name: (choice) =>
-    [
-      'bolt-up',
-      flanges.name(choice),
-      insert && INSERTS[insert],
-      grade,
-      k && `K ${k}`,
-      stress && `${stress} ksi`,
-    ]
-      .filter(Boolean)
-      .join(', '),
+  name: (choice) => savedJointName(choice, params),
 });
 
 const isKnown = (axis: Axis, value: string) =>

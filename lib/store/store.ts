@@ -5,6 +5,7 @@ import {
   createListenerMiddleware,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { boltingSlice, storedBolting } from './bolting';
 import { calculatorSlice, storedCalculator } from './calculator';
 import { comparisonSlice, storedComparison } from './comparison';
 import { lengthDraftSlice } from './length-draft';
@@ -21,6 +22,7 @@ const slices = combineSlices(
   selectionsSlice,
   comparisonSlice,
   calculatorSlice,
+  boltingSlice,
   LISTS.favorites,
   LISTS.recents,
   viewSlice,
@@ -35,6 +37,7 @@ const FILES = {
   selections: storedSelections,
   comparison: storedComparison,
   calculator: storedCalculator,
+  bolting: storedBolting,
   favorites: storedFavorites,
   recents: storedRecents,
 } satisfies { [Name in keyof AppState]?: Salvage<AppState[Name]> };

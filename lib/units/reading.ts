@@ -13,7 +13,7 @@ export type Unit = 'in' | 'mm';
 export type Notation = 'decimal' | 'fraction' | 'mm';
 
 const KG_PER_LB = 0.45359237;
-const QUANTITIES = {
+export const QUANTITIES = {
   weight: { us: 'lb', metric: 'kg', factor: KG_PER_LB },
   weightPerLength: { us: 'lb/ft', metric: 'kg/m', factor: KG_PER_LB / 0.3048 },
   area: { us: 'ft²', metric: 'm²', factor: 0.09290304 },
@@ -26,6 +26,7 @@ export type Quantity = keyof typeof QUANTITIES;
 export const MISSING_NOTES = {
   'not-tabulated': 'not tabulated in standard',
   'not-in-app': "not in this app's data",
+  'no-answer': 'no figure',
 };
 
 export type Length = {
@@ -52,6 +53,8 @@ export type Reading =
   | Missing;
 
 export const NOT_TABULATED: Missing = { kind: 'missing', reason: 'not-tabulated' };
+/** What was typed or chosen gives no figure. The value's note says why. */
+export const NO_ANSWER: Missing = { kind: 'missing', reason: 'no-answer' };
 export const NOT_IN_APP: Missing = { kind: 'missing', reason: 'not-in-app' };
 
 /** A true decimal, such as a wall or a bore; also a sum, and whatever the user types. */

@@ -2,7 +2,7 @@ const { test, expect, figure, title, store } = require('./app');
 
 const SCREENS = [
   ['/'],
-  ['/pipe', 'Length calculator'],
+  ['/pipe-length?nps=2'],
   ['/flanges?nps=30&class=300'],
   ['/flanges', /Sources$/],
   ['/valves?nps=32&class=150'],
@@ -12,6 +12,11 @@ const SCREENS = [
   ['/blanks'],
   ['/gaskets'],
   ['/bolt-up?nps=24&class=150&type=BL'],
+  ['/bolt-up?nps=24&class=600&type=LJ&insert=other&washers=2&stress=90'],
+  ['/tighten?nps=44&class=150&series=B&stress=50'],
+  ['/bolt-chart?class=600&ends=RTJ'],
+  ['/flanges?nps=6&class=300&ends=RTJ', /Class 300/],
+  ['/gaskets?type=spiral&nps=3&class=600'],
   ['/sequence?bolts=68'],
   ['/ratings?class=300'],
   ['/compare?nps=8&schedule=160'],

@@ -68,3 +68,23 @@ test('the longest item of each module fits one page, on Letter and on A4', async
     }
   }
 });
+
+test('a joint and the longest pocket chart each share as one page', async ({ page, context }, info) => {
+  await store(page, 'settings', { unit: 'mm', sizeLabel: 'DN', fractionDefault: false });
+  for (const [link, words] of [
+    [
+      '/bolt-up?nps=8&class=300&insert=paddle&washers=2&k=0.16&stress=50',
+      ['7 in (178 mm)', 'B7, K 0.16, root area', 'mark the bolts 1, 5, 9, 3'],
+    ],
+    ['/bolt-chart?class=400', ['Class 400, RF', '1200 B', 'Unconfirmed', 'Verify critical dimensions']],
+  ]) {
+    const { pages, text } = await printed(
+      context,
+      await sharedHtml(page, link),
+      'Letter',
+      info.outputPath(`${words.length}.pdf`),
+    );
+    expect(pages, link).toBe(1);
+    for (const each of words) expect(text).toContain(each);
+  }
+});

@@ -57,7 +57,7 @@ test('check 7: bolt-up gives the count, the order and the torque', async ({ page
   await expect(byId(page, 'torque-50')).toHaveText('189 ft-lb');
   await choose(page, 'Stud grade', 'B7M');
   await expect(byId(page, 'torque-60')).toHaveText('—');
-  await press(page, 'Ratings');
+  await follow(page, 'Ratings');
   await expect(figure(page, 'rating_100')).toHaveText('285 psig');
 });
 
@@ -187,12 +187,11 @@ test('corrupt stored files give the defaults', async ({ page }) => {
 test.describe('a render fault', () => {
   test.use({ expectedErrors: /not a function/ });
   test('shows a way back to Home', async ({ page }) => {
-    await patchScript(page, /\.replace\((['"])-\1,/, '.broken("-",');
-    await store(page, 'settings', { unit: 'mm', sizeLabel: 'NPS', fractionDefault: false });
+    await patchScript(page, /\.sort\((?=[^;]{0,200}pipe OD)/, '.broken(');
     await page.goto('/');
     await follow(page, /^Flanges/);
-    await press(page, 'Ratings');
     await expect(page.getByText('This screen could not be shown')).toBeVisible();
+    await expect(page.getByText('Reinstall')).toHaveCount(0);
     await press(page, 'Go to Home');
     await expect(title(page)).toHaveText('Pipe Fitting Reference');
   });

@@ -3,27 +3,28 @@ import { defineCatalog } from '@/lib/catalog/define';
 import { href } from '@/lib/catalog/routes';
 import type { Detail } from '@/lib/catalog/types';
 import { PIPE_WALLS } from '@/lib/data/pipe';
+import { pipeFrom, type Pipe } from '@/lib/parts/pipe';
 import { pipeDrawing } from './drawing';
-import { pipeValues, sectionOf, type PipeWall } from './values';
+import { pipeValues } from './values';
 
-function sameWallNotes({ nps, schedule, wall }: PipeWall): string[] {
+function sameWallNotes({ nps, schedule, wall }: Pipe): string[] {
   const twins = PIPE_WALLS.filter({ nps, wall })
     .map((row) => row.schedule)
     .filter((other) => other !== schedule);
   return twins.length > 0 ? [`At this size, the same wall as ${twins.map(scheduleText).join(' and ')}.`] : [];
 }
 
-function pipeDetail(row: PipeWall): Detail {
-  const { wall, od, id, circumference, steel, water, filled } = pipeValues(row);
+function pipeDetail(part: Pipe): Detail {
+  const { wall, od, id, circumference, steel, water, filled } = pipeValues(part);
   return {
     main: wall,
-    drawing: pipeDrawing(sectionOf(row)),
-    notes: sameWallNotes(row),
+    drawing: pipeDrawing(part),
+    notes: sameWallNotes(part),
     actions: [
-      { label: 'Length calculator', href: href('pipe-length', { nps: row.nps, schedule: row.schedule }) },
-      { label: 'Compare', href: href('compare', { nps: row.nps, schedule: row.schedule }) },
+      { label: 'Length calculator', href: href('pipe-length', { nps: part.nps, schedule: part.schedule }) },
+      { label: 'Compare', href: href('compare', { nps: part.nps, schedule: part.schedule }) },
     ],
-    place: { kind: 'Pipe', nps: row.nps },
+    place: { kind: 'Pipe', nps: part.nps },
     sections: [
       { title: 'Dimensions', values: [od, id, circumference] },
       { title: 'Weight', values: [steel, water, filled] },
@@ -40,6 +41,6 @@ export const pipe = defineCatalog({
   picture: { nps: '2', schedule: '160' },
   name: ({ schedule }) => (isStainlessSchedule(schedule) ? 'stainless pipe' : 'pipe'),
   offers: () => PIPE_WALLS.rows().map(({ nps, schedule }) => ({ choice: { nps, schedule } })),
-  partFrom: ({ nps, schedule }) => PIPE_WALLS.find({ nps, schedule }),
+  partFrom: pipeFrom,
   detail: pipeDetail,
 });

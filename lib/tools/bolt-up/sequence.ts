@@ -1,12 +1,21 @@
 import type { Basis } from '@/lib/figures/types';
 import { cited } from '@/lib/figures/value';
+import { confidenceLine } from '@/lib/figures/wording';
 import { SEQUENCES } from './tables';
 
 const MOST_IN_PCC1 = 24;
 
 export const boltCounts = () => SEQUENCES.rows().map((row) => String(row.bolt_count));
 
-export type Sequence = { name: string; order: number[]; text: string; basis: Basis };
+export type Sequence = {
+  name: string;
+  /** Positions, counted clockwise from the top, in the order that they are tightened. */
+  order: number[];
+  text: string;
+  /** The step that each bolt carries, going clockwise from the top. */
+  steps: number[];
+  basis: Basis;
+};
 
 /** "1-7-4-10, 2-8-5-11, 3-9-6-12": positions, one cross to a group. Long lists take two crosses a line. */
 function orderText(order: number[]): string {
@@ -23,14 +32,12 @@ export function tighteningSequence(boltCount: number | string): Sequence | undef
     name: isStar ? 'Star pattern' : 'Cross pattern',
     order: row.order,
     text: orderText(row.order),
+    steps: row.order.map((_, place) => row.order.indexOf(place + 1) + 1),
     basis: isStar ? basis : { ...basis, cite: 'Cross pattern' },
   };
 }
 
-export const PASSES = [
-  { name: 'Snug', instruction: 'In order, to at most 20% of the target torque. Check that the gap is even.' },
-  { name: '30%', instruction: 'In order, to 30% of the target. Check the gap.' },
-  { name: '60%', instruction: 'In order, to 60% of the target. Check the gap.' },
-  { name: '100%', instruction: 'In order, to the full target.' },
-  { name: 'Circular', instruction: 'Clockwise, bolt by bolt, at 100% until no nut turns.' },
-];
+export const chalkNote = ({ steps }: Sequence) =>
+  `Going clockwise from the top, mark the bolts ${steps.join(', ')}. Then tighten 1, 2, 3 and on to ${steps.length}.`;
+
+export const sequenceSource = ({ basis }: Sequence) => `${basis.cite} · ${confidenceLine(basis, 'decimal')}`;

@@ -1,31 +1,98 @@
-import { optionsOf } from '@/lib/catalog/axes';
 import type { BoltRow } from '@/lib/data/bolts';
+import type { Basis } from '@/lib/figures/types';
+import { cited } from '@/lib/figures/value';
+import { QUANTITIES } from '@/lib/units/reading';
+import { eitherWay, readAmount } from '@/lib/units/typed-amount';
+import { gradeAt, gradeId } from './grades';
+import { asTyped, type Setup } from './setup';
 
-export const NUT_FACTORS = optionsOf({ '0.15': 'K 0.15', '0.18': 'K 0.18', '0.20': 'K 0.20' });
-export const GRADES = optionsOf({ B7: 'B7', B7M: 'B7M' });
+export const USUAL_GRADE = 'B7';
+export const USUAL_NUT_FACTOR = 0.2;
+export const NUT_FACTOR_RANGE = { least: 0.08, most: 0.3 };
 const STRESSES_KSI = [20, 30, 40, 50, 60];
 const MOST_OF_YIELD = 0.7;
+/** Far above the largest stud's limit, in ft-lb, and the strongest grade's, in ksi. */
+const MOST = { torque: 200_000, stress: 1000 };
 
-export const TORQUE_CITE = {
-  in: 'Calculated, PCC-1-2019 Appendix O method.\nT = K × D × F ÷ 12, with D in inches and F = stress × root area, in pounds.',
-  mm: 'Calculated, PCC-1-2019 Appendix O method.\nT = K × D × F, with D in meters and F = stress × root area, in newtons.',
+const PER_MEGAPASCAL = 1 / QUANTITIES.stress.factor;
+/** A typed unit → the ksi or ft-lb in it. */
+const UNITS: Record<'stress' | 'torque', Record<string, number>> = {
+  stress: { ksi: 1, psi: 0.001, mpa: PER_MEGAPASCAL, nmm2: PER_MEGAPASCAL },
+  torque: { ftlb: 1, ftlbs: 1, ftlbf: 1, lbft: 1, lbfft: 1, nm: 1 / QUANTITIES.torque.factor },
 };
-export const TORQUE_WARNING =
-  'No stress is recommended. The limit of 70% of yield protects the stud alone: the gasket maker’s figure and the site’s procedure come first.';
+const EXAMPLES = { stress: '50 ksi or 345 MPa', torque: '150 ft-lb or 205 N·m' };
+
+type Read = { amount: number } | { error: string };
 
 /** ft-lb, for a diameter in inches and an area in in². */
 export const torque = (diameter: number, area: number, stressKsi: number, nutFactor: number) =>
   (nutFactor * diameter * stressKsi * 1000 * area) / 12;
 
-/** Least yield strength under ASTM A193. */
-const yieldKsi = (grade: string, diameter: number) => (grade === 'B7M' ? 80 : diameter <= 2.5 ? 105 : 95);
+export function readNutFactor(typed: string): Read {
+  const { reading, error = 'Type a nut factor' } = readAmount(typed.replace(/^\s*k\s*=?/i, ''), [], '0.16');
+  if (!reading)
+    return { error: typed.trim() === '' ? error : `“${typed.trim()}” is not a nut factor. ${error}` };
+  const { least, most } = NUT_FACTOR_RANGE;
+  const { amount } = reading;
+  return amount >= least && amount <= most
+    ? { amount }
+    : { error: `A nut factor is from ${least} to ${most.toFixed(2)}` };
+}
 
-/** One row for each stress. A stress above 70% of yield has no torque. */
-export const torqueRows = (bolt: BoltRow, grade: string, nutFactor: number) =>
-  STRESSES_KSI.map((stressKsi) => ({
+function readLoad(name: 'stress' | 'torque', param: string): Read {
+  const { reading, error = `Enter a ${name}` } = readAmount(
+    asTyped(param),
+    Object.keys(UNITS[name]),
+    EXAMPLES[name],
+  );
+  if (!reading) return { error };
+  if (reading.separator === '.') return eitherWay(reading);
+  const amount = reading.amount * (UNITS[name][reading.word] ?? 1);
+  if (amount <= 0) return { error: `Enter a ${name} above 0` };
+  return amount > MOST[name] ? { error: `That ${name} is far above what any stud takes` } : { amount };
+}
+
+export type Tightening = {
+  grade: string;
+  /** The field at fault, and why. */
+  errors: Partial<Record<'grade' | 'k' | 'stress' | 'torque', string>>;
+  /** Absent while the grade or the nut factor is at fault. */
+  method?: { nutFactor: number; limitKsi: number; nutGrades: string[]; yieldBasis: Basis };
+  /** The usual stresses. One over the stud's limit has no torque. */
+  steps: { stressKsi: number; footPounds?: number }[];
+  /** What the user asked for. Over the stud's limit it has no torque. */
+  target?: { stressKsi: number; footPounds?: number };
+};
+
+export function tighteningOf(bolt: BoltRow, setup: Setup): Tightening {
+  const grade = gradeId(setup.grade || USUAL_GRADE);
+  const row = gradeAt(grade, bolt.bolt_dia);
+  const k = readNutFactor(setup.k ?? String(USUAL_NUT_FACTOR));
+  const name = setup.torque?.trim() ? 'torque' : 'stress';
+  const load = setup[name]?.trim() ? readLoad(name, setup[name]) : undefined;
+  const errors = {
+    ...(typeof row === 'string' && { grade: row }),
+    ...('error' in k && { k: k.error }),
+    ...(load && 'error' in load && { [name]: load.error }),
+  };
+  if (typeof row === 'string' || 'error' in k) return { grade, errors, steps: [] };
+
+  const limitKsi = MOST_OF_YIELD * row.min_yield_ksi;
+  const perKsi = torque(bolt.bolt_dia, bolt.root_area_in2, 1, k.amount);
+  const at = (stressKsi: number) => ({
     stressKsi,
-    footPounds:
-      stressKsi <= MOST_OF_YIELD * yieldKsi(grade, bolt.bolt_dia)
-        ? torque(bolt.bolt_dia, bolt.root_area_in2, stressKsi, nutFactor)
-        : undefined,
-  }));
+    footPounds: stressKsi <= limitKsi + 1e-9 ? stressKsi * perKsi : undefined,
+  });
+  return {
+    grade,
+    errors,
+    method: {
+      nutFactor: k.amount,
+      limitKsi,
+      nutGrades: row.nut_grades.split(' '),
+      yieldBasis: cited(row.spec, row),
+    },
+    steps: STRESSES_KSI.map(at),
+    target: load && 'amount' in load ? at(name === 'torque' ? load.amount / perKsi : load.amount) : undefined,
+  };
+}

@@ -5,6 +5,7 @@ import { convertedNote } from '@/lib/figures/wording';
 import { groupBy } from '@/lib/group-by';
 import { pipe } from '@/lib/modules/pipe/catalog';
 import { pipeValues } from '@/lib/modules/pipe/values';
+import { pipeFrom } from '@/lib/parts/pipe';
 import { formatParts, type Notation } from '@/lib/units/reading';
 
 export const FEWEST_COMPARED = 2;
@@ -39,10 +40,10 @@ const COMPARED = [
 
 export function comparisonTable({ nps, schedules }: Comparison, notation: Notation) {
   const columns = schedules.map((schedule) => {
-    const row = findPipeWall(nps, schedule);
-    return row && { schedule, ...pipeValues(row) };
+    const part = pipeFrom({ nps, schedule });
+    return part && { schedule, ...pipeValues(part) };
   });
-  const standard = pipeValues(required(findPipeWall(nps, 'STD')));
+  const standard = pipeValues(required(pipeFrom({ nps, schedule: 'STD' })));
   const made = columns.filter((column) => column !== undefined);
   const cites = [...groupBy(made, ({ wall }) => wall.basis.cite)].map(
     ([cite, cited]) => `${cite} for ${cited.map(({ schedule }) => schedule).join(', ')}`,

@@ -1,9 +1,9 @@
-import { findPipeWall } from '@/lib/data/pipe';
+import { pipeFrom } from '@/lib/parts/pipe';
 import { formatReading } from '@/lib/units/reading';
 import { lengthTotals } from './length-totals';
 
 describe('the length calculator', () => {
-  const totals = (typed, unit = 'ft') => lengthTotals(findPipeWall('2', 'STD'), typed, unit);
+  const totals = (typed, unit = 'ft') => lengthTotals(pipeFrom({ nps: '2', schedule: 'STD' }), typed, unit);
   const shown = (typed, unit, notation) =>
     totals(typed, unit).values.map(({ reading }) => formatReading(reading, notation));
 

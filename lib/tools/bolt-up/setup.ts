@@ -1,0 +1,48 @@
+import { linkParams, type LinkParams } from '@/lib/catalog/links';
+import { linkTo } from '@/lib/catalog/routes';
+import type { Choice } from '@/lib/catalog/types';
+import { flanges } from '@/lib/modules/flanges/catalog';
+import type { Unit } from '@/lib/units/reading';
+
+const NAMES = ['insert', 'thickness', 'laps', 'washers', 'washer', 'grade', 'k', 'stress', 'torque'] as const;
+
+/** How a joint is made up and tightened, as its link has it. A bare number is inches, ksi or ft-lb. */
+export type Setup = Partial<Record<(typeof NAMES)[number], string>>;
+
+/** Every parameter, with undefined for those left out. An empty one is a field that was cleared. */
+export const setupFrom = (params: LinkParams): Setup =>
+  Object.fromEntries(NAMES.map((name) => [name, params[name]?.toString()]));
+
+/** A link that gives the same figures anywhere: with a target, it names the grade and the nut factor too. */
+export function jointLink(path: 'bolt-up' | 'tighten', choice: Choice, setup: Setup) {
+  const hasTarget = Boolean(setup.stress || setup.torque);
+  const given = NAMES.filter((name) => setup[name] && (hasTarget || (name !== 'grade' && name !== 'k')));
+  return linkTo(path, {
+    ...linkParams(flanges, choice),
+    ...Object.fromEntries(given.map((name) => [name, setup[name]])),
+  });
+}
+
+const UNITS = {
+  thickness: { in: 'in', mm: 'mm' },
+  laps: { in: 'in', mm: 'mm' },
+  washer: { in: 'in', mm: 'mm' },
+  stress: { in: 'ksi', mm: 'MPa' },
+  torque: { in: 'ft-lb', mm: 'N·m' },
+};
+export type Measure = keyof typeof UNITS;
+export const unitOf = (measure: Measure, unit: Unit) => UNITS[measure][unit];
+
+const isBare = (text: string) => /^[^a-z'"]+$/i.test(text);
+
+/** A number typed in a metric field takes its unit into the link, which then means the same under any setting. */
+export const toParam = (measure: Measure, typed: string, unit: Unit) =>
+  unit === 'mm' && isBare(typed) ? `${typed}_${UNITS[measure].mm}` : typed;
+
+export function toField(measure: Measure, param: string, unit: Unit): string {
+  const [number = '', mark] = param.split('_');
+  if (unit === 'in') return asTyped(param);
+  return mark === UNITS[measure].mm ? number : isBare(param) ? `${param} ${UNITS[measure].in}` : param;
+}
+
+export const asTyped = (param: string) => param.replace('_', ' ');
