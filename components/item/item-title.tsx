@@ -30,7 +30,7 @@ export function ItemTitle({ selection, name }: Props) {
   const [fitted] = useFitted(room, ['title', title]);
   // A name that takes two lines closes them up, so that the bar keeps its height.
   const lines = {
-    lineHeight: Math.floor(useBarHeight() / (useFits(room, 'subtitle', name(choice)) ? 2.5 : 3)),
+    lineHeight: Math.floor(useBarHeight() / (useFits(room, 'subtitle', name(choice)) ? 2.5 : 3.2)),
   };
   function choose(axis: Axis, value: string) {
     setOpen(false);

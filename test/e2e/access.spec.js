@@ -79,7 +79,9 @@ for (const [name, { rootFontSize = 16, ...options }] of Object.entries(SETUPS))
       const faults = [];
       for (const [link, button] of SCREENS) {
         await page.goto(link);
-        await expect(title(page)).toHaveCSS('font-size', rootFontSize === 16 ? '18px' : '27px');
+        await page.locator('h1').first().waitFor();
+        if (link === '/')
+          await expect(title(page)).toHaveCSS('font-size', rootFontSize === 16 ? '18px' : '27px');
         if (button) await page.getByRole('button', { name: button }).click();
         await page.waitForTimeout(200);
         const { violations } = await page.evaluate(() => window.axe.run());

@@ -18,7 +18,7 @@ test('a 24 in Class 150 joint, from Home to its last pass, with a restart midway
   await page.goto('/');
   await follow(page, /^Bolt-up/);
   await chosen(page, 'Size').tap();
-  await page.getByRole('dialog').getByRole('radio', { name: '24', exact: true }).press('Space');
+  await page.getByRole('dialog').getByRole('radio', { name: '24', exact: true }).press('Enter');
   await expect(page.getByText('20 studs of 1-1/4 in')).toBeInViewport();
   await expect(figure(page, 'stud_length')).toHaveText('6-3/4 in');
   await press(page, 'Torque');
@@ -118,7 +118,7 @@ test('the pocket chart fits a small phone, and a row opens its Bolt-up', async (
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/bolt-chart?class=300');
   await choose(page, 'Facing', 'RTJ');
-  const row = page.getByRole('link', { name: /^NPS 6:/ });
+  const row = page.locator('a[href^="/bolt-up?nps=6&"]');
   await expect(row).toHaveText('6123/45-1/21-1/4R45');
   const heights = await byId(page, 'chart-row').evaluateAll((rows) =>
     rows.map(({ firstChild }) => firstChild.clientHeight),

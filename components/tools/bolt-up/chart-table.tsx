@@ -23,7 +23,7 @@ function Line({ line, heads }: { line: ChartLine; heads: string[] }) {
   return (
     <LinkTap
       testID="chart-row"
-      aria-label={`${sizeLabel} ${size}: ${cells.map(({ figure }, column) => `${heads[column]} ${figure}`).join(', ')}. ${doubt}`}
+      accessibilityHint={`${sizeLabel} ${size}: ${cells.map(({ figure }, column) => `${heads[column]} ${figure}`).join(', ')}. ${doubt}`}
       href={href('bolt-up', flangeParams(line.flange))}
       look={styles.line}
     >
