@@ -121,7 +121,7 @@ function SizedWheel(props: Props) {
       <View
         ref={group}
         style={{ height: rowHeight + 2 * margin, outlineOffset: -2 }}
-        {...accessProps(props, index, open)}
+        {...accessProps(props, index, () => setOpen(true))}
       >
         <View style={[styles.band, { top: margin }]}>
           <View style={styles.opensMark} />

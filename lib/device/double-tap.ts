@@ -11,8 +11,8 @@ let first: { x: number; y: number; at: number } | undefined;
  */
 export function isSecondTap({ nativeEvent, timeStamp }: GestureResponderEvent, repeats = false): boolean {
   // The touch's own time, which a slow redraw does not stretch. A browser's click has only the second form.
-  const { pageX: x, pageY: y, timestamp: at = timeStamp } = nativeEvent;
-  // A key or a screen reader presses at no place.
+  const { pageX: x, pageY: y, timestamp: at = timeStamp } = nativeEvent ?? {};
+  // A key or a screen reader presses at no place, and a browser's key has no native event.
   if (!x && !y) return false;
   if (first && at - first.at < WITHIN_MS && Math.hypot(x - first.x, y - first.y) < WITHIN_POINTS) return true;
   first = repeats ? undefined : { x, y, at };

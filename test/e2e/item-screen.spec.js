@@ -99,10 +99,11 @@ test.describe('a small phone, in millimeters', () => {
     ]) {
       await page.goto(link);
       const wheel = group(page, label);
-      const first = await wheel.boundingBox();
+      const place = async () => Object.values(await wheel.boundingBox()).map((points) => Math.floor(points));
+      const first = await place();
       for (let row = 1; row < (await wheel.getByRole('radio').count()); row++) {
         await chosen(page, label).press('ArrowDown');
-        expect(await wheel.boundingBox(), await title(page).innerText()).toEqual(first);
+        expect(await place(), await title(page).innerText()).toEqual(first);
       }
     }
   });

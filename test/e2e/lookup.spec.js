@@ -11,7 +11,6 @@ const {
   follow,
   openOffline,
   drag,
-  store,
   patchScript,
 } = require('./app');
 
