@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const WITHIN_MS = 500;
+const WITHIN_MS = 400;
 const WITHIN_POINTS = 24;
 
 let first: { x: number; y: number; at: number } | undefined;

@@ -8,7 +8,7 @@ const SCREENS = [
   [640, 360],
   [932, 430],
 ];
-const AFTER_DOUBLE_TAP_MS = 520;
+const AFTER_DOUBLE_TAP_MS = 420;
 
 const grid = (page) => page.getByRole('dialog');
 const topOf = async (locator) => (await locator.boundingBox()).y;
