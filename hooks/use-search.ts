@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { CATALOGS } from '@/lib/modules/registry';
 import { once } from '@/lib/memoize';
 import { createSearch, LONGEST_QUERY } from '@/lib/search/search';
@@ -21,9 +21,6 @@ export function useSearch() {
     return () => clearTimeout(timer);
   }, []);
 
-  const answer = useMemo(
-    () => (text.trim() === '' ? undefined : searchIndex()(text, sizeLabel)),
-    [text, sizeLabel],
-  );
+  const answer = text.trim() === '' ? undefined : searchIndex()(text, sizeLabel);
   return { text, setText, answer };
 }

@@ -1,77 +1,67 @@
-import { memo } from 'react';
-import { ItemLabel, useItemRowStyles } from '@/components/lists/item-label';
+import { HitRow, Suggestions, ToolRow } from '@/components/lists/search-rows';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Field } from '@/components/ui/field';
 import { LiveRows } from '@/components/ui/live-rows';
 import { Message } from '@/components/ui/message';
+import { Notes } from '@/components/ui/notes';
 import { Screen } from '@/components/ui/screen';
-import { LinkTap } from '@/components/ui/tap';
-import { useAddRecent } from '@/hooks/use-lists';
 import { useSearch } from '@/hooks/use-search';
-import { itemLink } from '@/lib/catalog/links';
-import type { Answer } from '@/lib/search/answer';
+import { NO_ANSWER, readingOf } from '@/lib/search/answer';
 import type { Hit } from '@/lib/search/kinds';
 
-const EXAMPLES = ['6 150 wn', 'sch 40 2', '6" 300# gate RTJ', '8x6 red tee', 'DN80 sch40'];
+const EXAMPLES = ['6 150 wn', 'sch 40 2', '6" 300# gate RTJ', '8x6 red tee', 'DN80 sch40', 'studs 8 300'];
+const ROWS_IN_VIEW = 3;
 
-const ROWS_IN_VIEW = 4;
-const NO_HITS: Hit[] = [];
+const renderHit = (hit: Hit) => <HitRow hit={hit} testID="search-result" />;
 
-const Result = memo(function Result({ catalog, item }: Hit) {
-  const styles = useItemRowStyles();
-  const addRecent = useAddRecent();
-  const link = itemLink(catalog, item.choice);
+function Examples({ onPick }: { onPick(text: string): void }) {
   return (
-    <LinkTap
-      testID="search-result"
-      href={link}
-      onPress={() => addRecent(link)}
-      look={[styles.row, styles.ruled]}
-    >
-      <ItemLabel catalog={catalog} choice={item.choice} isGap={item.isGap} />
-    </LinkTap>
+    <Message title="Type, or paste a line from a material list">
+      <ButtonRow>
+        {EXAMPLES.map((example) => (
+          <Button key={example} label={example} onPress={() => onPick(example)} />
+        ))}
+      </ButtonRow>
+    </Message>
   );
-});
+}
 
-const renderHit = (hit: Hit) => <Result {...hit} />;
-
-const reading = ({ understood, ignored }: Answer) =>
-  [
-    understood.length > 0 && `Read as: ${understood.join(' · ')}`,
-    ignored.length > 0 && `Does not apply: ${ignored.join(' · ')}`,
-  ]
-    .filter(Boolean)
-    .join('\n');
+/** Apart from the screen, so that a keystroke leaves the bar and the scroll view alone. */
+function LiveSearch() {
+  const { text, setText, answer } = useSearch();
+  const { hits, tools, suggestions, notes, message } = answer ?? NO_ANSWER;
+  return (
+    <>
+      <Field
+        label="Size, class or schedule, and type"
+        role="searchbox"
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        enterKeyHint="search"
+        clearButtonMode="always"
+        hint={answer && readingOf(answer)}
+      />
+      {!answer && <Examples onPick={setText} />}
+      {notes.length > 0 && <Notes notes={notes} />}
+      {answer && hits.length + tools.length === 0 && (
+        <Message title="No match — try '6 150 wn' or 'sch 40 2'" text={message} />
+      )}
+      {suggestions.length > 0 && <Suggestions hits={suggestions} />}
+      {tools.map((link, place) => (
+        <ToolRow key={place} link={link} />
+      ))}
+      <LiveRows rows={hits} inView={ROWS_IN_VIEW} render={renderHit} />
+    </>
+  );
+}
 
 export function SearchScreen() {
-  const { text, setText, answer } = useSearch();
   return (
     <Screen title="Search">
       <Column>
-        <Field
-          label="Size, class or schedule, and type"
-          role="searchbox"
-          value={text}
-          onChangeText={setText}
-          autoFocus
-          enterKeyHint="search"
-          clearButtonMode="always"
-          hint={answer && reading(answer)}
-        />
-        {!answer && (
-          <Message title="Type, or paste a line from a material list">
-            <ButtonRow>
-              {EXAMPLES.map((example) => (
-                <Button key={example} label={example} onPress={() => setText(example)} />
-              ))}
-            </ButtonRow>
-          </Message>
-        )}
-        {answer?.hits.length === 0 && (
-          <Message title="No match — try '6 150 wn' or 'sch 40 2'" text={answer.message} />
-        )}
-        <LiveRows rows={answer?.hits ?? NO_HITS} inView={ROWS_IN_VIEW} render={renderHit} />
+        <LiveSearch />
       </Column>
     </Screen>
   );

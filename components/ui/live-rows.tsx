@@ -1,23 +1,37 @@
-import { Fragment, useDeferredValue, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, startTransition, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 type Props<Row> = { rows: readonly Row[]; inView: number; render(row: Row): ReactNode };
 
+/** Longer than the time between two keys of a fast typist. */
+const PAUSE_MS = 150;
+
 /** Keyed by place, so that a keystroke rewrites the rows' text and mounts as little as it can. */
-const rendered = <Row,>(rows: readonly Row[], render: Props<Row>['render']) =>
-  rows.map((row, place) => <Fragment key={place}>{render(row)}</Fragment>);
+function Rows<Row>({ rows, from, to, render }: Omit<Props<Row>, 'inView'> & { from: number; to?: number }) {
+  return rows.slice(from, to).map((row, place) => <Fragment key={place}>{render(row)}</Fragment>);
+}
 
 /**
- * Results that change with each keystroke. The `inView` rows above the keyboard take the first frame; the
- * rest are hidden until they have caught up, so that a stale one is never seen.
+ * Results that change with each keystroke. The `inView` rows above the keyboard take the first frame. The
+ * rest catch up once typing pauses, and are hidden until then, so that a stale one is never seen.
  */
 export function LiveRows<Row>({ rows, inView, render }: Props<Row>) {
-  const later = useDeferredValue(rows);
-  const rest = useMemo(() => rendered(later.slice(inView), render), [later, inView, render]);
+  const [settled, setSettled] = useState(rows);
+  const isCurrent = settled.length === rows.length && settled.every((row, place) => row === rows[place]);
+  useEffect(() => {
+    if (isCurrent) return;
+    const timer = setTimeout(() => startTransition(() => setSettled(rows)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [isCurrent, rows]);
   return (
     <>
-      {rendered(rows.slice(0, inView), render)}
-      <View style={later !== rows && { opacity: 0, pointerEvents: 'none' }}>{rest}</View>
+      <Rows rows={rows} from={0} to={inView} render={render} />
+      {/* Not collapsable, or a phone would re-parent every row each time the style changes. */}
+      <View collapsable={false} style={!isCurrent && styles.hidden}>
+        <Rows rows={settled} from={inView} render={render} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

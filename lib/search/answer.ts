@@ -1,104 +1,203 @@
-import { scheduleText } from '@/lib/catalog/axes';
-import { findPipeWall } from '@/lib/data/pipe';
-import { sizePhrase, type SizeLabel } from '@/lib/units/size';
-import type { Hit, Kind } from './kinds';
-import type { Query } from './parse';
-import type { Size } from './sizes';
+import type { Link } from '@/lib/catalog/routes';
+import { capitalized } from '@/lib/catalog/title';
+import type { SizeLabel } from '@/lib/units/size';
+import { collect, MOST_RESULTS, ringFilters, wallChoices, type WallChoice } from './filters';
+import type { Hit } from './kinds';
+import type { Request } from './request';
+import { ANY_RUN, sizeWords } from './size';
+import type { Reading } from './sizes';
+import { pipeSizes } from './tables';
+import { RANK, type Term } from './terms';
+import type { Kinds } from './vocabulary';
 
-const MOST_RESULTS = 20;
+export type ToolLink = { href: Link; title: string; tool: string };
 
 export type Answer = {
   hits: Hit[];
+  tools: ToolLink[];
+  /** Near items, offered where there is no result. They are not the part that was asked for. */
+  suggestions: Hit[];
   understood: string[];
   /** Understood, but not something that the named part has. */
   ignored: string[];
+  /** What the reader should know of the results. */
+  notes: string[];
+  /** Why there is no result. */
   message?: string;
 };
 
-const sizeWords = (size: Size, label: SizeLabel) => (size.nps ? sizePhrase(size.nps, label) : size.typed);
+export const NO_ANSWER: Answer = {
+  hits: [],
+  tools: [],
+  suggestions: [],
+  understood: [],
+  ignored: [],
+  notes: [],
+};
 
-/** Narrows to the kinds that have an axis. Where the named part has none, the filter is ignored. */
-function having(kinds: Kind[], axisId: string, isNamed: boolean): Kind[] | undefined {
-  const found = kinds.filter(({ sample }) => sample[axisId] !== undefined);
-  return found.length > 0 || !isNamed ? found : undefined;
-}
+/** The lines under the search box. */
+export const readingOf = ({ understood, ignored }: Answer) =>
+  [
+    understood.length > 0 && `Read as: ${understood.join(' · ')}`,
+    ignored.length > 0 && `Does not apply: ${ignored.join(' · ')}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 
-type Filter = { nps?: string; nps2?: string; class?: string; schedule?: string };
+const MOST_SUGGESTIONS = 3;
+const ANY_WALL: WallChoice[] = [{ words: '', schedules: undefined }];
+const EN_DN_65 = 'EN pipe named DN 65 has another OD: 76.1 mm, not 73.0 mm.';
 
-/** An outlet is sold as STD or XS, which at small sizes are the very same walls as Schedules 40 and 80. */
-function outletWall(schedule: string | undefined, { nps = '', nps2 = '' }: Filter) {
-  if (schedule === undefined) return undefined;
-  const isSameWall = (other: string) =>
-    [nps, nps2].every(
-      (size) => findPipeWall(size, schedule)?.wall === (findPipeWall(size, other)?.wall ?? 0),
-    );
-  return ['STD', 'XS'].find(isSameWall) ?? schedule;
-}
+const classText = (id: string) => `Class ${id}`;
 
-/** Items with no published figure come last. */
-function collect(kinds: Kind[], filter: Filter): Hit[] {
+/** One from each list in turn, so that every reading is in view. */
+function interleaved(lists: Hit[][]): Hit[] {
+  if (lists.length < 2) return lists[0] ?? [];
   const hits: Hit[] = [];
-  const gaps: Hit[] = [];
-  for (const kind of kinds) {
-    const nps2 = kind.sample.nps2 && filter.nps2;
-    const schedule = kind.sample.schedule && filter.schedule;
-    for (const hit of kind.hitsAt(filter.nps)) {
-      const { choice, isGap } = hit.item;
-      if ((filter.class && choice.class !== filter.class) || (schedule && choice.schedule !== schedule))
-        continue;
-      if (nps2 && choice.nps2 !== nps2) continue;
-      if (isGap) gaps.push(hit);
-      else if (hits.push(hit) === MOST_RESULTS) return hits;
+  const seen = new Set<Hit['item']>();
+  const unseen = lists.map((list) => list.filter(({ item }) => !seen.has(item) && seen.add(item)));
+  for (let place = 0; hits.length < Math.min(seen.size, MOST_RESULTS); place++)
+    for (const list of unseen) if (list[place]) hits.push(list[place] as Hit);
+  return hits.slice(0, MOST_RESULTS);
+}
+
+const eitherNote = (readings: string[]) =>
+  `This can be read as ${readings.join(' or ')}. ${readings.length > 2 ? 'All' : 'Both'} are listed.`;
+
+/** Two answers to one line, which differ in its size. */
+export const bothOf = (first: Answer, second: Answer): Answer => ({
+  ...first,
+  hits: interleaved([first.hits, second.hits]),
+  notes: [eitherNote([first, second].map(({ understood: [size = ''] }) => size)), ...first.notes],
+});
+
+/** Keeps the kinds that have the line's ratings. A rating that the named part does not have is set aside. */
+function rated(start: Kinds, { classes, schedules, walls, isNamed, readings }: Request) {
+  const hasWall = schedules.length + walls.length > 0;
+  const [run, branch] = readings[0] ?? [];
+  const kinds = branch && !isNamed && branch.nps !== run?.nps ? (start.having('nps2') ?? start) : start;
+  // In "elbow sch 40 150#" the class is the line's, not the fitting's.
+  const byWall =
+    isNamed &&
+    hasWall &&
+    classes.every((id) => id.length < 4 || id.endsWith('500')) &&
+    kinds.lacking('class');
+  const byClass = classes.length > 0 && !byWall ? kinds.having('class') : undefined;
+  if (byClass) return { kinds: byClass, usesClass: true, usesWall: false };
+  const left = (classes.length > 0 && byWall) || kinds;
+  const walled = hasWall ? left.having('schedule') : undefined;
+  // Two sizes and a wall, with no part named, may be a reducer as well as an outlet.
+  return {
+    kinds: branch && !isNamed ? left : (walled ?? left),
+    usesClass: false,
+    usesWall: walled !== undefined,
+  };
+}
+
+/** Each reading of the line's sizes and ratings, with the items that it finds. */
+function lookUp(start: Kinds, request: Request) {
+  const { kinds, usesClass, usesWall } = rated(start, request);
+  const found: { sizes: Reading; rating: string; hits: Hit[] }[] = [];
+  const classes = usesClass ? request.classes.filter((id, at, all) => all.indexOf(id) === at) : [undefined];
+  for (const sizes of request.readings.length > 0 ? request.readings : [[]]) {
+    const exists = sizes.length < 3 && sizes.every((size) => size.nps ?? size === ANY_RUN);
+    const choices = usesWall ? wallChoices(request, sizes) : ANY_WALL;
+    for (const id of classes)
+      for (const { words, schedules } of choices.length > 0 ? choices : ANY_WALL) {
+        const filter = { nps: sizes[0]?.nps, nps2: sizes[1]?.nps, class: id, schedules };
+        const hits = !exists
+          ? []
+          : request.ring
+            ? ringFilters(request).flatMap((each) => collect(kinds, each))
+            : collect(kinds, filter);
+        found.push({ sizes, rating: id ? classText(id) : words, hits });
+      }
+  }
+  const answers = found.some(({ sizes, hits }) => sizes === found[0]?.sizes && hits.length > 0);
+  return { found, answers, kinds, usesClass, usesWall };
+}
+
+/** What in the line rules out every item, whatever its size. */
+function obstacle({
+  part,
+  otherRatings,
+  unplaced,
+  unrecognized,
+  noun,
+  schedules,
+}: Request): string | undefined {
+  const [term] = part.lacking;
+  if (term) {
+    const nouns = part.used.filter((each) => each === noun || each.rank > RANK.pipe);
+    const isAdjective = ({ rank }: Term) => Number(rank === RANK.reducer);
+    const named =
+      term.role === 'noun' ? [term] : [term, ...nouns.sort((a, b) => isAdjective(b) - isAdjective(a))];
+    const name = named.map(({ label }) => label).join(' ');
+    return `“${capitalized(name)}” is not in this app's data.`;
+  }
+  if (otherRatings[0] && (schedules.length === 0 || !part.kinds.lacking('class')))
+    return `${otherRatings[0]} is not an ASME class, and is not in this app's data.`;
+  if (unplaced) return `${unplaced} is not a size or a class in this app's data.`;
+  if (unrecognized.length > 0) return `No part was recognized in “${unrecognized.join(' ')}”.`;
+}
+
+/** Filters the part's kinds by size and rating, and says what was and was not used. */
+export function answerFor(request: Request, label: SizeLabel): Answer {
+  const { part, ring } = request;
+  let lookup = lookUp(part.kinds, request);
+  let terms = part.used;
+  const ignored = part.setAside.map((term) => term.label);
+  if (!lookup.answers && part.unhinted !== part.kinds) {
+    const unhinted = lookUp(part.unhinted, request);
+    if (unhinted.answers) {
+      lookup = unhinted;
+      terms = terms.filter(({ role }) => role !== 'hint');
+      ignored.push(...part.used.filter(({ role }) => role === 'hint').map((term) => term.label));
     }
   }
-  return hits.concat(gaps).slice(0, MOST_RESULTS);
+  const { found, answers, usesClass, usesWall } = lookup;
+  if (!usesClass) for (const id of request.classes) ignored.push(classText(id));
+  if (!usesWall && request.schedules.length > 0)
+    ignored.push(...wallChoices({ ...request, walls: [] }, []).map(({ words }) => words));
+
+  const offered = answers ? found.filter(({ hits }) => hits.length > 0) : found.slice(0, 1);
+  const { sizes = [], rating = '' } = offered[0] ?? {};
+  const understood = [sizeWords(sizes, label), rating, ring ?? '', ...terms.map((term) => term.label)].filter(
+    Boolean,
+  );
+  const hits = interleaved(found.map((each) => each.hits));
+  const refusal = obstacle(request);
+  if (refusal || !answers) {
+    const isPartKnown = request.part.lacking.every(({ role }) => role !== 'noun');
+    const near =
+      hits.length > 0 || !sizes[0]?.nps
+        ? hits
+        : collect(lookup.kinds, { nps: sizes[0].nps, nps2: sizes[1]?.nps });
+    const message = refusal ?? absence(sizes, understood, label);
+    return {
+      ...NO_ANSWER,
+      understood,
+      ignored,
+      message,
+      suggestions: isPartKnown && sizes.length > 0 ? near.slice(0, MOST_SUGGESTIONS) : [],
+    };
+  }
+
+  const notes: string[] = [];
+  if (found.length > 1) {
+    const wordsOf = (each: (typeof found)[number]) => `${sizeWords(each.sizes, label)} ${each.rating}`.trim();
+    for (const each of found) if (each.hits.length === 0) ignored.push(wordsOf(each));
+    if (offered.length > 1) notes.push(eitherNote(offered.map(wordsOf)));
+  }
+  if (!request.isNamed && terms.length === 0 && !usesWall) notes.push('No part was named.');
+  if (sizes[0]?.isByDn && sizes[0].nps === '2-1/2' && hits[0]?.catalog.id === 'pipe') notes.push(EN_DN_65);
+  return { hits, tools: NO_ANSWER.tools, suggestions: NO_ANSWER.suggestions, understood, ignored, notes };
 }
 
-/** Filters the best kinds by size and rating, and says what was and was not used. */
-export function answerFrom(best: Kind[], query: Query, sizeLabel: SizeLabel): Answer {
-  const { terms } = query;
-  const isNamed = terms.length > 0;
-  const understood: string[] = [];
-  const ignored: string[] = [];
-  const filter: Filter = {};
-  let kinds = best;
-
-  const takesTwo =
-    query.isPair ||
-    (isNamed && query.second && kinds.every(({ sample }) => sample.nps2 || sample.type === 'tee'));
-  const swaps = takesTwo && (query.second?.inches ?? 0) > (query.first?.inches ?? 0);
-  const first = swaps ? query.second : query.first;
-  const second = takesTwo ? (swaps ? query.first : query.second) : undefined;
-  if (first) understood.push(sizeWords(first, sizeLabel));
-  filter.nps = first?.nps;
-  let exists = !first || first.nps !== undefined;
-  if (second) {
-    const narrowed =
-      second.nps === first?.nps ? kinds : having(kinds, 'nps2', isNamed || query.schedule !== undefined);
-    if (narrowed) understood[0] += ` × ${sizeWords(second, sizeLabel)}`;
-    else ignored.push(sizeWords(second, sizeLabel));
-    kinds = narrowed ?? kinds;
-    filter.nps2 = second.nps;
-    exists &&= !narrowed || second.nps !== undefined;
-  }
-  for (const axisId of ['class', 'schedule'] as const) {
-    const rating =
-      axisId === 'schedule' && kinds[0]?.sample.schedule && filter.nps2
-        ? outletWall(query.schedule, filter)
-        : query[axisId];
-    if (rating === undefined) continue;
-    // Two sizes and a wall, with no part named, may be a reducer as well as an outlet.
-    const isOpenPair = axisId === 'schedule' && query.isPair && !isNamed;
-    const narrowed = isOpenPair ? kinds : having(kinds, axisId, isNamed || filter.class !== undefined);
-    (narrowed ? understood : ignored).push(axisId === 'class' ? `Class ${rating}` : scheduleText(rating));
-    kinds = narrowed ?? kinds;
-    if (narrowed) filter[axisId] = rating;
-  }
-  for (const term of terms)
-    (term.kinds.test(best[0]?.signature ?? '') ? understood : ignored).push(term.label);
-
-  const hits = exists ? collect(kinds, filter) : [];
-  if (hits.length > 0) return { hits, understood, ignored };
-  const asked = first && !first.nps ? first.typed : understood.join(' ');
-  return { hits, understood, ignored, message: `${asked} is not offered, or is not in this app's data.` };
+function absence(sizes: Reading, understood: string[], label: SizeLabel): string {
+  const missing = sizes.find(({ nps }) => !nps)?.typed;
+  const asDn = missing?.replace('NPS ', '') ?? '';
+  const advice =
+    label === 'NPS' && pipeSizes().byDn.has(Number(asDn)) ? ` For a metric size, type DN${asDn}.` : '';
+  return `${capitalized(missing ?? understood.join(' '))} is not offered, or is not in this app's data.${advice}`;
 }

@@ -1,4 +1,4 @@
-import { preference } from '@/lib/catalog/axes';
+import { optionLabel, preference } from '@/lib/catalog/axes';
 import type { Catalog, Item } from '@/lib/catalog/types';
 import { unlessDamaged } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
@@ -11,6 +11,8 @@ export type Kind = {
   signature: string;
   sample: Item['choice'];
   catalog: Catalog;
+  /** What the catalog calls it: its name in a title, and its labels on the wheels. */
+  names: string[];
   /** The default rating first. With no size, every size, smallest first. */
   hitsAt(nps: string | undefined): Hit[];
 };
@@ -30,11 +32,13 @@ function kindsOf(catalog: Catalog): Kind[] {
     return signature;
   });
   const kinds = [...groups].map(([signature, items]): Kind => {
+    const sample = items[0]?.choice ?? {};
     const bySize = once(() => groupBy(items, ({ choice }): string | undefined => choice.nps));
     return {
       signature,
-      sample: items[0]?.choice ?? {},
+      sample,
       catalog,
+      names: [catalog.name(sample), ...words.map((axis) => optionLabel(axis, sample[axis.id] ?? '', 'NPS'))],
       hitsAt: memoize((nps: string | undefined) => {
         const ofSize = nps === undefined ? [...items] : (bySize().get(nps) ?? []);
         return ofSize.sort((a, b) => by(numbers, a.choice, b.choice)).map((item) => ({ catalog, item }));

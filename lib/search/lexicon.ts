@@ -1,67 +1,73 @@
-import { groupBy } from '@/lib/group-by';
-import { once } from '@/lib/memoize';
-import { FILLER, MARKERS, NOT_SHIPPED, SCHEDULE_WORDS, TERMS, type Marker, type Term } from './terms';
+import { memoize } from '@/lib/memoize';
+import { HARMLESS, MARKERS, PAGES, SCHEDULE_WORDS, type Marker, type Page } from './markers';
+import { LACKING, NOTHING, RANK, TERMS, type Term } from './terms';
 
-/** What a word or phrase means. With no field set, it is filler. */
-export type Meaning = { terms?: Term[]; schedule?: string; marker?: Marker };
+/** What a word or phrase means. With no field set, it is harmless. */
+export type Meaning = {
+  terms?: Term[];
+  schedule?: string;
+  marker?: Marker;
+  page?: Page;
+  isHalfTyped?: boolean;
+};
 
 /** Short forms that material lists run together with a type: WNRF, RFSO, LRELL. */
 const JOINERS = ['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr'];
 
-/** Outweighs a schedule's pull toward pipe, but not a part named in full. */
-const HALF_TYPED_WEIGHT = 7.8;
+export type Lexicon = ReturnType<typeof createLexicon>;
 
-export const lexicon = once(() => {
+export function createLexicon() {
   const meanings = new Map<string, Meaning>();
-  const add = (spellings: string[], meaning: Meaning) =>
-    spellings.forEach((word) => meanings.set(word, meaning));
-  add(FILLER.split(' '), {});
-  for (const each of [...TERMS, ...NOT_SHIPPED]) add(each.spellings, { terms: [each] });
-  for (const [schedule, words] of Object.entries(SCHEDULE_WORDS)) add(words.split(' '), { schedule });
-  for (const [marker, words] of Object.entries(MARKERS)) add(words.split(' '), { marker: marker as Marker });
+  /** The start of a word or phrase → the terms that it could become. */
+  const stems = new Map<string, Term[]>();
 
-  const stems = new Set<string>();
-  for (const word of meanings.keys())
-    for (let end = 1; end < word.length; end++) stems.add(word.slice(0, end));
-  const spelled = TERMS.flatMap((each) => each.spellings.map((word) => ({ word, term: each })));
-  return { meanings, stems, byInitial: groupBy(spelled, ({ word }) => word[0]) };
-});
-
-/** A plural, or two short forms run together. */
-export function variantMeaning(word: string): Meaning | undefined {
-  const termsOf = (text: string) => lexicon().meanings.get(text)?.terms;
-  const singular = word.length > 3 && word.endsWith('s') ? termsOf(word.slice(0, -1)) : undefined;
-  if (singular) return { terms: singular };
-  if (word.length < 4 || word.length > 8) return undefined;
-  for (const joiner of JOINERS) {
-    const rest = word.startsWith(joiner)
-      ? word.slice(joiner.length)
-      : word.endsWith(joiner) && word.slice(0, -joiner.length);
-    const terms = rest ? termsOf(rest) : undefined;
-    if (terms) return { terms: [...terms, ...(termsOf(joiner) ?? [])] };
+  function add(word: string, meaning: Meaning, becomes?: Term) {
+    meanings.set(word, meaning);
+    for (let end = 1; end < word.length; end++) {
+      const stem = word.slice(0, end);
+      const terms = stems.get(stem);
+      if (!terms) stems.set(stem, becomes ? [becomes] : []);
+      else if (becomes && !terms.includes(becomes)) terms.push(becomes);
+    }
   }
-}
 
-const halfTyped = new Map<string, Meaning | undefined>();
+  function learn(term: Term, isOffered = true) {
+    for (const word of term.spellings)
+      add(word, { terms: [...(meanings.get(word)?.terms ?? []), term] }, isOffered ? term : undefined);
+  }
 
-/** One term that stands for every term that a stem could become. */
-export function stemMeaning(stem: string): Meaning | undefined {
-  const { stems, byInitial } = lexicon();
-  if (!stems.has(stem)) return undefined;
-  if (!halfTyped.has(stem)) {
-    const starting = (byInitial.get(stem[0]) ?? []).filter(({ word }) => word.startsWith(stem));
-    const terms = [...new Set(starting.map(({ term }) => term))];
-    const union: Term = {
-      label: `${stem}…`,
-      weight:
-        stem.length === 1 ? 1 : Math.max(HALF_TYPED_WEIGHT, Math.min(...terms.map(({ weight }) => weight))),
-      kinds: new RegExp(terms.map(({ kinds }) => kinds.source).join('|')),
-      spellings: [],
+  const addAll = (words: string, meaning: Meaning) => words.split(' ').forEach((word) => add(word, meaning));
+  for (const word of HARMLESS) add(word, {});
+  for (const term of TERMS) learn(term, !LACKING.includes(term));
+  for (const [schedule, words] of Object.entries(SCHEDULE_WORDS)) addAll(words, { schedule });
+  for (const [marker, words] of Object.entries(MARKERS)) addAll(words, { marker: marker as Marker });
+  for (const [page, words] of Object.entries(PAGES)) addAll(words, { page: page as Page });
+
+  /** A word or its plural. */
+  const meaningOf = (word: string) =>
+    meanings.get(word) ??
+    (word.length > 3 && word.endsWith('s') ? meanings.get(word.slice(0, -1)) : undefined);
+
+  function splitRunTogether(word: string): string[] | undefined {
+    for (const joiner of JOINERS) {
+      const rest = word.startsWith(joiner)
+        ? word.slice(joiner.length)
+        : word.endsWith(joiner) && word.slice(0, -joiner.length);
+      if (rest && rest.length > 1 && meanings.get(rest)?.terms) return [rest, joiner];
+    }
+  }
+
+  /** One term that stands for every term that a stem could become. */
+  const stemMeaning = memoize((stem: string): Meaning => {
+    const terms = stems.get(stem) ?? [];
+    if (terms.length === 0) return {};
+    if (terms.length === 1 && stem.length > 2) return { terms, isHalfTyped: true };
+    const kinds = new RegExp(terms.map((term) => term.kinds.source).join('|'));
+    return {
+      terms: [{ label: `${stem}…`, role: 'hint', rank: RANK.none, kinds, bears: NOTHING, spellings: [] }],
+      isHalfTyped: true,
     };
-    halfTyped.set(
-      stem,
-      terms.length === 0 ? undefined : { terms: terms.length === 1 && stem.length > 2 ? terms : [union] },
-    );
-  }
-  return halfTyped.get(stem);
+  });
+
+  return { meanings, stems, learn, meaningOf, splitRunTogether, stemMeaning };
 }

@@ -1,73 +1,45 @@
-import { itemsLike } from '@/lib/catalog/select';
 import type { Catalog } from '@/lib/catalog/types';
-import { memoize } from '@/lib/memoize';
 import type { SizeLabel } from '@/lib/units/size';
-import { answerFrom, type Answer } from './answer';
-import { listKinds, type Kind } from './kinds';
-import { parseQuery, type Query } from './parse';
-import { NOT_SHIPPED, type Term } from './terms';
+import { answerFor, bothOf, NO_ANSWER, type Answer } from './answer';
+import { readRequest, type Request } from './request';
+import { tokenize } from './tokens';
+import { toolAnswer } from './tools';
+import { createVocabulary } from './vocabulary';
 
 export const LONGEST_QUERY = 200;
+/** DN 6, 8 and 10 are tiny, and with sizes shown as DN people still type the inch sizes of those names. */
+const LARGEST_TINY_DN = 3 / 8;
 
-// How strongly a rating or a pair of sizes points to the kinds that have it. See the weights in terms.ts.
-const CLASS_PULL = 7.5;
-const PAIR_PULL = 7;
-const SCHEDULE_PULL = 6;
+const isEmpty = ({ readings, classes, schedules, part, otherRatings }: Request) =>
+  readings.length +
+    classes.length +
+    schedules.length +
+    otherRatings.length +
+    part.used.length +
+    part.lacking.length ===
+  0;
 
 /** Builds the index and returns the search over it. */
 export function createSearch(catalogs: Catalog[]) {
-  const kinds = listKinds(catalogs);
-  const placesWhere = (holds: (kind: Kind) => unknown) =>
-    kinds.flatMap((kind, place) => (holds(kind) ? [place] : []));
-  const placesOfTerm = memoize((term: Term) => placesWhere(({ signature }) => term.kinds.test(signature)));
-  // Every rated kind of a module that has the class, so that "9000 threaded" is not answered with socket weld.
-  const placesOfClass = memoize((id: string) =>
-    placesWhere(
-      ({ catalog, sample }) => sample.class && itemsLike(catalog, { class: id }, ['class']).length > 0,
-    ),
-  );
-  const placesOfPipe = placesWhere(({ sample }) => sample.schedule && !sample.nps2);
-  const placesOfPairs = placesWhere(({ sample }) => sample.nps2);
-  const scores = new Float32Array(kinds.length);
+  const { lexicon, everything } = createVocabulary(catalogs);
 
-  /** The kinds that match the most weight, in result order. */
-  function bestKinds({ terms, class: pressureClass, schedule, isPair, first, second }: Query) {
-    let top = 0;
-    let leaders: number[] = [];
-    const add = (places: number[], weight: number) => {
-      for (const place of places) {
-        const score = Math.fround((scores[place] as number) + weight);
-        scores[place] = score;
-        if (score > top) [top, leaders] = [score, [place]];
-        else if (score === top) leaders.push(place);
-      }
-    };
-    scores.fill(0);
-    for (const term of terms) add(placesOfTerm(term), term.weight);
-    if (pressureClass) add(placesOfClass(pressureClass), CLASS_PULL);
-    if (schedule) add(placesOfPipe, SCHEDULE_PULL);
-    if (isPair && first?.nps !== second?.nps) add(placesOfPairs, PAIR_PULL);
-    return top === 0 ? kinds : leaders.sort((a, b) => a - b).map((place) => kinds[place] as Kind);
-  }
-
-  return function search(text: string, sizeLabel: SizeLabel): Answer {
-    const none = { hits: [], understood: [], ignored: [] };
+  return function search(text: string, label: SizeLabel): Answer {
     if (text.length > LONGEST_QUERY)
-      return { ...none, message: `Too long: search for one item, in up to ${LONGEST_QUERY} characters.` };
-    const query = parseQuery(text, sizeLabel);
-    if (!query.first && !query.class && !query.schedule && query.terms.length === 0) return none;
-
-    const heaviest = query.terms.reduce(
-      (most, term) => (term.weight > most.weight ? term : most),
-      query.terms[0] as Term,
-    );
-    if (NOT_SHIPPED.includes(heaviest))
       return {
-        ...none,
-        understood: [heaviest.label],
-        message: `“${heaviest.label}” is not in this app's data.`,
+        ...NO_ANSWER,
+        message: `Too long: search for one item, in up to ${LONGEST_QUERY} characters.`,
       };
+    const tokens = tokenize(text, lexicon);
+    const answerTo = (request: Request) =>
+      toolAnswer(tokens, request, label) ?? (isEmpty(request) ? NO_ANSWER : answerFor(request, label));
 
-    return answerFrom(bestKinds(query), query, sizeLabel);
+    const request = readRequest(tokens, everything, label);
+    const answer = answerTo(request);
+    if (label === 'NPS' || !request.readings[0]?.every(({ inches }) => inches <= LARGEST_TINY_DN))
+      return answer;
+    const inInches = answerTo(readRequest(tokens, everything, 'NPS'));
+    if (inInches.message || inInches.understood[0] === answer.understood[0]) return answer;
+    if (answer.message) return inInches;
+    return answer.hits[0]?.catalog.id === 'pipe' ? bothOf(answer, inInches) : bothOf(inInches, answer);
   };
 }

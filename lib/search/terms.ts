@@ -1,182 +1,339 @@
-/**
- * A word of the trade. `kinds` is tested against a kind's signature: its module, then its word-valued link
- * parameters in wheel order, such as "valves gate RTJ wedge" or "fittings SW elbow_90".
- */
-export type Term = { label: string; weight: number; kinds: RegExp; spellings: string[] };
+/** A word of the trade. A spelling may belong to several terms: the first that suits the part is meant. */
+export type Term = {
+  label: string;
+  /** A noun names a part, and ends and styles choose among its kinds. A hint that leaves nothing is set aside. */
+  role: 'noun' | 'ends' | 'style' | 'hint';
+  /** Of two nouns, the higher may be the part though it comes second, as in "pipe cap". */
+  rank: number;
+  /** Tested against a kind's signature: its module, then its link's words, as in "valves gate RTJ wedge". */
+  kinds: RegExp;
+  /** The kinds that the word would change. Said of one of these that it does not fit, it refuses the line. */
+  bears: RegExp;
+  /** Written without their spaces and hyphens: "weldneck" also reads "weld neck". */
+  spellings: string[];
+};
 
-// The kinds that match the most weight win. So in "flange gasket" the part outweighs what it fits.
-const ACCESSORY = 40;
-const PART = 30;
-const VALVE = 25;
-const FLANGE = 14;
-const STYLE = 12;
-const PIPE = 8;
-const SHAPE = 7;
-const ENDS = 5;
-const HINT = 1;
+export const RANK = { none: 0, pipe: 1, reducer: 2, flange: 3, family: 4, part: 5, accessory: 6 };
 
-const NOTHING = /^$/;
+export const NOTHING = /^$/;
+const FLANGES = /^flanges/;
+const VALVES = /^valves/;
+const FITTINGS = /^fittings/;
+const GASKETS = /^gaskets/;
+const BENDS = /elbow|return/;
+const NOT_GASKETS = /^(?!gaskets)/;
 
-/** Spellings are written without their spaces and hyphens: "weldneck" also reads "weld neck". */
-const term = (label: string, weight: number, kinds: RegExp, spellings: string): Term => ({
-  label,
-  weight,
-  kinds,
-  spellings: spellings.split(' '),
-});
+export const termsOf =
+  (role: Term['role'], rank = RANK.none) =>
+  (label: string, kinds: RegExp, spellings: string, bears = NOTHING): Term => ({
+    label,
+    role,
+    rank,
+    kinds,
+    bears,
+    spellings: spellings.split(/\s+/),
+  });
 
-export const PIPE_TERM = term('pipe', PIPE, /^pipe/, 'pipe piping linepipe tube');
+const reducer = termsOf('noun', RANK.reducer);
+const flange = termsOf('noun', RANK.flange);
+const family = termsOf('noun', RANK.family);
+const part = termsOf('noun', RANK.part);
+const accessory = termsOf('noun', RANK.accessory);
+const ends = termsOf('ends');
+const style = termsOf('style');
+const hint = termsOf('hint');
 
-export const TERMS: Term[] = [
-  PIPE_TERM,
+export const PIPE = termsOf('noun', RANK.pipe)('pipe', /^pipe/, 'pipe piping linepipe tube');
+export const FITTING = termsOf('noun', RANK.pipe)('fitting', FITTINGS, 'fitting ftg');
+export const VALVE = family('valve', VALVES, 'valve vlv valv vv');
+export const STUDS = accessory('stud', FLANGES, 'stud studbolt bolt bolting machinebolt stb');
+export const BOLT_UP = accessory('bolt-up', FLANGES, 'boltup torque wrench spanner');
+export const RAISED_FACE = ends(
+  'raised face',
+  / RF|^gaskets (ring\b|spiral)/,
+  'rf raisedface raised',
+  / (elbow|tee|cross|reduc)/,
+);
+export const RING_JOINT = ends(
+  'ring joint',
+  / RTJ|ringJoint/,
+  'rtj rj ringjoint ringtypejoint ringjt',
+  /^(flanges|valves|gaskets|blanks)/,
+);
+export const RING_GASKET = accessory(
+  'ring-joint gasket',
+  /^gaskets ringJoint/,
+  'rtjring ringjointring ovalring octagonalring octring',
+  GASKETS,
+);
+export const FLAT_FACE = ends(
+  'flat or full face',
+  / FF|fullFace/,
+  'ff flatface flatfaced fullface fullfaced',
+  /^(flanges|valves|gaskets)/,
+);
+/** What Class 2000 and up says of a fitting. */
+export const FORGED = ends('forged', /^fittings (SW|TH)/, 'b16.11', FITTINGS);
 
-  term('flange', FLANGE, /^flanges/, 'flange flg flng flge fl'),
-  term('weld neck', STYLE, /^flanges WN/, 'wn weldneck weldingneck wneck wnk weldnk wldnk neck wnf wnflg'),
-  term('slip-on', STYLE, /^flanges SO/, 'so slipon slip sof soflg'),
-  term('lap joint', STYLE, /^flanges LJ/, 'lj lapjoint lapjt lap lapped ljf loose vanstone backing backup'),
-  term('blind', STYLE, /^flanges BL|^blanks (spectacle|paddle)/, 'bl blind bld blnd bf'),
-  term('blind flange', FLANGE + STYLE, /^flanges BL/, 'blankflange blankflg blankingflange'),
-  term('Series A', ENDS, /^(flanges|gaskets)(?!.* B\b)/, 'seriesa sera b16.47a sp44'),
-  term('Series B', ENDS, /^(flanges|gaskets).* B\b/, 'seriesb serb b16.47b api605'),
+export const ANGLES: Record<string, Term> = {
+  90: style('90°', /elbow_90/, 'ninety 90e', BENDS),
+  45: style('45°', /elbow_45/, 'fortyfive 45e', /elbow|return|tee/),
+  180: style('180°', /_180/, 'oneeighty', BENDS),
+};
+export const otherBend = (label: string) => style(label, NOTHING, '', BENDS);
 
-  term('raised face', ENDS, / RF|^gaskets ring/, 'rf raisedface raised'),
-  term('ring joint', ENDS, / RTJ|ringJoint/, 'rtj rj ringjoint ringtypejoint ringjt ringtype'),
-  term('flat or full face', ENDS, / FF|fullFace/, 'ff flatface'),
-  term('flanged', ENDS, /^flanges|^valves.* (RF|FF|RTJ) (?!wafer)/, 'flanged flgd'),
-  term('butt weld', ENDS, / BW|^olets weld/, 'bw buttweld buttwelded buttwelding butt bwe weldend'),
-  term('weld', ENDS, / BW|^olets weld|^flanges WN/, 'weld welding welded'),
-  term(
+const SHIPPED: Term[] = [
+  PIPE,
+  FITTING,
+  STUDS,
+  BOLT_UP,
+
+  flange('flange', FLANGES, 'flange flg flng flge fl flan'),
+  flange(
+    'weld neck',
+    /^flanges WN/,
+    'wn weldneck weldingneck weldedneck wneck wnk weldnk wldnk wnf wnflg',
+    FLANGES,
+  ),
+  style('weld neck', /^flanges WN/, 'neck'),
+  flange('slip-on', /^flanges SO/, 'so slipon sof soflg sow soh', FLANGES),
+  style('slip-on', /^flanges SO/, 'slip', FLANGES),
+  flange('lap joint', /^flanges LJ/, 'lj lapjoint lapjt lappedjoint ljf vanstone', FLANGES),
+  style('lap joint', /^flanges LJ/, 'lap lapped loose backing backup'),
+  flange('blank', /^blanks (spectacle|paddle)/, 'blank'),
+  flange('blind', /^flanges BL|^blanks (spectacle|paddle)/, 'bl blind bld blnd bf blank', FLANGES),
+  flange('blind flange', /^flanges BL/, 'blankflange blankflg blankingflange', FLANGES),
+  style('Series A', /^(flanges|gaskets)(?!.* B\b)/, 'seriesa sera b16.47a sp44'),
+  style('Series B', /^(flanges|gaskets).* B\b/, 'seriesb serb b16.47b api605', /^(flanges|gaskets)/),
+
+  RAISED_FACE,
+  RING_JOINT,
+  FLAT_FACE,
+  FORGED,
+  ends(
+    'flanged',
+    /^flanges|^valves.* (RF|FF|RTJ)/,
+    'flanged flgd flangeend flgend',
+    /^valves| (elbow|tee|cross|reduc)/,
+  ),
+  ends(
+    'butt weld',
+    / BW|^olets weld|^flanges WN/,
+    'bw buttweld buttwelded buttwelding butt bwe weldend weldedend',
+    /^(valves|fittings)/,
+  ),
+  ends(
     'socket weld',
-    ENDS,
     / SW|^olets socket/,
-    'sw socketweld socketwelded socketwelding socket sockweld sock skt swe',
+    'sw socketweld socketwelded socketwelding socket sockweld sock skt swe socw',
+    /^(flanges|valves|fittings|olets)/,
   ),
-  term(
+  ends(
     'threaded',
-    ENDS,
     / TH|^olets threaded/,
-    'th threaded thread thd thrd thr npt fnpt nptf fpt screwed scrd scd screw companion',
+    'th threaded thread thd thrd thr thdd npt fnpt nptf mnpt fpt fip screwed scrd scd scr screw screwedend',
+    /^(flanges (?!BL)|valves|fittings|olets)/,
   ),
+  hint('threaded', /^flanges TH/, 'companion'),
+  hint('weld', / BW|^olets weld|^flanges WN/, 'weld welding'),
+  hint('forged', /^fittings (SW|TH)/, 'forged'),
 
-  term('valve', VALVE, /^valves/, 'valve vlv valv vv'),
-  term('gate', PART, /^valves gate/, 'gate gt gv gtv gav sluice'),
-  term('globe', PART, /^valves globe/, 'globe glb glv gl'),
-  term('check', PART, /^valves check/, 'check chk ck chkv ckv cv nrv nonreturn oneway'),
-  term('ball', PART, /^valves ball/, 'ball bv blv bav'),
-  term('OS&Y', SHAPE, /^valves (gate|globe)/, 'osy osandy outsidescrew'),
-  term('wedge', SHAPE, / wedge/, 'wedge doubledisc'),
-  term('conduit', STYLE, / conduit/, 'conduit slab throughconduit thruconduit'),
-  term('swing', STYLE, /[ _]swing/, 'swing swg flapper flap'),
-  term('lift', STYLE, /[ _]lift/, 'lift piston'),
-  term('wafer', STYLE, / wafer/, 'wafer wfr'),
-  term('dual plate', STYLE, / wafer_long/, 'dualplate dual duo duochek doubledoor twinplate'),
-  term('single plate', STYLE, / wafer_short/, 'singleplate thin'),
-  term('angle', STYLE, / angle/, 'angle ang'),
-  term('Y pattern', STYLE, / y(_swing)?$/, 'y wye ypattern ytype'),
-  term('pressure seal', SHAPE, /^valves (gate|globe|check).* (angle_)?short/, 'pressureseal psb'),
-  term('full port', SHAPE, /^valves ball.* long/, 'fullport fullbore fp fb'),
-  term(
+  VALVE,
+  part('gate', /^valves gate/, 'gate gt gv gtv gav sluice'),
+  part('globe', /^valves globe/, 'globe glb glv gl'),
+  part('check', /^valves check/, 'check chk ck chkv ckv cv nrv nonreturn oneway'),
+  part('ball', /^valves ball/, 'ball bv blv bav'),
+  style('OS&Y', /^valves (gate|globe)/, 'osy osandy outsidescrew'),
+  style('wedge', / wedge/, 'wedge doubledisc'),
+  style('conduit', / conduit/, 'conduit slab throughconduit thruconduit', /^(pipe|fittings)/),
+  accessory(
+    'spiral-wound gasket',
+    /^gaskets spiral/,
+    'spiralwound spirallywound spiralwnd spwd spw spwnd splwnd sprlwnd spwound cgi swg',
+    GASKETS,
+  ),
+  style(
+    'spiral wound',
+    /^gaskets spiral/,
+    'spiral wound winding sw cg innerring outerring centeringring',
+    GASKETS,
+  ),
+  style('swing', /[ _]swing| wafer_short/, 'swing swg flapper flap', /^valves check/),
+  part('swing check', /^valves check.*[ _]swing/, 'swgcheck swgchk swgck'),
+  style('lift', /[ _]lift/, 'lift piston', /^valves check/),
+  style('wafer', / wafer/, 'wafer wfr lug lugged', VALVES),
+  style(
+    'dual plate',
+    / wafer_long/,
+    'dualplate dualdisc dual duo duochek doubledoor twinplate longwafer waferlong',
+  ),
+  style('single plate', / wafer_short/, 'singleplate thin shortwafer wafershort'),
+  style('angle', / angle/, 'angle ang', VALVES),
+  style('Y pattern', / y(_swing)?$/, 'y wye ypattern ytype', /^valves (globe|check)|^fittings/),
+  hint('pressure seal', /^valves (gate|globe|check).* (angle_)?short/, 'pressureseal psb'),
+  hint('full port', /^valves ball.* long/, 'fullport fullbore fp fb'),
+  hint('straight', / straight| tee$/, 'straight str equal eq eql tpattern teepattern'),
+  hint('long', /^valves ball.* long|_long|_lr/, 'longpattern lp'),
+  hint('long', /^valves ball.* long|stub_end_long|_lr/, 'long'),
+  style('short', /(ball|BW).*[ _]short|_sr/, 'short shortpattern', /^valves ball/),
+  hint('short', /^valves ball.* short|stub_end_short/, 'sp sp43'),
+  hint('full', / coupling|fullFace|^valves ball.* long/, 'full'),
+
+  part('elbow', BENDS, 'elbow ell el elb elbw elbo bend'),
+  ...Object.values(ANGLES),
+  style('long radius', /_lr/, 'lr longradius longrad lrad 1.5d', /^pipe|BW (elbow|return)/),
+  style('short radius', /_sr/, 'sr shortradius shortrad srad 1d 1.0d', /^pipe|BW (elbow|return)/),
+  style('3D', /_3d/, '3d 3r 3.0d', BENDS),
+  part('return', / return/, 'returnbend ubend'),
+  style('return', / return/, 'return ret rtn'),
+  part('tee', / tee/, 'tee tpiece', /elbow|cross/),
+  part('cross', / cross/, 'cross crs', / tee/),
+  reducer('reducer', / reducer/, 'reducer reduction rdcr redr rdc'),
+  reducer('reducing', /reduc/, 'red reducing reduced redu'),
+  hint(
     'reduced port',
-    SHAPE,
     /^valves ball.* short/,
-    'reducedport reducedbore redport redbore standardport stdport regularport regport rp rb',
+    'reducedport reducedbore redport redbore reducebore standardport stdport standardbore stdbore regularport regport rp rb red reduced',
   ),
-  term('straight', HINT, / straight| tee$/, 'straight str equal eq eql tpattern teepattern'),
-  term('long', SHAPE, /[ _]long|_lr/, 'long longpattern lp'),
-  term('short', SHAPE, /[ _]short|_sr/, 'short shortpattern'),
-  term('full', HINT, / coupling|fullFace|^valves ball.* long/, 'full'),
+  style(
+    'reducing',
+    /tee_reducing/,
+    'red reducer reducing reduced reduction rdcr redr rdc redu unequal',
+    /^(flanges|valves|fittings)/,
+  ),
+  reducer('concentric', /concentric/, 'concentric conc', / reducer/),
+  reducer('eccentric', /eccentric/, 'eccentric ecc', FITTINGS),
+  hint('concentric', /concentric/, 'con cr'),
+  hint('eccentric', /eccentric/, 'er exc'),
+  part('coupling', /coupling/, 'coupling cplg cpl coup cplng coupler'),
+  style('half', /half_/, 'half hlf', /coupling/),
+  hint('half', /half_/, 'hf'),
+  part('cap', / cap/, 'cap endcap'),
+  part('stub end', / stub/, 'stubend stub'),
 
-  term('fitting', PIPE + HINT, /^fittings/, 'fitting ftg'),
-  term('elbow', PART, / elbow|_180/, 'elbow ell el elb elbw bend'),
-  term('90°', SHAPE, /elbow_90/, '90 ninety'),
-  term('45°', SHAPE, /elbow_45/, '45'),
-  term('180°', SHAPE, /_180/, '180'),
-  term('long radius', SHAPE, /_lr/, 'lr longradius longrad lrad 1.5d'),
-  term('short radius', SHAPE, /_sr/, 'sr shortradius shortrad srad 1d'),
-  term('3D', SHAPE, /_3d/, '3d 3r'),
-  term('return', PART, / return/, 'return ret rtn ubend'),
-  term('tee', PART, / tee/, 'tee'),
-  term('cross', PART, / cross/, 'cross crs'),
-  term('reducing', STYLE, /reduc/, 'red reducer reducing reduced reduction rdcr redr rdc unequal'),
-  term('concentric', STYLE, /concentric/, 'concentric conc con cr'),
-  term('eccentric', STYLE, /eccentric/, 'eccentric ecc er'),
-  term('coupling', PART, /coupling/, 'coupling cplg cpl coup cplng coupler'),
-  term('half', SHAPE, /half_/, 'half hlf hf'),
-  term('cap', PART, / cap/, 'cap endcap'),
-  term('stub end', PART, / stub/, 'stubend stub'),
+  family('outlet', /^olets/, 'olet outlet branchoutlet branchconnection branchfitting'),
+  part('butt-weld outlet', /^olets weld/, 'weldolet wol wolet weldlet'),
+  part('socket-weld outlet', /^olets socket/, 'sockolet sol solet socketolet sokolet socolet socklet'),
+  part('threaded outlet', /^olets threaded/, 'thredolet threadolet tol tolet thrdolet thdolet threadlet'),
+  hint('branch', /^olets|tee_reducing/, 'branch'),
 
-  term('outlet', ACCESSORY, /^olets/, 'olet outlet branchoutlet branchconnection branchfitting'),
-  term('butt-weld outlet', ACCESSORY, /^olets weld/, 'weldolet wol wolet weldlet'),
-  term('socket-weld outlet', ACCESSORY, /^olets socket/, 'sockolet sol solet socketolet sokolet socolet'),
-  term('threaded outlet', ACCESSORY, /^olets threaded/, 'thredolet threadolet tol tolet thrdolet thdolet'),
-  term('branch', HINT, /^olets|tee_reducing/, 'branch'),
-
-  term('blank', STYLE, /^blanks (spectacle|paddle)/, 'blank blk'),
-  term('line blank', ACCESSORY, /^blanks/, 'lineblank lineblind'),
-  term(
+  part('line blank', /^blanks/, 'lineblank lineblind b16.48'),
+  part(
     'spectacle',
-    ACCESSORY,
     /^blanks spectacle/,
     'spectacle spect specblind specbld specblnd specbl specblank figure8 fig8 figureeight',
+    FLANGES,
   ),
-  term('spectacle', SHAPE + HINT / 2, /^blanks spectacle/, 'spec'),
-  term('paddle', ACCESSORY, /^blanks (paddle|spacer)/, 'paddle pdl'),
-  term('paddle blank', ACCESSORY, /^blanks paddle/, 'spade skillet pancake slipblind slipplate'),
-  term('spacer', ACCESSORY, /^blanks spacer/, 'spacer spcr ringspacer spacerring'),
+  hint('spectacle', /^blanks spectacle/, 'spec'),
+  hint('blank', /^blanks (spectacle|paddle)/, 'blk'),
+  part('paddle', /^blanks (paddle|spacer)/, 'paddle pdl'),
+  part('paddle blank', /^blanks paddle/, 'spade skillet pancake slipblind slipplate', FLANGES),
+  part('spacer', /^blanks spacer/, 'spacer spcr ringspacer spacerring'),
 
-  term('gasket', ACCESSORY, /^gaskets/, 'gasket gskt gkt gsk gask'),
-  term('spiral wound gasket', ACCESSORY + 1, /^gaskets spiral/, 'spiralwound spiral spw b16.20'),
-  term('ring', ENDS, /^gaskets ring/, 'ring'),
-  term('flat ring', STYLE, /^gaskets ring/, 'flatring ibc'),
-  term('full face', STYLE, /fullFace/, 'fullface fullfaced'),
+  accessory('gasket', GASKETS, 'gasket gskt gkt gsk gask'),
+  RING_GASKET,
+  style('oval or octagonal ring', /^gaskets ringJoint/, 'oval octagonal oct softiron', GASKETS),
+  style('metallic', /^gaskets (spiral|ringJoint)/, 'b16.20 metallic semimetallic', GASKETS),
+  style('flat ring', /^gaskets ring\b/, 'flatring ibc', GASKETS),
+  hint('ring', /^gaskets ring\b/, 'ring'),
+  hint('ring type', / RTJ|^gaskets ring\b/, 'ringtype'),
 
-  term('B16.5', HINT, /^flanges/, 'b16.5 b16.47 b16.1'),
-  term('B16.9', HINT, /^fittings BW/, 'b16.9'),
-  term('B16.10', HINT, /^valves/, 'b16.10 b16.34'),
-  term('B16.11', HINT, /^fittings (SW|TH)/, 'b16.11'),
-  term('B16.21', SHAPE, /^gaskets/, 'b16.21'),
-  term('B16.48', FLANGE + HINT, /^blanks/, 'b16.48'),
-  term('SP-97', SHAPE, /^olets/, 'sp97'),
+  hint('B16.5', FLANGES, 'b16.5 b16.47 b16.1'),
+  hint('B16.9', /^fittings BW/, 'b16.9'),
+  hint('B16.10', VALVES, 'b16.10 b16.34'),
+  hint('B16.21', /^gaskets (ring\b|fullFace)/, 'b16.21'),
+  hint('SP-97', /^olets/, 'sp97'),
 ];
 
-export const TWO_SIZE_TERMS = TERMS.filter(({ label }) => /outlet|reducing|centric/.test(label));
+/** Terms that fit nothing, until a catalog has the word in a title. "relief_valve=prv" gives a short form. */
+const lacking = (make: typeof style, bears: RegExp, entries: string) =>
+  entries.split(/\s+/).map((entry) => {
+    const label = entry.replace(/=.*/, '').replace(/_/g, ' ');
+    return make(label, NOTHING, entry.toLowerCase().replace(/[_-]/g, '').replace(/=/g, ' '), bears);
+  });
 
-/** Parts that the app lacks. Naming one must not bring up a look-alike, unless a shipped part is named too. */
-export const NOT_SHIPPED: Term[] = [
-  term('orifice flange', PART - 1, NOTHING, 'orifice'),
-  term('long weld neck', PART - 1, NOTHING, 'lwn longweldneck'),
-  term('street elbow', PART + 1, NOTHING, 'street'),
-  ...'butterfly needle knife plug union nipple swage bushing elbolet latrolet nipolet strainer'
-    .split(' ')
-    .map((word) => term(word, word === 'knife' ? PART + 1 : PART - 1, NOTHING, word)),
+/** Other dimensional standards and wall series. An ASME class or wall in the same line overrules them. */
+export const OTHER_SERIES = [
+  ...lacking(
+    style,
+    /^(pipe|fittings)/,
+    `medium=bclass=classb heavy=hvy=cclass=classc light SGP=spp IS_1239 IS_3589 BS_1387 EN_10255 EN_10220
+    EN_10253 DIN_2448 DIN_2458 DIN_2440 DIN_2605 DIN_2615 DIN_2616 DIN_2617 gauge=bwg`,
+  ),
+  ...lacking(
+    style,
+    /./,
+    `EN_1092 EN_1514 BS_4504 AS_2129 AS_4087 IS_6392 AWWA GOST API_6A SAE DIN_2527 DIN_2573
+    DIN_2576 DIN_2631 DIN_2632 DIN_2633 DIN_2634 DIN_2635 DIN_2642`,
+  ),
+  ...lacking(style, /^(flanges|valves|gaskets)/, 'JIS KS'),
 ];
 
-/** Common in material lists, and not to be taken for the start of a term. */
-export const FILLER =
-  'a and b bb be boltedcap by cast ci cs di end face flat flex for forged gal galv i iron non of or pattern pe ss stainless steel the to type with';
+export const LACKING: Term[] = [
+  ...OTHER_SERIES,
+  ...lacking(style, /^(flanges|valves|gaskets|blanks)/, 'BS_10 tongue_and_groove=tongue=tonguegroove'),
+  ...lacking(
+    part,
+    VALVES,
+    `butterfly=bfly=bfv=btfy needle=ndl relief=psv=prv=srv=safetyvalve=valvesafety
+    control_valve=valvecontrol diaphragm solenoid pinch foot_valve=valvefoot air_valve=airrelease ball_check
+    stop_check=sdnr piston_valve float_valve regulator=regulating=pressurereducing balancing
+    double_block_and_bleed_valve=dbbvalve=monoflange`,
+  ),
+  ...lacking(
+    style,
+    VALVES,
+    `control safety knife three-way=3way four-way=4way=multiport tilting_disc=tilting
+    nozzle_check=axial=nonslam=silent v-port=segmented`,
+  ),
+  ...lacking(
+    style,
+    FLANGES,
+    'orifice long_weld_neck=lwn=longweldingneck=longwn=longneck anchor swivel expander plate_flange=flangeplate puddle',
+  ),
+  ...lacking(
+    part,
+    /^(pipe|fittings|olets)/,
+    `nipple=nip=nipl=npl union swage=swaged=swedge=swg=swgconc=swgecc plug
+    bushing=bush insert lateral adapter=adaptor boss elbolet=elbowlet=elbowolet=elbowoutlet latrolet=laterolet
+    nipolet=nippolet sweepolet flangolet=nipoflange=weldoflange=flangeolet saddle tubing hose ferrule`,
+  ),
+  ...lacking(
+    style,
+    FITTINGS,
+    'street stub-in=stubon flexible dielectric camlock=quick miter=mitre=mitered=mitred barred',
+  ),
+  ...lacking(
+    style,
+    NOT_GASKETS,
+    `PVC=upvc=cpvc HDPE=pe100=polyethylene=sdr polypropylene=ppr=pph PEX PVDF
+    fiberglass=frp=grp=gre grooved=victaulic=groovedend compression sanitary=triclamp press-fit=propress
+    solder=sweat mechanical_joint=mj BSP=bspt=bspp`,
+  ),
+  ...lacking(
+    style,
+    /^(pipe|fittings)/,
+    `copper brass malleable=mi=b16.3=a197 cast_iron=ci ductile_iron=di=ductile
+    concrete=rcc ABS square=rectangular`,
+  ),
+  ...lacking(
+    style,
+    GASKETS,
+    'kammprofile=camprofile=kamprofile=grooved jacketed corrugated insulating=isolation lens',
+  ),
+  ...lacking(
+    part,
+    NOTHING,
+    `pump trap strainer filter flowmeter=orificeplate=restrictionorifice transmitter
+    thermowell pressure_gauge sight_glass expansion_joint=bellowsjoint bleed_ring=dripring=flushingring hydrant
+    rupture_disc flame_arrester=flamearrestor`,
+  ),
+  ...lacking(
+    accessory,
+    /^pipe/,
+    `support=shoe=hanger=guide=trunnionsupport clamp=clip U-bolt nut washer O-ring
+    cap_screw kit sleeve guard=protector reinforcing_pad=repad electrode spool cutter bearing tape sealant insulation`,
+  ),
+];
 
-export const SCHEDULE_WORDS: Record<string, string> = {
-  STD: 'std standard stdwt stdwall stdweight standardweight standardwall schstd',
-  XS: 'xs xh extrastrong extraheavy xstrong xheavy xhvy xstg exhvy exheavy schxs',
-  XXS: 'xxs xxh doubleextrastrong doubleextraheavy xxstrong xxheavy xxhvy dblxs doublexs schxxs',
-};
-
-/** Words that say what the number beside them is. */
-export const MARKERS = {
-  inch: '" in inch inches ins',
-  nps: 'nps size',
-  dn: 'dn nb',
-  mm: 'mm',
-  class: 'class cl cls clss c rating',
-  pound: '# lb lbs pound pounds psi',
-  thousand: 'm k',
-  schedule: 'sch sched schedule schd sh s',
-  degree: '° deg degree degrees d',
-  by: 'x',
-  thickness: 'thk thick thickness wt wall',
-  /** The next number is a grade, a quantity or another standard. */
-  before: 'api astm bs iso en din mr gr grade trim psl qty item tp pn',
-  /** The last number is a length, a quantity or a finish. */
-  after: "' ft feet foot lg ea each pc pcs piece nos off way aarh",
-};
-export type Marker = keyof typeof MARKERS;
+export const TERMS = [...SHIPPED, ...LACKING];

@@ -1,83 +1,123 @@
-import { plainText } from '@/lib/units/typed-text';
-import { lexicon, stemMeaning, variantMeaning, type Meaning } from './lexicon';
+import type { Lexicon, Meaning } from './lexicon';
+import type { Marker } from './markers';
+import { respelled } from './spelling';
 
 export type Token = {
   text: string;
   isNumber: boolean;
-  /** Nothing stands between it and the token before. */
-  isJoined: boolean;
+  /** What stands between it and the token before, which is nothing in "DN50". */
+  lead: string;
+  /** Tabs, commas, semicolons and brackets divide a row into cells. */
+  cell: number;
   /** Absent on a number, and on a word that is not known. */
   meaning: Meaning | undefined;
+  marker: Marker | undefined;
 };
 
-export const markerOf = (token: Token | undefined) => token?.meaning?.marker;
-
-// A fraction, a decimal or a whole number; "in" or "nb" run into an x; a word; a mark.
-const PIECE = /(?:\d\d?[-.])?\d+\/\d+|\d+\.\d+|\d+|(?<![a-z\d.])\.\d+|(?:in|nb|mm)(?=x\d)|[a-z]+|["#°']/g;
-const INITIALS = /\b([a-z])[./]([a-z])\b(?:[./]([a-z])\b)?/g;
-const THOUSANDS = /\b([1-9]),(000|500)\b/g;
-const DECIMAL_COMMA = /\b([0-3]),(5|50|25|75)\b(?!\/)/g;
-const NUMBER_WORDS = 'half one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const SPELLED_SIZE = new RegExp(`\\b(${NUMBER_WORDS.join('|')})(?=[ -]inch)`);
-const LONGEST_PHRASE = 4;
-const SHORTEST_ABBREVIATION = 3;
-
-function cleaned(query: string): string {
-  let text = plainText(query.replace('º', '°')).replace('*', 'x');
-  if (text.includes('inch'))
-    text = text.replace(SPELLED_SIZE, (word) => String(NUMBER_WORDS.indexOf(word) || '1/2'));
-  if (text.includes(',')) text = text.replace(THOUSANDS, '$1$2').replace(DECIMAL_COMMA, '$1.$2');
-  return text.includes('/') || text.includes('.') ? text.replace(INITIALS, '$1$2$3') : text;
-}
+// A fraction; a decimal or whole number; a unit run into an x; a word; a mark; a word in another script.
+const PIECE =
+  /(?:\d\d?[-.])?\d\d?\/(?:16|32|\d)(?![\d.]\d|\d)|\d+(?:\.\d+)?|(?<![a-z\d.])\.\d+|(?:in|nb|mm|a|s)(?=x ?\d|xdn|xs\W?\d|xsch)|x(?=dn|sch)|(?<=\ds?)x(?=s\W?\d)|[a-zß-öù-ž]+|["#°'%+øφ]|[\u0400-\u1fff\u3040-\ud7ff]+/g;
+const CELL_BREAK = /[\t\n,;()[\]|]| {3}/;
+const SIZE_MARKS = new Set<Marker | undefined>(['inch', 'dn', 'mm']);
+const LONGEST_PHRASE = 5;
+const SHORTEST_ABBREVIATION = 4;
 
 function pieces(text: string): Token[] {
   const found: Token[] = [];
   let from = 0;
+  let cell = 0;
   for (const piece of text.match(PIECE) ?? []) {
     const at = text.indexOf(piece, from);
+    const lead = from === 0 ? ' ' : text.slice(from, at);
+    if (lead !== ' ' && lead !== '' && CELL_BREAK.test(lead)) cell++;
     const first = piece.charCodeAt(0);
     found.push({
       text: piece,
       isNumber: first >= 46 && first <= 57,
-      isJoined: at === from && at > 0,
+      lead,
+      cell,
       meaning: undefined,
+      marker: undefined,
     });
     from = at + piece.length;
   }
   return found;
 }
 
-/** Splits a query into numbers and words. Each word takes the longest known phrase that it starts. */
-export function tokenize(query: string): Token[] {
-  const { meanings, stems } = lexicon();
-  const all = pieces(cleaned(query));
+/** Whether the piece at `at` cannot continue the phrase that begins at `start`, even if it would spell one. */
+function standsApart(all: Token[], start: number, at: number, { meanings }: Lexicon): boolean {
+  const [first, piece, after] = [all[start] as Token, all[at] as Token, all[at + 1]];
+  const marker = first.meaning?.marker;
+  const isLetter = piece.text.length === 1 && !piece.isNumber;
+  // "3D" and "3 way" are words, but in "3 D…" and "4 5" the number stands alone.
+  if (first.isNumber) return piece.isNumber || (isLetter && piece.lead !== '');
+  // "PE 100 NB" has a size.
+  if (piece.isNumber) return SIZE_MARKS.has(after && meanings.get(after.text)?.marker);
+  // "B16.47 A105", "Gr P 11", "A53-B S/40".
+  if (isLetter && ((after?.lead === '' && after.isNumber) || marker === 'before')) return true;
+  if (first.text.length === 1 && piece.lead === ' ' && (isLetter || first.lead === '')) return true;
+  // "8 in CL300", "STD x XS".
+  return marker === 'inch'
+    ? all[start - 1]?.isNumber === true
+    : marker === 'by' && piece.text.startsWith('x');
+}
+
+/** Lengthens the token at `start` to the longest known phrase, and returns the last piece that it used. */
+function takePhrase(all: Token[], start: number, lexicon: Lexicon, typedAt: number): number {
+  const token = all[start] as Token;
+  let phrase = token.text;
+  let end = start;
+  for (let at = start + 1; at < start + LONGEST_PHRASE && lexicon.stems.has(phrase); at++) {
+    const piece = all[at];
+    if (piece?.cell !== token.cell || standsApart(all, start, at, lexicon)) break;
+    phrase += piece.text;
+    const isBeingTyped =
+      at === typedAt &&
+      !token.isNumber &&
+      !piece.isNumber &&
+      !token.meaning?.marker &&
+      !lexicon.meanings.get(piece.text)?.terms;
+    const guess = isBeingTyped && lexicon.stems.get(phrase)?.length ? lexicon.stemMeaning(phrase) : undefined;
+    const meaning = (piece.text === 's' ? lexicon.meanings.get(phrase) : lexicon.meaningOf(phrase)) ?? guess;
+    if (!meaning) continue;
+    Object.assign(token, { text: phrase, isNumber: false, meaning });
+    end = at;
+  }
+  return end;
+}
+
+/** Splits a query into numbers and words. The last word of a query with no cells may be half typed. */
+export function tokenize(
+  query: string,
+  lexicon: Lexicon,
+  { mayBeCutShort } = { mayBeCutShort: true },
+): Token[] {
+  const all = pieces(respelled(query));
+  const typedAt = mayBeCutShort && all.at(-1)?.cell === 0 ? all.length - 1 : -1;
   const tokens: Token[] = [];
   for (let index = 0; index < all.length; index++) {
     const token = all[index] as Token;
     tokens.push(token);
-    const start = index;
-    let phrase = token.text;
-    if (!token.isNumber) token.meaning = meanings.get(phrase);
-    for (let next = start + 1; next < start + LONGEST_PHRASE && stems.has(phrase); next++) {
-      const piece = all[next];
-      // "3D" is one word, but in "3 D…" and "4 5" the number stands alone.
-      if (!piece || (token.isNumber && (!piece.isJoined || piece.isNumber))) break;
-      phrase += piece.text;
-      const isBeingTyped =
-        next === all.length - 1 && !token.isNumber && !piece.isNumber && !meanings.get(piece.text)?.terms;
-      const meaning =
-        meanings.get(phrase) ?? (isBeingTyped && !token.meaning?.marker ? stemMeaning(phrase) : undefined);
-      if (!meaning) continue;
-      Object.assign(token, { text: phrase, isNumber: false, meaning });
-      index = next;
-    }
+    if (!token.isNumber) token.meaning = lexicon.meaningOf(token.text);
+    if (lexicon.stems.has(token.text)) index = takePhrase(all, index, lexicon, typedAt);
+    token.marker = token.meaning?.marker;
     if (token.isNumber || token.meaning) continue;
-    const isInCode =
-      (token.isJoined && token.text.length < SHORTEST_ABBREVIATION) ||
-      (all[index + 1]?.isJoined && all[index + 1]?.isNumber);
-    const mayBeCutShort =
-      !isInCode && (index === all.length - 1 || token.text.length >= SHORTEST_ABBREVIATION);
-    token.meaning = variantMeaning(token.text) ?? (mayBeCutShort ? stemMeaning(token.text) : undefined);
+
+    const [first, second] = lexicon.splitRunTogether(token.text) ?? [];
+    if (first && second) {
+      token.meaning = lexicon.meaningOf(first);
+      tokens.push({ ...token, lead: ' ', meaning: lexicon.meaningOf(second) });
+    } else if (mayBeCutShort && lexicon.stems.has(token.text)) {
+      const isInCode = (token.lead === '' && token.text.length < 3) || all[index + 1]?.lead === '';
+      const isCutShort = index === typedAt || token.text.length >= SHORTEST_ABBREVIATION;
+      if (isCutShort && !isInCode) token.meaning = lexicon.stemMeaning(token.text);
+    }
   }
   return tokens;
+}
+
+/** The token `offset` places from `index`, if it is in the same cell. */
+export function beside(tokens: Token[], index: number, offset: number): Token | undefined {
+  const token = tokens[index + offset];
+  return token?.cell === tokens[index]?.cell ? token : undefined;
 }

@@ -32,6 +32,30 @@ test('a query survives a reload, marks and all', async ({ page }) => {
   await expect(results(page).first()).toContainText('1-1/2" Class 300 wedge gate valve, RTJ');
 });
 
+test('a part that the app lacks is named, and near items are not results', async ({ page }) => {
+  await page.goto('/search?q=DN100%20PN16%20flange');
+  await expect(page.getByText('PN 16 is not an ASME class')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Similar, but not the same part' })).toBeVisible();
+  await expect(byId(page, 'search-suggestion').first()).toContainText('4" Class 150 weld neck flange');
+  await expect(results(page)).toHaveCount(0);
+
+  await box(page).fill('3\t4\tFLANGE WN RF 150#');
+  await expect(results(page)).toHaveText([/^4" Class 150/, /^3" Class 150/]);
+  await expect(page.getByText('Both are listed.')).toBeVisible();
+});
+
+test('the lower results catch up with typing, and a tool is a result', async ({ page }) => {
+  await page.goto('/search?q=6%20150');
+  await expect(results(page)).toHaveCount(20);
+  await box(page).fill('8 300');
+  expect((await results(page).allTextContents()).filter((text) => text.startsWith('6'))).toEqual([]);
+  await expect(results(page).filter({ hasText: '8" Class 300' })).toHaveCount(20);
+
+  await box(page).fill('studs 8 300');
+  await results(page).first().click();
+  await expect(page).toHaveURL(/bolt-up\?nps=8&class=300&type=WN&ends=RF/);
+});
+
 test('odd queries get a calm answer', async ({ page }) => {
   await page.goto('/search');
   for (const [query, answer] of [
