@@ -1,5 +1,5 @@
 import type { Link } from '@/lib/catalog/routes';
-import { capitalized } from '@/lib/catalog/title';
+import { capitalized } from '@/lib/units/words';
 import type { SizeLabel } from '@/lib/units/size';
 import { collect, MOST_RESULTS, ringFilters, wallChoices, type WallChoice } from './filters';
 import type { Hit } from './kinds';

@@ -135,7 +135,8 @@ const otherRating: Rule = (spot, found) => {
     return next?.isNumber && next.lead === '/' ? 1 : 0;
   }
   if (token.lead === '' && isUnknown(previous)) return undefined;
-  if (next?.text === 'k' && !IS_CLASS.has(`${text}000`)) found.otherRatings.push(`${text}K`);
+  if (next?.text === 'k' && text.length <= 2 && !IS_CLASS.has(`${text}000`))
+    found.otherRatings.push(`${text}K`);
   else if (next?.marker === 'pressure') found.pressures.push({ value: text, unit: next.text });
   else return undefined;
   return 1;
@@ -146,6 +147,14 @@ const classByPrefix: Rule = (spot, found) => {
   const { text, previous, next, beyond } = spot;
   const marker = previous?.marker;
   if ((marker !== 'class' && marker !== 'pound') || hasSizeMark(spot)) return undefined;
+  // "HT# 4471" and "PO#77" are references.
+  if (
+    marker === 'pound' &&
+    previous?.lead === '' &&
+    isUnknown(spot.tokens[spot.index - 2]) &&
+    !IS_CLASS.has(text)
+  )
+    return 0;
   if (previous?.text === 'c' && !IS_CLASS.has(text)) return spot.token.lead === '' ? 0 : undefined;
   if (next?.marker === 'thousand' && IS_CLASS.has(`${text}000`)) return undefined;
   if (!(Number(text) >= LOWEST_CLASS)) return 0;

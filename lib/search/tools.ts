@@ -1,7 +1,7 @@
 import { linkParams } from '@/lib/catalog/links';
 import { linkTo } from '@/lib/catalog/routes';
 import { itemTitle } from '@/lib/catalog/title';
-import { ratedClasses } from '@/lib/tools/ratings/ratings';
+import { ratedClasses } from '@/lib/tools/ratings/rating';
 import type { SizeLabel } from '@/lib/units/size';
 import { answerFor, NO_ANSWER, type Answer, type ToolLink } from './answer';
 import { collect } from './filters';
