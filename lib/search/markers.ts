@@ -14,7 +14,7 @@ export const MARKERS = {
   schedule: 'sch sched schedule schd schno sh s',
   degree: '° deg degree degrees d',
   ring: 'r rx bx',
-  by: 'x',
+  by: 'x to',
   thickness: 'thk thick thickness wt wall wallthickness',
   length: 'lg lng length len l',
   feet: "' ft feet foot",
@@ -55,11 +55,13 @@ const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug'
 /** Known to change no dimension. Some are here because they hold, or begin, a word that would. */
 export const HARMLESS = [
   ...VALVE_TRIM,
-  ...`and as at by i non of on or per the to dia diameter nominal material pattern end ends face faced flat bore
+  ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced flat bore
   steel stl carbon stainless cast iron cs ss ms gi ltcs duplex gal galv galvanized galvanised hdg black bare
   wpb wcb wcc lcb lcc sus aisi nace mss ibr seamless smls erw efw saw lsaw dsaw welded wld
   be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
-  insidescrew squarecut squareend mfrstd mfgstd crosssection liftinglug`.split(/\s+/),
+  insidescrew squarecut squareend mfrstd mfgstd soft metal single double inner outer center through outside pressure press plate crosssection liftinglug`.split(
+    /\s+/,
+  ),
 ];

@@ -20,7 +20,7 @@ const PIECE =
 const CELL_BREAK = /[\t\n,;()[\]|]| {3}/;
 const SIZE_MARKS = new Set<Marker | undefined>(['inch', 'dn', 'mm']);
 const LONGEST_PHRASE = 5;
-const SHORTEST_ABBREVIATION = 4;
+const SHORTEST_CUT = 5;
 
 function pieces(text: string): Token[] {
   const found: Token[] = [];
@@ -109,8 +109,10 @@ export function tokenize(
       tokens.push({ ...token, lead: ' ', meaning: lexicon.meaningOf(second) });
     } else if (mayBeCutShort && lexicon.stems.has(token.text)) {
       const isInCode = (token.lead === '' && token.text.length < 3) || all[index + 1]?.lead === '';
-      const isCutShort = index === typedAt || token.text.length >= SHORTEST_ABBREVIATION;
-      if (isCutShort && !isInCode) token.meaning = lexicon.stemMeaning(token.text);
+      const guess = isInCode ? undefined : lexicon.stemMeaning(token.text);
+      // Stock systems cut long nouns short: "CONCENTR", "SPECTAC".
+      const isCutShort = token.text.length >= SHORTEST_CUT && guess?.terms?.[0]?.role === 'noun';
+      if (index === typedAt || isCutShort) token.meaning = guess;
     }
   }
   return tokens;

@@ -52,6 +52,8 @@ export function placeUnmarked(numbers: Numbers, expected: Expected, label: SizeL
       numbers.bends.push(ANGLES[angle.text] ? angle.text : `${angle.text}°`);
       remove([angle]);
     }
+    // A stock code often repeats the angle.
+    if (label === 'NPS') remove(angles.filter(({ text }) => numbers.bends.includes(text)));
   }
 
   const classes = bare.filter(({ text }) => IS_CLASS.has(text));
