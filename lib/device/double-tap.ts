@@ -1,4 +1,4 @@
-import type { GestureResponderEvent } from 'react-native';
+import { Platform, type GestureResponderEvent } from 'react-native';
 
 const WITHIN_MS = 400;
 const WITHIN_POINTS = 24;
@@ -16,5 +16,14 @@ export function isSecondTap({ nativeEvent, timeStamp }: GestureResponderEvent, r
   if (!x && !y) return false;
   if (first && at - first.at < WITHIN_MS && Math.hypot(x - first.x, y - first.y) < WITHIN_POINTS) return true;
   first = repeats ? undefined : { x, y, at };
+  if (first && Platform.OS === 'web') cover(x, y);
   return false;
+}
+
+/** A browser would still focus a field or select a word that has come under the finger, so the spot is covered. */
+function cover(x: number, y: number): void {
+  const patch = document.body.appendChild(document.createElement('div'));
+  patch.style.cssText = `position:fixed;z-index:10000;user-select:none;left:${x - WITHIN_POINTS}px;top:${y - WITHIN_POINTS}px;padding:${WITHIN_POINTS}px`;
+  patch.onmousedown = (event) => event.preventDefault();
+  setTimeout(() => patch.remove(), WITHIN_MS);
 }

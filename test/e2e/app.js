@@ -24,20 +24,8 @@ const group = (page, name) => page.getByRole('radiogroup', { name });
 const choose = (page, name, option) =>
   group(page, name).getByRole('radio', { name: option, exact: true }).click();
 const chosen = (page, name) => group(page, name).getByRole('radio', { checked: true });
-const lastPress = new WeakMap();
-/** Waits before a second press in one place, which the app would take for half of a double tap. */
-async function clickOnce(page, button) {
-  await button.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await button.boundingBox();
-  const place = { x: x + width / 2, y: y + height / 2 };
-  const last = lastPress.get(page);
-  if (last && Math.hypot(place.x - last.x, place.y - last.y) < 30)
-    await page.waitForTimeout(Math.max(0, last.at + 400 - Date.now()));
-  await button.click();
-  lastPress.set(page, { ...place, at: Date.now() });
-}
-const press = (page, name) => clickOnce(page, page.getByRole('button', { name, exact: true }));
-const follow = (page, name) => clickOnce(page, page.getByRole('link', { name }).first());
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const follow = (page, name) => page.getByRole('link', { name }).first().click();
 
 async function drag(page, target, dx, dy) {
   const box = await target.boundingBox();

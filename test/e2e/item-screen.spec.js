@@ -14,12 +14,7 @@ const grid = (page) => page.getByRole('dialog');
 const topOf = async (locator) => (await locator.boundingBox()).y;
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-async function tap(page, locator) {
-  await locator.waitFor();
-  await page.waitForTimeout(AFTER_DOUBLE_TAP_MS);
-  await locator.tap();
-}
-const pick = (page, name) => tap(page, grid(page).getByRole('radio', { name, exact: true }));
+const pick = (page, name) => grid(page).getByRole('radio', { name, exact: true }).tap();
 
 for (const [width, height] of SCREENS)
   test.describe(`${width} × ${height}`, () => {
@@ -40,7 +35,7 @@ for (const [width, height] of SCREENS)
         await expect(part).toBeInViewport({ ratio: 0.99 });
       await expect(figure(page, 'bore_XS')).toHaveText('5.761 in');
 
-      await tap(page, chosen(page, 'Size'));
+      await chosen(page, 'Size').tap();
       for (const name of ['1/2', '48'])
         await expect(grid(page).getByRole('radio', { name, exact: true })).toBeInViewport({ ratio: 0.99 });
       await pick(page, '24');
@@ -52,12 +47,12 @@ for (const [width, height] of SCREENS)
 
       await figure(page, 'stud_rf').scrollIntoViewIfNeeded();
       const place = await topOf(figure(page, 'stud_rf'));
-      await tap(page, title(page));
+      await title(page).tap();
       await pick(page, '8');
       await expect(figure(page, 'stud_rf')).toHaveText('5-1/2 in');
       expect(Math.abs((await topOf(figure(page, 'stud_rf'))) - place)).toBeLessThan(24);
 
-      await tap(page, byId(page, 'goes-with').getByRole('link', { name: 'Gasket' }));
+      await byId(page, 'goes-with').getByRole('link', { name: 'Gasket' }).tap();
       await expect(title(page)).toHaveText(/8" Class 300\sSpiral-wound gasket/);
     });
 
@@ -65,22 +60,22 @@ for (const [width, height] of SCREENS)
       page,
     }) => {
       await page.goto('/valves?nps=6&class=600&type=gate');
-      await tap(page, page.getByText('Pattern', { exact: true }).first());
+      await page.getByText('Pattern', { exact: true }).first().tap();
       await pick(page, 'Short');
       await expect(byId(page, 'toast')).toHaveText('Short pattern has butt-weld ends only — showing BW');
       const toast = await byId(page, 'toast').boundingBox();
       for (const part of [figure(page, 'length'), group(page, 'Size'), group(page, 'Pattern')])
         expect(overlap(toast, await part.boundingBox())).toBe(false);
-      await tap(page, byId(page, 'toast'));
+      await byId(page, 'toast').tap();
       await expect(byId(page, 'toast')).toHaveCount(0);
 
-      await tap(page, group(page, 'Pattern').getByRole('radio', { name: 'Conduit' }));
+      await group(page, 'Pattern').getByRole('radio', { name: 'Conduit' }).tap();
       await expect(figure(page, 'length')).toHaveText('22.00 in');
       await expect(chosen(page, 'Ends')).toHaveText('RF');
       await expect(page.getByRole('link', { name: 'Bolt-up' })).toBeInViewport();
-      await tap(page, page.getByRole('button', { name: 'What to take' }));
+      await page.getByRole('button', { name: 'What to take' }).tap();
       await expect(figure(page, 'stud_count')).toBeInViewport({ ratio: 1 });
-      await tap(page, page.getByRole('button', { name: 'Fit-up' }));
+      await page.getByRole('button', { name: 'Fit-up' }).tap();
       await expect(page.getByRole('heading', { name: 'Fit-up' })).toBeInViewport({ ratio: 1 });
     });
   });
