@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { Choice } from '@/lib/catalog/types';
 
 const LINK_DELAY_MS = 200;
@@ -20,17 +20,15 @@ export function useLinkedState<T>(linked: T, paramsOf: (value: T) => Partial<Cho
   const { value } = state;
 
   // Only while in view: a browser's Back would undo a change made to a covered screen's link.
-  useFocusEffect(
-    useCallback(() => {
-      const params = value === linked ? undefined : paramsOf(value);
-      if (!params) return;
-      const timer = setTimeout(() => {
-        setState((now) => ({ ...now, published: { value } }));
-        navigation.setParams(params);
-      }, LINK_DELAY_MS);
-      return () => clearTimeout(timer);
-    }, [linked, navigation, paramsOf, value]),
-  );
+  useFocusEffect(() => {
+    const params = value === linked ? undefined : paramsOf(value);
+    if (!params) return;
+    const timer = setTimeout(() => {
+      setState((now) => ({ ...now, published: { value } }));
+      navigation.setParams(params);
+    }, LINK_DELAY_MS);
+    return () => clearTimeout(timer);
+  });
 
-  return [value, useCallback((next: T) => setState((now) => ({ ...now, value: next })), [])] as const;
+  return [value, (next: T) => setState((now) => ({ ...now, value: next }))] as const;
 }

@@ -13,7 +13,7 @@ type Props = { label: string; grid: Grid; onChoose(choice: Choice): void };
 export function GridView({ label, grid: { corner, columns, rows }, onChoose }: Props) {
   const styles = useStyles();
   const notation = useNotation();
-  const hasGap = rows.some(({ cells }) => cells.some((cell) => cell?.value.reading.kind === 'missing'));
+  const lacksAFigure = rows.some(({ cells }) => cells.some((cell) => cell?.value.reading.kind === 'missing'));
   const tableRows = rows.map((row) => ({
     label: row.label,
     cells: row.cells.map((cell, column) => {
@@ -42,7 +42,9 @@ export function GridView({ label, grid: { corner, columns, rows }, onChoose }: P
   return (
     <>
       <Table label={label} corner={corner} heads={columns} rows={tableRows} />
-      {hasGap && <Notes notes={[`— is ${MISSING_NOTES['not-in-app']}. An empty cell is not offered.`]} />}
+      {lacksAFigure && (
+        <Notes notes={[`— is ${MISSING_NOTES['not-in-app']}. An empty cell is not offered.`]} />
+      )}
     </>
   );
 }

@@ -44,7 +44,7 @@ test('check 11: the PDF has the drawing, the table and the citation', async ({ p
     'R45',
     'Unconfirmed',
     'Units: inches',
-    'data version 2',
+    `data version ${require('../../lib/data/tables/version.json').version}`,
     'Verify critical dimensions',
   ])
     expect(text).toContain(words);
