@@ -13,11 +13,19 @@ const packed = (form: Form) => JSON.stringify(form);
 const unpacked = (text: string) => JSON.parse(text) as Form;
 const paramsOfPacked = (text: string) => paramsOf(unpacked(text));
 
+/** A hook of its own, so that the compiler keeps the answer while only the focus moves. */
+function useAnswer(form: Form) {
+  const notation = useNotation();
+  const sizeLabel = useSizeLabel();
+  const display = { notation, sizeLabel };
+  return { display, answer: identify(form, display) };
+}
+
 export function useIdentify() {
-  const display = { notation: useNotation(), sizeLabel: useSizeLabel() };
   const [text, setText] = useLinkedState(packed(formFrom(useLocalSearchParams())), paramsOfPacked);
   const form = unpacked(text);
   const { part } = form;
+  const { display, answer } = useAnswer(form);
   const [opensKeyboard, setOpensKeyboard] = useState(() => isBlank(form));
   const [inUse, setInUse] = useState<Measure>();
   const [typed, setTyped] = useState<Measure>();
@@ -52,7 +60,6 @@ export function useIdentify() {
     },
   };
 
-  const answer = identify(form, display);
   const first = firstMeasure(part);
   return {
     form,

@@ -4,7 +4,6 @@ import { FieldRow, MeasureField } from '@/components/tools/measure-fields';
 import { TapePicture } from '@/components/tools/tape-picture';
 import { Announced } from '@/components/ui/announced';
 import { Column } from '@/components/ui/column';
-import { Notes } from '@/components/ui/notes';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
@@ -63,9 +62,7 @@ export function IdentifyScreen() {
           </View>
         )}
         {showsDeciders && <FieldRow>{deciders.map(field)}</FieldRow>}
-        <Notes notes={answer.notes} />
-        <IdentifyResults results={answer.results} />
-        <Notes notes={answer.caveats} />
+        <IdentifyResults answer={answer} />
       </Column>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { UnconfirmedMark } from '@/components/figures/value-row';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { useRowStyles } from '@/components/ui/group';
 import { LiveRows } from '@/components/ui/live-rows';
+import { Notes } from '@/components/ui/notes';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import type { Result } from '@/lib/tools/identify/finder';
@@ -26,15 +27,13 @@ function ResultRow({ title, figures, link, isUnconfirmed }: Result) {
   );
 }
 
-const renderResult = (result: () => Result) => <ResultRow {...result()} />;
-
-export function IdentifyResults({ results }: Pick<Answer, 'results'>) {
+function Findings({ notes, results, caveats }: Answer) {
   const [opened, setOpened] = useState({ results, count: PAGE });
   const count = opened.results === results ? opened.count : PAGE;
   return (
     <>
-      <LiveRows rows={results.slice(0, PAGE)} inView={1} render={renderResult} />
-      {results.slice(PAGE, count).map((result, place) => (
+      <Notes notes={notes} />
+      {results.slice(0, count).map((result, place) => (
         <ResultRow key={place} {...result()} />
       ))}
       {results.length > count && (
@@ -42,6 +41,14 @@ export function IdentifyResults({ results }: Pick<Answer, 'results'>) {
           <Button label="Show more" onPress={() => setOpened({ results, count: count + PAGE })} />
         </ButtonRow>
       )}
+      <Notes notes={caveats} />
     </>
   );
 }
+
+const renderFindings = (answer: Answer) => <Findings {...answer} />;
+
+/** All of this lies under the keyboard, so a keystroke paints the count alone and the rest catches up. */
+export const IdentifyResults = ({ answer }: { answer: Answer }) => (
+  <LiveRows rows={[answer]} inView={0} render={renderFindings} />
+);
