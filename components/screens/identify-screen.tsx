@@ -46,7 +46,7 @@ export function IdentifyScreen() {
           </Text>
         </Announced>
         {part === 'valve' && (
-          <View style={styles.choices}>
+          <View style={[styles.choices, styles.aboveList]}>
             <Segments
               label="Type"
               options={TYPE_OPTIONS}
@@ -70,5 +70,6 @@ export function IdentifyScreen() {
 
 const useStyles = themedStyles(() => ({
   choices: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  aboveList: { paddingBottom: 8 },
   verdict: { paddingHorizontal: GUTTER, paddingTop: 4 },
 }));

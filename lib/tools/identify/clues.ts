@@ -15,7 +15,7 @@ const LARGEST_INCH_STUD = 5;
 function readMeasure(measure: Measure, text: string, unit: Unit): Read {
   if (measure === 'bolts') {
     const amount = Number(BOLT_COUNT.exec(text)?.[1]);
-    return amount > 0 && amount % 4 === 0 ? { amount } : { error: 'They come in fours: 4, 8, 12 and so on' };
+    return amount > 0 && amount % 4 === 0 ? { amount } : { error: 'Bolts come in fours: 4, 8, 12 and so on' };
   }
   // Studs keep their inch sizes where all else is in millimeters.
   const asInches = measure === 'stud' && parseLength(text, 'in');
@@ -47,7 +47,10 @@ export function readClues(form: Form, unit: Unit): { clues: Clues; faults: Fault
     if (text === '') continue;
     const read = readMeasure(measure, text, unit);
     if ('amount' in read) clues[measure] = read.amount;
-    else faults.push({ text: `${fieldLabel(form.part, measure)}: ${read.error}`, fields: [measure] });
+    else {
+      const field = measure === 'bolts' ? '' : `${fieldLabel(form.part, measure)}: `;
+      faults.push({ text: field + read.error, fields: [measure] });
+    }
   }
   for (const [lesser, share, greater, text] of LIMITS)
     if ((clues[lesser] ?? 0) > share * (clues[greater] ?? Infinity))

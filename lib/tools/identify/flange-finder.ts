@@ -188,7 +188,8 @@ function advice(
   const twins = others.filter(({ row }) => sharesDrilling(row, first.row));
   const next =
     twins.length < others.length &&
-    bestNextMeasure(matches, ['bolts', 'circle', 'od', 'thickness', 'stud'], clues);
+    (bestNextMeasure(matches, ['bolts', 'circle', 'od'], clues) ??
+      bestNextMeasure(matches, ['thickness', 'stud'], clues));
   if (next) return askFor(next);
   return twins.length > 0
     ? decidingAdvice(first, twins, clues, display)

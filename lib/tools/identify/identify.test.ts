@@ -78,6 +78,7 @@ describe('a flange', () => {
 
   test.each([
     ['bolts=8', 'The bolt circle narrows it down.'],
+    ['bolts=8&od=11', 'The bolt circle narrows it down.'],
     ['od=11&bolts=8&circle=9.5', 'a raised face or the marking tells 150 from 125 iron'],
     ['od=8.5&bolts=8&thickness=1.5', 'The marking tells 900 from 1500'],
   ])('%s is told what to do next', (query, advice) =>
@@ -240,8 +241,8 @@ test.each([
   ['bolts=12', 'Enter the valve’s length', []],
   ['part=flange&od=10&circle=12', 'The bolt circle cannot be larger than the OD', ['circle', 'od']],
   ['part=flange&chord=10&circle=9', 'larger than the bolt circle', ['chord', 'circle']],
-  ['part=flange&bolts=7', 'Bolts: They come in fours', ['bolts']],
-  ['part=flange&bolts=1', 'Bolts: They come in fours', ['bolts']],
+  ['part=flange&bolts=7', 'Bolts come in fours', ['bolts']],
+  ['part=flange&bolts=1', 'Bolts come in fours', ['bolts']],
   ['part=pipe&od=2.375&wall=1.2', 'thicker than the pipe’s radius', ['wall', 'od']],
   ['part=pipe&wrap=7.5&wall=1.2', 'thicker than the pipe’s radius', ['wall', 'wrap']],
   ['length=long', 'not a number', ['length']],
