@@ -124,7 +124,7 @@ const useStyles = themedStyles(({ colors }) => ({
   more: {
     position: 'absolute',
     right: 0,
-    width: 32,
+    width: 20,
     alignItems: 'center',
     borderTopLeftRadius: RADIUS,
     backgroundColor: colors.accent,
