@@ -15,7 +15,7 @@ svg { display: block; width: 100%; max-height: 320px; }
 .main { font-size: 16px; }
 .sections { display: flex; gap: 22px; margin-bottom: 6px; }
 .sections > div { flex: 1; }
-.tiles span { display: inline-block; width: 25%; }
+.tiles span { display: inline-block; width: 25%; margin-top: 4px; }
 .chart td, .chart th { padding: 1px 0; text-align: center; font-size: 11px; }
 .chart mark { display: inline; }
 table { width: 100%; border-collapse: collapse; }

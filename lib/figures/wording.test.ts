@@ -34,8 +34,7 @@ function addsUp(value, notation) {
     /([+−]) (?:(\d+) × )?[^+−\d]+([\d./-]+) (?:in|mm)/g,
   )) {
     left -= (sign === '+' ? 1 : -1) * times * read(number).amount;
-    // A table may print 3-13/16 as 3.82, which is half as far again as its last digit's rounding.
-    slack += times * read(number).slack * (notation === 'decimal' ? 1.5 : 1);
+    slack += times * read(number).slack;
   }
   return Math.abs(left) <= slack + 1e-9;
 }

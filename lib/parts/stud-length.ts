@@ -1,4 +1,5 @@
 import type { IronFlangeRow } from '@/lib/data/flanges';
+import { required } from '@/lib/data/table';
 import type { Basis, Term, Value } from '@/lib/figures/types';
 import { calculated, sum, term, value } from '@/lib/figures/value';
 import { trueFraction } from '@/lib/units/numbers';
@@ -90,5 +91,7 @@ export function fastenerLength(joint: Joint): Value {
   });
   if (total.reading.kind !== 'length') return total;
   const { inches } = total.reading;
-  return { ...total, reading: stockSize(roundedUp(inches)), beforeRounding: exactInches(inches, 3) };
+  // No published length with anything in the joint was found, so firm terms do not make this one firm.
+  const basis = calculated(required(total.basis.rule), total.basis, { ...total.basis, status: 'derived' });
+  return { ...total, basis, reading: stockSize(roundedUp(inches)), beforeRounding: exactInches(inches, 3) };
 }

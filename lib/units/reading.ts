@@ -123,7 +123,10 @@ function toSixteenths(length: Length): Parts {
 function unrounded(length: Length, notation: Notation): Parts {
   if (notation === 'mm') return { figure: fixed(length.inches * MM_PER_INCH, 1), unit: 'mm' };
   const isFraction = notation === 'fraction' && isMultipleOf(1 / 32, length.inches);
-  return { figure: isFraction ? fractionText(length.inches) : decimalText(length), unit: 'in' };
+  if (isFraction) return { figure: fractionText(length.inches), unit: 'in' };
+  // A table may print 4-5/16 as 4.32, which is more than a rounding away and would not add up.
+  const isOff = Math.abs(length.printed - length.inches) > 0.5 / 10 ** length.decimals + 1e-9;
+  return { figure: isOff ? fixed(length.inches, 4) : decimalText(length), unit: 'in' };
 }
 
 function lengthParts(length: Length, notation: Notation): Parts {
@@ -132,6 +135,7 @@ function lengthParts(length: Length, notation: Notation): Parts {
     const { figure, unit } = unrounded(length, notation);
     return { figure: `±${figure}`, unit };
   }
+  if (!style && notation === 'decimal') return { figure: decimalText(length), unit: 'in' };
   if (!style) return notation === 'fraction' ? toSixteenths(length) : unrounded(length, notation);
   const parts = { figure: fractionText(inches), unit: 'in' };
   return style === 'stock' && notation === 'mm'

@@ -92,7 +92,7 @@ describe('the stud to order', () => {
     );
     expect([shown(stud_sum).split(' |')[0], citation(stud_sum.basis), washer_count.reading.amount]).toEqual([
       '7 in',
-      'Calculated, one source',
+      'Calculated',
       24,
     ]);
   });
