@@ -1,5 +1,5 @@
 import { memoize } from '@/lib/memoize';
-import { HARMLESS, MARKERS, PAGES, SCHEDULE_WORDS, type Marker, type Page } from './markers';
+import { HARMLESS, MARKERS, ORDINARY, PAGES, SCHEDULE_WORDS, type Marker, type Page } from './markers';
 import { LACKING, NOTHING, RANK, TERMS, type Term } from './terms';
 
 /** What a word or phrase means. With no field set, it is harmless. */
@@ -9,10 +9,12 @@ export type Meaning = {
   marker?: Marker;
   page?: Page;
   isHalfTyped?: boolean;
+  /** It means nothing here, but may be the name of something else: "flat bar". */
+  isOrdinary?: boolean;
 };
 
 /** Short forms that material lists run together with a type: WNRF, RFSO, LRELL. */
-const JOINERS = ['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr'];
+const JOINERS = ['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr', 'flg'];
 
 export type Lexicon = ReturnType<typeof createLexicon>;
 
@@ -38,6 +40,7 @@ export function createLexicon() {
 
   const addAll = (words: string, meaning: Meaning) => words.split(' ').forEach((word) => add(word, meaning));
   for (const word of HARMLESS) add(word, {});
+  addAll(ORDINARY, { isOrdinary: true });
   for (const term of TERMS) learn(term, !LACKING.includes(term));
   for (const [schedule, words] of Object.entries(SCHEDULE_WORDS)) addAll(words, { schedule });
   for (const [marker, words] of Object.entries(MARKERS)) addAll(words, { marker: marker as Marker });

@@ -11,7 +11,7 @@ export const MARKERS = {
   pn: 'pn',
   table: 'table tbl',
   thousand: 'm k',
-  schedule: 'sch sched schedule schd schno sh s',
+  schedule: 'sch sched schedule schd schno sked shd sh sc s',
   degree: '° deg degree degrees d',
   ring: 'r rx bx',
   by: 'x to',
@@ -55,13 +55,15 @@ const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug'
 /** Known to change no dimension. Some are here because they hold, or begin, a word that would. */
 export const HARMLESS = [
   ...VALVE_TRIM,
-  ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced flat bore
+  ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced bore
   steel stl carbon stainless cast iron cs ss ms gi ltcs duplex gal galv galvanized galvanised hdg black bare
   wpb wcb wcc lcb lcc sus aisi nace mss ibr seamless smls erw efw saw lsaw dsaw welded wld
   be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
-  insidescrew squarecut squareend mfrstd mfgstd soft metal single double inner outer center through outside pressure press plate crosssection liftinglug`.split(
-    /\s+/,
-  ),
+  insidescrew squarecut squareend mfrstd mfgstd crosssection liftinglug`.split(/\s+/),
 ];
+
+/** Whole words that only begin a term, and so are not taken for one that is half typed. */
+export const ORDINARY =
+  'flat soft metal single double inner outer center through outside pressure press plate';

@@ -96,6 +96,7 @@ const schedule: Rule = (spot, found) => {
   // Korean lists write Schedule 40 as #40.
   const isWeakPrefix =
     previous?.text === 's' ||
+    previous?.text === 'sc' ||
     (previous?.text === '#' && tokens[index - 2] !== undefined && Number(text) >= 10);
   const hasPrefix = !hasSizeMark(spot) && (isWeakPrefix ? isListed : previous?.marker === 'schedule');
   const isInCode = spot.token.lead === '' && isUnknown(previous);

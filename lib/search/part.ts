@@ -69,7 +69,9 @@ export function readWords(tokens: Token[]): Words {
       if (marker === 'aside' && (words.noun || words.unknown.length > 0))
         asideUntil = asideEnd(tokens, index);
       const isCode = lead === '' || tokens[index + 1]?.lead === '';
-      if (!meaning && (text > '~' || (text.length > 2 && !isCode))) words.unknown.push(text);
+      const isLast = index === tokens.length - 1;
+      const mayBeName = text > '~' || (text.length > 2 && !isCode);
+      if (mayBeName && (!meaning || (meaning.isOrdinary && !isLast))) words.unknown.push(text);
       continue;
     }
     const term = terms[0] as Term;

@@ -67,6 +67,13 @@ const OPEN_SHAPE: Shape = {
   thinnerThan: 0,
 };
 
+/** "Valve" alone, or one style such as "angle", leaves room for an unknown word to be the part's name. */
+function isVague(noun: Term | undefined, { used }: Part): boolean {
+  if (noun && noun !== VALVE && noun !== FITTING) return false;
+  const naming = used.filter((term) => term !== noun && (term.role === 'noun' || term.role === 'style'));
+  return naming.length < (noun ? 1 : 2);
+}
+
 /** Accounts for every token: it is used, harmless, or reported in the request. */
 export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel): Request {
   const words = readWords(tokens);
@@ -106,10 +113,6 @@ export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel
 
   const shape = isNamed ? traitsOf(part.unhinted).shape : OPEN_SHAPE;
   const mayBeRated = classes.length === 0 && noun !== PIPE && schedules.length === 0;
-  const isVague =
-    noun === VALVE || noun === FITTING
-      ? part.used.every((term) => term === noun || term.role === 'ends' || term.role === 'hint')
-      : !isNamed;
   const possibleSizes = unplaced ? sizes.filter(({ text }) => text !== unplaced) : sizes;
   const readings = readSizes(possibleSizes, shape, { tokens, nounAt: words.nounAt, walls, label });
   const [size, second] = readings[0] ?? [];
@@ -129,6 +132,6 @@ export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel
         : numbers.otherRatings,
     unplaced,
     measureCount: numbers.measures.length,
-    unrecognized: isVague ? words.unknown : [],
+    unrecognized: isVague(noun, part) ? words.unknown : [],
   };
 }

@@ -96,7 +96,7 @@ const SHIPPED: Term[] = [
     FLANGES,
   ),
   style('weld neck', /^flanges WN/, 'neck'),
-  flange('slip-on', /^flanges SO/, 'so slipon sof soflg sow soh', FLANGES),
+  flange('slip-on', /^flanges SO/, 'so slipon slpon sof soflg sow soh', FLANGES),
   style('slip-on', /^flanges SO/, 'slip', FLANGES),
   flange('lap joint', /^flanges LJ/, 'lj lapjoint lapjt lappedjoint ljf vanstone', FLANGES),
   style('lap joint', /^flanges LJ/, 'lap lapped loose backing backup'),
@@ -149,13 +149,13 @@ const SHIPPED: Term[] = [
   accessory(
     'spiral-wound gasket',
     /^gaskets spiral/,
-    'spiralwound spirallywound spiralwnd spwd spw spwnd splwnd sprlwnd spwound cgi swg',
+    'spiralwound spirallywound spiralwnd spwd spw spwnd splwnd sprlwnd spwound swgasket swgskt cgi swg',
     GASKETS,
   ),
   style(
     'spiral wound',
     /^gaskets spiral/,
-    'spiral wound winding sw cg innerring outerring centeringring',
+    'spiral sprl spir wound wnd winding filler sw cg innerring outerring centeringring',
     GASKETS,
   ),
   style('swing', /[ _]swing| wafer_short/, 'swing swg flapper flap', /^valves check/),
@@ -201,8 +201,8 @@ const SHIPPED: Term[] = [
     'red reducer reducing reduced reduction rdcr redr rdc redu unequal',
     /^(flanges|valves|fittings)/,
   ),
-  reducer('concentric', /concentric/, 'concentric conc', / reducer/),
-  reducer('eccentric', /eccentric/, 'eccentric ecc', FITTINGS),
+  reducer('concentric', /concentric/, 'concentric conc concentrical', / reducer/),
+  reducer('eccentric', /eccentric/, 'eccentric ecc ecentric excentric eccentrical', FITTINGS),
   hint('concentric', /concentric/, 'con cr'),
   hint('eccentric', /eccentric/, 'er exc'),
   part('coupling', /coupling/, 'coupling cplg cpl coup cplng coupler'),
@@ -221,7 +221,7 @@ const SHIPPED: Term[] = [
   part(
     'spectacle',
     /^blanks spectacle/,
-    'spectacle spect specblind specbld specblnd specbl specblank figure8 fig8 figureeight',
+    'spectacle spectical spect specblind specbld specblnd specbl specblank figure8 fig8 figureeight',
     FLANGES,
   ),
   hint('spectacle', /^blanks spectacle/, 'spec'),
@@ -276,7 +276,7 @@ export const LACKING: Term[] = [
     part,
     VALVES,
     `butterfly=bfly=bfv=btfy needle=ndl relief=psv=prv=srv=safetyvalve=valvesafety
-    control_valve=valvecontrol diaphragm solenoid pinch foot_valve=valvefoot air_valve=airrelease ball_check
+    control_valve=valvecontrol diaphragm solenoid pinch foot_valve=valvefoot air_valve=airrelease ball_check disc_check
     stop_check=sdnr piston_valve float_valve regulator=regulating=pressurereducing balancing
     double_block_and_bleed_valve=dbbvalve=monoflange`,
   ),
@@ -301,7 +301,7 @@ export const LACKING: Term[] = [
   ...lacking(
     style,
     FITTINGS,
-    'street stub-in=stubon flexible dielectric camlock=quick miter=mitre=mitered=mitred barred',
+    'street stub-in=stubon flexible dielectric camlock=quick miter=mitre=mitered=mitred barred split duckfoot',
   ),
   ...lacking(
     style,

@@ -29,7 +29,8 @@ const likeliest = (found: Measure[]) =>
 /** Moves the bare angles, classes and schedules out of `measures`. Returns a number that fits nowhere. */
 export function placeUnmarked(numbers: Numbers, expected: Expected, label: SizeLabel): string | undefined {
   const all = numbers.measures;
-  const bare = all.filter((measure, at) => isBare(measure) && !isInChain(all, at));
+  const hasOneSize = expected.isBend === true || expected.hasClass === true;
+  const bare = all.filter((measure, at) => isBare(measure) && (hasOneSize || !isInChain(all, at)));
   if (bare.length === 0) return undefined;
   const remove = (taken: Measure[]) => {
     if (taken.length > 0) numbers.measures = numbers.measures.filter((measure) => !taken.includes(measure));

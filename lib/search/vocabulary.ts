@@ -34,7 +34,7 @@ export function createVocabulary(catalogs: Catalog[]) {
     const isNew = !isKnown(kind.catalog.id);
     const own = new Set<Term>();
     for (const { text, meaning } of [kind.catalog.title, ...kind.names].flatMap(wordsOf)) {
-      const isHarmless = meaning && Object.keys(meaning).length === 0;
+      const isHarmless = meaning && (meaning.isOrdinary ?? Object.keys(meaning).length === 0);
       if (!lexicon.meaningOf(text)?.terms && (!meaning || (isNew && isHarmless))) {
         const make = isHarmless ? termsOf('hint') : isNew ? termsOf('noun', RANK.part) : termsOf('style');
         lexicon.learn(make(text, NOTHING, text.replace(/(...[^s])s$/, '$1')));
