@@ -7,6 +7,8 @@ import { useSizeLabel } from './use-display';
 import { useLinkedState } from './use-linked-state';
 
 const searchIndex = once(() => createSearch(CATALOGS));
+/** A first search loads tables and compiles patterns, which no keystroke should wait for. */
+const WARM_UPS = ['6', '6" 300# ga', 'DN80 sch40', '8x6 red'];
 
 // Half an emoji, which a paste or a backspace can leave, cannot be written in a link.
 const paramsOf = (q: string) => (q.length > LONGEST_QUERY || /[\ud800-\udfff]/.test(q) ? undefined : { q });
@@ -15,9 +17,9 @@ export function useSearch() {
   const sizeLabel = useSizeLabel();
   const [text, setText] = useLinkedState(String(useLocalSearchParams().q ?? ''), paramsOf);
 
-  // The index is built once the screen has painted, while the keyboard slides up.
+  // The index is built and tried once the screen has painted, while the keyboard slides up.
   useEffect(() => {
-    const timer = setTimeout(searchIndex);
+    const timer = setTimeout(() => WARM_UPS.forEach((query) => searchIndex()(query, 'NPS')));
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Group } from '@/components/ui/group';
+import { LiveRows } from '@/components/ui/live-rows';
 import { LinkTap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useAddRecent } from '@/hooks/use-lists';
@@ -33,12 +34,12 @@ export function ToolRow({ link }: { link: ToolLink }) {
   );
 }
 
+const renderSuggestion = (hit: Hit) => <HitRow hit={hit} testID="search-suggestion" />;
+
 export function Suggestions({ hits }: { hits: Hit[] }) {
   return (
     <Group title="Similar, but not the same part">
-      {hits.map((hit, place) => (
-        <HitRow key={place} hit={hit} testID="search-suggestion" />
-      ))}
+      <LiveRows rows={hits} inView={1} render={renderSuggestion} />
     </Group>
   );
 }

@@ -11,7 +11,7 @@ import { NO_ANSWER, readingOf } from '@/lib/search/answer';
 import type { Hit } from '@/lib/search/kinds';
 
 const EXAMPLES = ['6 150 wn', 'sch 40 2', '6" 300# gate RTJ', '8x6 red tee', 'DN80 sch40', 'studs 8 300'];
-const ROWS_IN_VIEW = 3;
+const ROWS_IN_VIEW = 2;
 
 const renderHit = (hit: Hit) => <HitRow hit={hit} testID="search-result" />;
 

@@ -16,7 +16,7 @@ function Rows<Row>({ rows, from, to, render }: Omit<Props<Row>, 'inView'> & { fr
  * rest catch up once typing pauses, and are hidden until then, so that a stale one is never seen.
  */
 export function LiveRows<Row>({ rows, inView, render }: Props<Row>) {
-  const [settled, setSettled] = useState(rows);
+  const [settled, setSettled] = useState<readonly Row[]>([]);
   const isCurrent = settled.length === rows.length && settled.every((row, place) => row === rows[place]);
   useEffect(() => {
     if (isCurrent) return;
@@ -28,7 +28,7 @@ export function LiveRows<Row>({ rows, inView, render }: Props<Row>) {
       <Rows rows={rows} from={0} to={inView} render={render} />
       {/* Not collapsable, or a phone would re-parent every row each time the style changes. */}
       <View collapsable={false} style={!isCurrent && styles.hidden}>
-        <Rows rows={settled} from={inView} render={render} />
+        {rows.length > inView && <Rows rows={settled} from={inView} render={render} />}
       </View>
     </>
   );

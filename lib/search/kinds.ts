@@ -2,7 +2,7 @@ import { optionLabel, preference } from '@/lib/catalog/axes';
 import type { Catalog, Item } from '@/lib/catalog/types';
 import { unlessDamaged } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
-import { memoize, once } from '@/lib/memoize';
+import { memoize } from '@/lib/memoize';
 
 export type Hit = { catalog: Catalog; item: Item };
 
@@ -33,14 +33,14 @@ function kindsOf(catalog: Catalog): Kind[] {
   });
   const kinds = [...groups].map(([signature, items]): Kind => {
     const sample = items[0]?.choice ?? {};
-    const bySize = once(() => groupBy(items, ({ choice }): string | undefined => choice.nps));
+    const bySize = groupBy(items, ({ choice }): string | undefined => choice.nps);
     return {
       signature,
       sample,
       catalog,
       names: [catalog.name(sample), ...words.map((axis) => optionLabel(axis, sample[axis.id] ?? '', 'NPS'))],
       hitsAt: memoize((nps: string | undefined) => {
-        const ofSize = nps === undefined ? [...items] : (bySize().get(nps) ?? []);
+        const ofSize = nps === undefined ? [...items] : (bySize.get(nps) ?? []);
         return ofSize.sort((a, b) => by(numbers, a.choice, b.choice)).map((item) => ({ catalog, item }));
       }),
     };
