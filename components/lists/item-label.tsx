@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
@@ -7,17 +8,42 @@ import type { Catalog, Choice } from '@/lib/catalog/types';
 import { MISSING_NOTES } from '@/lib/units/reading';
 import { ModuleArt } from './module-art';
 
-export function ItemLabel({ catalog, choice, isGap }: { catalog: Catalog; choice: Choice; isGap?: boolean }) {
+type Props = { catalog: Catalog; choice: Choice; isGap?: boolean };
+
+const ART_SIZE = 40;
+
+function ItemWords({ catalog, choice, isGap }: Props) {
   const styles = useItemRowStyles();
   return (
+    <View style={styles.words}>
+      <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
+      <Text variant="small" tone="muted">
+        {isGap ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
+      </Text>
+    </View>
+  );
+}
+
+export function ItemLabel(props: Props) {
+  return (
     <>
-      <ModuleArt module={catalog.id} size={40} />
-      <View style={styles.words}>
-        <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
-        <Text variant="small" tone="muted">
-          {isGap ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
-        </Text>
+      <ModuleArt module={props.catalog.id} size={ART_SIZE} />
+      <ItemWords {...props} />
+    </>
+  );
+}
+
+/** For a row that changes with each keystroke: a new picture follows the words by a frame. */
+export function LiveItemLabel(props: Props) {
+  const styles = useItemRowStyles();
+  const { id } = props.catalog;
+  const isPictured = useDeferredValue(id, '') === id;
+  return (
+    <>
+      <View collapsable={false} style={styles.art}>
+        {isPictured && <ModuleArt module={id} size={ART_SIZE} />}
       </View>
+      <ItemWords {...props} />
     </>
   );
 }
@@ -33,5 +59,6 @@ export const useItemRowStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
+  art: { width: ART_SIZE, height: ART_SIZE },
   words: { flex: 1 },
 }));

@@ -1,13 +1,18 @@
 import { Fragment, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type Props<Row> = { rows: readonly Row[]; inView: number; render(row: Row): ReactNode };
+type Props<Result> = { rows: readonly Result[]; inView: number; render(row: Result): ReactNode };
 
 /** Longer than the time between two keys of a fast typist. */
 const PAUSE_MS = 150;
 
 /** Keyed by place, so that a keystroke rewrites the rows' text and mounts as little as it can. */
-function Rows<Row>({ rows, from, to, render }: Omit<Props<Row>, 'inView'> & { from: number; to?: number }) {
+function Results<Result>({
+  rows,
+  from,
+  to,
+  render,
+}: Omit<Props<Result>, 'inView'> & { from: number; to?: number }) {
   return rows.slice(from, to).map((row, place) => <Fragment key={place}>{render(row)}</Fragment>);
 }
 
@@ -15,8 +20,8 @@ function Rows<Row>({ rows, from, to, render }: Omit<Props<Row>, 'inView'> & { fr
  * Results that change with each keystroke. The `inView` rows above the keyboard take the first frame. The
  * rest catch up once typing pauses, and are hidden until then, so that a stale one is never seen.
  */
-export function LiveRows<Row>({ rows, inView, render }: Props<Row>) {
-  const [settled, setSettled] = useState<readonly Row[]>([]);
+export function LiveRows<Result>({ rows, inView, render }: Props<Result>) {
+  const [settled, setSettled] = useState<readonly Result[]>([]);
   const isCurrent = settled.length === rows.length && settled.every((row, place) => row === rows[place]);
   useEffect(() => {
     if (isCurrent) return;
@@ -25,10 +30,10 @@ export function LiveRows<Row>({ rows, inView, render }: Props<Row>) {
   }, [isCurrent, rows]);
   return (
     <>
-      <Rows rows={rows} from={0} to={inView} render={render} />
+      <Results rows={rows} from={0} to={inView} render={render} />
       {/* Not collapsable, or a phone would re-parent every row each time the style changes. */}
       <View collapsable={false} style={!isCurrent && styles.hidden}>
-        {rows.length > inView && <Rows rows={settled} from={inView} render={render} />}
+        {rows.length > inView && <Results rows={settled} from={inView} render={render} />}
       </View>
     </>
   );

@@ -113,9 +113,10 @@ const schedule: Rule = (spot, found) => {
   if (!hasPrefix && !isStainless && (!hasSuffix || previous?.marker === 'dn' || isInCode)) return undefined;
   found.schedules.push(isStainless ? `${text}S` : text);
   const used = isStainless || !hasPrefix ? 1 : 0;
-  const gap = tokens[index + used + 1]?.marker === 'by' ? 2 : tokens[index + used + 1]?.lead === '/' ? 1 : 0;
-  const second = gap > 0 ? tokens[index + used + gap] : undefined;
-  const unit = tokens[index + used + gap + 1]?.marker;
+  const toSecond =
+    tokens[index + used + 1]?.marker === 'by' ? 2 : tokens[index + used + 1]?.lead === '/' ? 1 : 0;
+  const second = toSecond > 0 ? tokens[index + used + toSecond] : undefined;
+  const unit = tokens[index + used + toSecond + 1]?.marker;
   if (
     !second?.isNumber ||
     !IS_SCHEDULE.has(second.text) ||
@@ -123,7 +124,7 @@ const schedule: Rule = (spot, found) => {
   )
     return used;
   if (unit !== 'schedule') found.schedules.push(second.text);
-  return unit === 'schedule' ? used : used + gap;
+  return unit === 'schedule' ? used : used + toSecond;
 };
 
 /** "PN 16", "10K", "1000 WOG". */

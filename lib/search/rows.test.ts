@@ -60,14 +60,14 @@ const rows = fc
     ),
     first: oneOf('', '1', '2', '12', '(3)', '007', 'ITEM 4', 'P-1042'),
     last: oneOf('', '2 EA', 'QTY 6', '14 NOS', `12'-6"`, '6.5 M', '1200 MM LG', '3'),
-    gap: oneOf('\t', ', ', '; ', ' | ', ' '),
+    separator: oneOf('\t', ', ', '; ', ' | ', ' '),
   })
-  .map(({ catalog, place, label, form, isShortened, order, material, first, last, gap }) => {
+  .map(({ catalog, place, label, form, isShortened, order, material, first, last, separator }) => {
     const item = catalog.items()[place % catalog.items().length];
     const { nps, nps2, class: pressureClass, schedule } = item.choice;
     const pick = (forms) => forms[form % forms.length];
     // A bare number is a size only in a column of its own.
-    const sizeForm = pick(label === 'DN' && gap === '\t' ? [...SIZE_FORMS, bareDn] : SIZE_FORMS);
+    const sizeForm = pick(label === 'DN' && separator === '\t' ? [...SIZE_FORMS, bareDn] : SIZE_FORMS);
     const name = catalog.name(item.choice);
     const cells = {
       size: [nps, nps2].filter(Boolean).map(sizeForm).join(' x '),
@@ -76,9 +76,9 @@ const rows = fc
       material,
     };
     // Between spaces, the 1 and the 1/2 of "1 1/2" cannot be told from a quantity and a size.
-    const count = gap === ' ' && /^\d+$/.test(first) ? `${first})` : first;
+    const count = separator === ' ' && /^\d+$/.test(first) ? `${first})` : first;
     const write = (changes = {}) =>
-      [count, ...order.map((cell) => ({ ...cells, ...changes })[cell]), last].filter(Boolean).join(gap);
+      [count, ...order.map((cell) => ({ ...cells, ...changes })[cell]), last].filter(Boolean).join(separator);
     return { item, label, cells, write };
   });
 

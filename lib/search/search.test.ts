@@ -82,7 +82,11 @@ test('no result has another size or class than the query’s, in any spelling or
       fc
         .tuple(fc.shuffledSubarray(parts, { minLength: parts.length }), fc.constantFrom(' ', ', ', '  '))
         // A bare number in a cell of its own may be a quantity.
-        .map(([order, gap]) => ({ size, rating, text: order.join(rating.text === rating.id ? ' ' : gap) }))
+        .map(([order, separator]) => ({
+          size,
+          rating,
+          text: order.join(rating.text === rating.id ? ' ' : separator),
+        }))
     );
   });
   const answered = (await fc.sample(queries, { seed: 5, numRuns: 6000 }))
