@@ -14,7 +14,7 @@ const ASKED = {
 function groupsOf(id) {
   const catalog = findCatalog(id);
   const slots = groupBy(
-    catalog.items().filter(({ isGap }) => !isGap),
+    catalog.items().filter(({ isUnsourced }) => !isUnsourced),
     ({ choice }) => ['nps', ...ASKED[id]].map((name) => choice[name]).join(),
   );
   const everyday = [...slots.values()].map((items) =>

@@ -8,17 +8,17 @@ import type { Catalog, Choice } from '@/lib/catalog/types';
 import { MISSING_NOTES } from '@/lib/units/reading';
 import { ModuleArt } from './module-art';
 
-type Props = { catalog: Catalog; choice: Choice; isGap?: boolean };
+type Props = { catalog: Catalog; choice: Choice; isUnsourced?: boolean };
 
 const ART_SIZE = 40;
 
-function ItemWords({ catalog, choice, isGap }: Props) {
+function ItemWords({ catalog, choice, isUnsourced }: Props) {
   const styles = useItemRowStyles();
   return (
     <View style={styles.words}>
       <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
       <Text variant="small" tone="muted">
-        {isGap ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
+        {isUnsourced ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
       </Text>
     </View>
   );

@@ -15,7 +15,7 @@ export function HitRow({ hit: { catalog, item }, testID }: { hit: Hit; testID: s
   const link = itemLink(catalog, item.choice);
   return (
     <LinkTap testID={testID} href={link} onPress={() => addRecent(link)} look={[styles.row, styles.ruled]}>
-      <LiveItemLabel catalog={catalog} choice={item.choice} isGap={item.isGap} />
+      <LiveItemLabel catalog={catalog} choice={item.choice} isUnsourced={item.isUnsourced} />
     </LinkTap>
   );
 }

@@ -19,7 +19,7 @@ function listFor(catalog: Catalog, axis: Axis, choice: Choice, within: string[],
   const key = within.reduce((text, id) => `${text}|${choice[id]}`, String(withUnsourced));
   let list = listsOf(axis).get(key);
   if (!list) {
-    const items = itemsLike(catalog, choice, within).filter((item) => withUnsourced || !item.isGap);
+    const items = itemsLike(catalog, choice, within).filter((item) => withUnsourced || !item.isUnsourced);
     const values = [...new Set(items.map((item) => item.choice[axis.id]))].filter(
       (each) => each !== undefined,
     );

@@ -17,6 +17,8 @@ export function defineCatalog<Part>({ offers, partFrom, detail, ...catalog }: De
   }
   return {
     ...catalog,
-    items: once(() => offers().map(({ choice, isGap }) => ({ choice, isGap, detail: detailOfItem }))),
+    items: once(() =>
+      offers().map(({ choice, isUnsourced }) => ({ choice, isUnsourced, detail: detailOfItem })),
+    ),
   };
 }

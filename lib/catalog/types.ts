@@ -43,7 +43,7 @@ export type Assumptions = Readonly<Record<string, number>>;
 export type Item = {
   choice: Choice;
   /** The standard lists it, but this app has no published figure for it. */
-  isGap?: boolean;
+  isUnsourced?: boolean;
   detail(assumptions: Assumptions): Detail;
 };
 

@@ -127,7 +127,7 @@ test.each(CATALOGS.map((catalog) => [catalog.id, catalog]))(
       const name = itemLink(catalog, item.choice);
       if (new Set(values.map(({ id }) => id)).size < values.length) faults.push(`${name}: repeated value id`);
       if (detail.drawing) sweep(name, detail.drawing, values, MAIN_SIZES);
-      else if (!item.isGap) faults.push(`${name}: no drawing`);
+      else if (!item.isUnsourced) faults.push(`${name}: no drawing`);
       for (const { title, drawing } of detail.sections)
         if (drawing) sweep(`${name}#${title}`, drawing, values, SECTION_SIZES);
     }

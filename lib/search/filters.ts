@@ -23,7 +23,7 @@ export function collect({ list }: Kinds, { nps, nps2, class: pressureClass, sche
       if (pressureClass && choice.class !== pressureClass) continue;
       if (nps2 && sample.nps2 && choice.nps2 !== nps2) continue;
       if (schedules && choice.schedule && !schedules.includes(choice.schedule)) continue;
-      if (hit.item.isGap) unpublished.push(hit);
+      if (hit.item.isUnsourced) unpublished.push(hit);
       else if (hits.push(hit) === MOST_RESULTS) return hits;
     }
   }

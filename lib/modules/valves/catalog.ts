@@ -44,7 +44,8 @@ export const valves = defineCatalog({
   name: ({ type, pattern, ends, class: pressureClass }) =>
     `${isIronClass(pressureClass) ? 'iron ' : ''}${kindName(type, pattern)} valve, ${ends}`,
   whyAbsent,
-  offers: () => VALVES.rows().map((valve) => ({ choice: valveParams(valve), isGap: !isSourced(valve) })),
+  offers: () =>
+    VALVES.rows().map((valve) => ({ choice: valveParams(valve), isUnsourced: !isSourced(valve) })),
   partFrom: valveFrom,
   detail: valveDetail,
 });

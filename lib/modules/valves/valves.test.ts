@@ -162,7 +162,7 @@ test('a wafer check has no flange stud length and is not cited to B16.10; iron h
 });
 
 test('a row from memory shows no number of its own', () => {
-  const gaps = valves.items().filter((item) => item.isGap);
+  const gaps = valves.items().filter((item) => item.isUnsourced);
   expect(gaps).toHaveLength(537);
   for (const gap of gaps) {
     const { main, drawing, sections } = gap.detail({});

@@ -56,7 +56,7 @@ test('every link opens an item with figures, of the same size, class, series and
       return (
         nps !== place.nps ||
         !isSameClass ||
-        item.isGap ||
+        item.isUnsourced ||
         (place.series && series !== place.series) ||
         (ends && (ends === 'RTJ') !== (place.facing === 'RTJ'))
       );
