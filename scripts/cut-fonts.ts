@@ -2,9 +2,11 @@
 import fs from 'node:fs';
 import subsetFont from 'subset-font';
 import { FONTS } from '@/lib/theme/fonts';
+import { ICON_NAMES } from '@/lib/theme/icons';
 import { headlessSkia } from './headless-skia';
 
 const INTER = 'node_modules/@expo-google-fonts/inter';
+const ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const UNITS_PER_EM = 2048;
 const range = (first, last) =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
@@ -29,12 +31,23 @@ async function listWidths(characters) {
   fs.writeFileSync('lib/drawing/advance-widths.json', `${JSON.stringify(table, null, 2)}\n`);
 }
 
+async function cutIcons() {
+  const all = JSON.parse(fs.readFileSync(`${ICONS}/glyphmaps/Ionicons.json`, 'utf8'));
+  const unknown = ICON_NAMES.filter((name) => !all[name]);
+  if (unknown.length > 0) throw new Error(`Ionicons has no ${unknown.join(', ')}`);
+  const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, all[name]]));
+  await cut(`${ICONS}/Fonts/Ionicons.ttf`, FONTS.icons, String.fromCodePoint(...Object.values(glyphs)));
+  fs.writeFileSync('assets/fonts/icon-glyphs.json', `${JSON.stringify(glyphs, null, 2)}\n`);
+  fs.copyFileSync(`${ICONS}/LICENSE`, 'assets/fonts/icons-LICENSE.txt');
+}
+
 async function main() {
   fs.mkdirSync('assets/fonts', { recursive: true });
   for (const family of [FONTS.regular, FONTS.strong])
     await cut(`${INTER}/${family.replace('Inter_', '')}/${family}.ttf`, family, LATIN_1 + SIGNS);
   fs.copyFileSync(`${INTER}/LICENSE_FONT`, 'assets/fonts/Inter-LICENSE.txt');
   await listWidths(LATIN_1 + SIGNS);
+  await cutIcons();
 }
 
 main();

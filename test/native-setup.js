@@ -1,11 +1,6 @@
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  isSharedValue: () => false,
-}));
-
 // Skia's native module cannot load here. Its pixels are tested headless and in the browser.
 jest.mock('@shopify/react-native-skia', () => ({ SkiaPictureView: require('react-native').View }));
 jest.mock('@/lib/device/load-painter', () => {
   const painter = { record: (scene) => ({ scene }) };
-  return { loadPainter: async () => painter, loadedPainter: () => painter };
+  return { loadPainter: jest.fn(async () => painter), loadedPainter: jest.fn(() => painter) };
 });

@@ -1,4 +1,6 @@
 import { loadData, PaintStyle, PathVerb, Skia, StrokeJoin, TileMode } from '@shopify/react-native-skia';
+import { FONTS } from '@/lib/theme/fonts';
+import { FONT_FILES } from './font-files';
 import { createPainter, type Painter } from './painter';
 
 let loaded: Painter | undefined;
@@ -8,7 +10,7 @@ export const loadedPainter = () => loaded;
 /** Skia needs its own copy of the typeface. Only success is kept, so the next call tries again after a failure. */
 export async function loadPainter(): Promise<Painter> {
   if (loaded) return loaded;
-  const typeface = await loadData(require('@/assets/fonts/Inter_600SemiBold.ttf'), (data) =>
+  const typeface = await loadData(FONT_FILES[FONTS.strong], (data) =>
     Skia.Typeface.MakeFreeTypeFaceFromData(data),
   );
   if (!typeface) throw new Error('The drawing font did not load');
