@@ -1,13 +1,23 @@
-// Serves a web export on this computer only, with unknown paths falling back to the app.
+// Usage: [BASE_PATH=/pipes] node scripts/serve.js [folder] [port]
+// Serves a web export, compressed, on this computer only. A path that names no file gets the app.
 const http = require('node:http');
+const compression = require('compression');
 const serveHandler = require('serve-handler');
+const { BASE_PATH } = require('./base-path');
 
 function serve(folder, port = 0) {
-  const options = { public: folder, rewrites: [{ source: '**', destination: '/index.html' }] };
-  const server = http.createServer((request, response) => serveHandler(request, response, options));
+  const compress = compression({ filter: (request) => !request.url.endsWith('.png') });
+  const server = http.createServer((request, response) => {
+    const [path] = request.url.split('?');
+    if (!`${path}/`.startsWith(`${BASE_PATH}/`)) return response.writeHead(404).end();
+    request.url = /\.\w+$/.test(path) ? path.slice(BASE_PATH.length) : '/index.html';
+    compress(request, response, () =>
+      serveHandler(request, response, { public: folder, cleanUrls: false, etag: true }),
+    );
+  });
   return new Promise((resolve) =>
     server.listen(port, '127.0.0.1', () =>
-      resolve({ server, url: `http://127.0.0.1:${server.address().port}` }),
+      resolve({ server, url: `http://127.0.0.1:${server.address().port}${BASE_PATH}` }),
     ),
   );
 }

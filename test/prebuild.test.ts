@@ -10,7 +10,7 @@ const permissions = (variant) =>
   read(`android/app/src/${variant}/AndroidManifest.xml`).match(/<uses-permission[^>]*>/g);
 
 beforeAll(() => {
-  for (const entry of ['app.json', 'package.json', 'assets', 'scripts'])
+  for (const entry of ['app.json', 'app.config.js', 'package.json', 'assets', 'scripts'])
     fs.cpSync(entry, path.join(project, entry), { recursive: true });
   fs.symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'));
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -49,6 +49,14 @@ test('iOS has no usage description and no arbitrary loads', () => {
   expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   expect(plist).toContain('<string>pipefitref</string>');
 });
+
+test('iOS lets each screen set the status bar, as the root asks', () =>
+  expect(read('ios/PipeFittingReference/Info.plist')).toMatch(
+    /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
+  ));
+
+test("the router's drawer brings no animation library, which Skia would load and a build would link", () =>
+  expect(fs.globSync('node_modules/react-native-{reanimated,worklets,gesture-handler}')).toEqual([]));
 
 test('the lock file names no registry', () =>
   expect(fs.readFileSync('package-lock.json', 'utf8')).not.toContain('"resolved"'));

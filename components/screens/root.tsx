@@ -1,27 +1,46 @@
-import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { isRunningInExpoGo } from 'expo';
+import { DefaultTheme, Stack, ThemeProvider as RouterThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { FONTS, ThemeProvider } from '@/components/ui/theme';
+import { OVER_THE_LAST_SCREEN } from '@/components/ui/sheet';
+import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/toast';
+import { useStartUp } from '@/hooks/use-start-up';
 import { deviceStorage } from '@/lib/device/storage';
 import { createStore } from '@/lib/store/store';
+import { DARK } from '@/lib/theme/palette';
+
+function Screens() {
+  const { colors } = useTheme();
+  // The router paints these behind each screen, where they show during a transition.
+  const backdrop = { ...DefaultTheme.colors, background: colors.ground, card: colors.bar };
+  // In a built app each screen owns the status bar. Expo Go refuses that, and follows <StatusBar>.
+  const statusBarStyle = isRunningInExpoGo() ? undefined : 'light';
+  return (
+    <RouterThemeProvider value={{ ...DefaultTheme, dark: colors === DARK, colors: backdrop }}>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false, statusBarStyle }}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="pipe-length" options={OVER_THE_LAST_SCREEN} />
+      </Stack>
+    </RouterThemeProvider>
+  );
+}
 
 export function Root() {
   const [store] = useState(() => createStore(deviceStorage));
-  const [hasFonts, fontError] = useFonts({
-    [FONTS.regular]: require('@/assets/fonts/Inter_400Regular.ttf'),
-    [FONTS.strong]: require('@/assets/fonts/Inter_600SemiBold.ttf'),
-  });
-  if (!hasFonts && !fontError) return null;
+  if (!useStartUp()) return null;
   return (
     <Provider store={store}>
-      <ThemeProvider>
-        <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
-        <Toast />
-      </ThemeProvider>
+      {/* The router's own provider reports no notch on the web. */}
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <Screens />
+          <Toast />
+        </ThemeProvider>
+      </SafeAreaProvider>
     </Provider>
   );
 }

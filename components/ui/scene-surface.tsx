@@ -1,11 +1,14 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
+import { useIsInSight } from '@/hooks/use-in-sight';
 import { usePainter } from '@/hooks/use-painter';
 import type { Scene } from '@/lib/drawing/types';
 import { useTheme } from './theme';
 
+/** Each Skia view holds a GPU surface, so screens deep in the stack give theirs up. */
 export function SceneSurface({ scene }: { scene: Scene }) {
   const { colors } = useTheme();
-  const picture = usePainter()?.record(scene, colors);
+  const painter = usePainter();
+  if (!useIsInSight() || !painter) return null;
   const { width, height } = scene;
-  return picture && <SkiaPictureView testID="scene" picture={picture} style={{ width, height }} />;
+  return <SkiaPictureView testID="scene" picture={painter.record(scene, colors)} style={{ width, height }} />;
 }

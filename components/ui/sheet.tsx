@@ -1,4 +1,4 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,7 +54,8 @@ export function Sheet(props: Props) {
   );
 }
 
-const OVER_THE_LAST_SCREEN = {
+/** For the stack's own list of screens, since a phone cannot change how a screen is presented once it shows. */
+export const OVER_THE_LAST_SCREEN = {
   presentation: 'transparentModal',
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
@@ -66,13 +67,7 @@ const RoutePanel = Platform.OS === 'web' ? Sheet : Panel;
 /** A route shown as a sheet. */
 export function SheetScreen(props: Omit<Props, 'onClose'>) {
   const { back } = useNavigate();
-  const isFocused = useIsFocused();
-  return (
-    <>
-      <Stack.Screen options={OVER_THE_LAST_SCREEN} />
-      {isFocused && <RoutePanel {...props} onClose={back} />}
-    </>
-  );
+  return useIsFocused() && <RoutePanel {...props} onClose={back} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
