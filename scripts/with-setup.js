@@ -4,6 +4,7 @@ const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
+const { expoEnv } = require('./expo-env');
 const { findChromium, findProgram } = require('./programs');
 
 const NODE_HOME = path.join(os.homedir(), '.cache', 'node24');
@@ -59,8 +60,8 @@ function ensureBrowserTools() {
 const words = process.argv.slice(2);
 const needsBrowser = words[0] === '--browser';
 const [script, ...args] = words.slice(needsBrowser ? 1 : 0);
-process.env.EXPO_OFFLINE ??= '1';
-process.env.EXPO_NO_TELEMETRY ??= '1';
+for (const [name, value] of Object.entries(expoEnv(script, os.networkInterfaces())))
+  process.env[name] ??= value;
 ensureNode();
 ensurePackages();
 if (needsBrowser) ensureBrowserTools();

@@ -9,8 +9,10 @@ export async function shareDatasheet({ html, fileName, paper }: Datasheet): Prom
   // iOS takes its margins here, and Android from the page's CSS.
   const margins = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS };
   // Android's web view would otherwise follow the system text size, and run past one page.
-  const { uri } = await printToFileAsync({ html, ...paper, margins, textZoom: 100 });
+  const { base64 } = await printToFileAsync({ html, ...paper, margins, textZoom: 100, base64: true });
+  if (!base64) throw new Error('The datasheet did not print');
+  // Written afresh, since Expo Go on Android may not move a file out of the printer's folder.
   const named = new File(Paths.cache, `${fileName}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
+  named.writeSync(base64, { encoding: 'base64' });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
 }
