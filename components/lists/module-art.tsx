@@ -5,6 +5,6 @@ import { DARK } from '@/lib/theme/palette';
 
 /** Painted ahead by `npm run art`, so that Home reads no table. */
 export function ModuleArt({ module, size }: { module: string; size: number }) {
-  const source = MODULE_ART[module]?.[useTheme().colors === DARK ? 'dark' : 'light'];
-  return <Image aria-hidden alt="" source={source} style={{ width: size, height: size }} />;
+  const scheme = useTheme().colors === DARK ? 'dark' : 'light';
+  return <Image aria-hidden alt="" source={MODULE_ART[module]?.[scheme]} style={{ width: size, height: size }} />;
 }

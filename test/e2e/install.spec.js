@@ -9,6 +9,7 @@ const VALVE = '/valves?nps=6&class=300&type=gate';
 
 /** A copy of the build on a server of its own, which the test may change or stop. */
 const test = appTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   site: async ({}, runTest, info) => {
     const folder = info.outputPath('site');
     fs.cpSync('dist', folder, { recursive: true });
