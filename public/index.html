@@ -30,7 +30,7 @@
     </style>
   </head>
   <body>
-    <div id="root"><p id="loading" role="status">Loading %WEB_TITLE%…</p></div>
+    <div id="root"><p id="loading" role="status">Loading Pipe Fitting Reference…</p></div>
     <noscript
       ><style>
         #loading {

@@ -7,6 +7,8 @@ import glyphs from '@/assets/fonts/icon-glyphs.json';
 import { headlessSkia } from '@/scripts/headless-skia';
 
 const SIZE = 2048;
+/** These name characters that the app accepts and never shows. */
+const READS_TYPED_TEXT = /lib\/search\/|typed-/;
 let fontOf;
 beforeAll(async () => {
   const { Skia } = (await headlessSkia()).library;
@@ -21,7 +23,7 @@ const lacking = (font, characters) => [...characters].filter((each) => font.getG
 test('Inter has every character in the source (if not: add it to scripts/cut-fonts.ts, then npm run fonts)', () => {
   const source = fs
     .globSync('{app,components,hooks,lib}/**/*.{ts,tsx,json}')
-    .filter((file) => !file.includes('.test.'))
+    .filter((file) => !file.includes('.test.') && !READS_TYPED_TEXT.test(file))
     .map((file) => fs.readFileSync(file, 'utf8'))
     .join('');
   const characters = new Set(`${source}Ø°×÷−±½⅜″′—–²☆★⌫·…“”’π≤≥→≈`.replace(/\s/g, ' '));
