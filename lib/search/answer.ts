@@ -48,6 +48,8 @@ const MOST_SUGGESTIONS = 3;
 const ANY_WALL: WallChoice[] = [{ words: '', schedules: undefined }];
 const EN_DN_65 = 'EN pipe named DN 65 has another OD: 76.1 mm, not 73.0 mm.';
 
+const EN_3D = 'An EN elbow of type 3D is the long-radius elbow here. An ASME 3D elbow has twice that radius.';
+
 const classText = (id: string) => `Class ${id}`;
 
 /** One from each list in turn, so that every reading is in view. */
@@ -191,6 +193,7 @@ export function answerFor(request: Request, label: SizeLabel): Answer {
   }
   if (!request.isNamed && terms.length === 0 && !usesWall) notes.push('No part was named.');
   if (sizes[0]?.isByDn && sizes[0].nps === '2-1/2' && hits[0]?.catalog.id === 'pipe') notes.push(EN_DN_65);
+  if ((sizes[0]?.isByDn || sizes[0]?.isByOd) && hits[0]?.item.choice.type?.endsWith('_3d')) notes.push(EN_3D);
   return { hits, tools: NO_ANSWER.tools, suggestions: NO_ANSWER.suggestions, understood, ignored, notes };
 }
 

@@ -48,7 +48,7 @@ export const PAGES = {
 };
 export type Page = keyof typeof PAGES;
 
-const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug'
+const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug rising extended soft metal resilient'
   .split(' ')
   .flatMap((how) => ['bonnet', 'seat', 'cover', 'stem', 'gland', 'disc'].map((what) => how + what));
 
@@ -56,12 +56,16 @@ const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug'
 export const HARMLESS = [
   ...VALVE_TRIM,
   ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced bore
-  steel stl carbon stainless cast iron cs ss ms gi ltcs duplex gal galv galvanized galvanised hdg black bare
+  steel stl carbon stainless cast iron cs ss ms ltcs duplex gal galv galvanized galvanised hdg black bare
   wpb wcb wcc lcb lcc sus aisi nace mss ibr seamless smls erw efw saw lsaw dsaw welded wld
   be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
-  insidescrew squarecut squareend mfrstd mfgstd crosssection liftinglug`.split(/\s+/),
+  insidescrew squarecut squareend mfrstd mfgstd crosssection liftinglug handwheeloperated
+  mild commercial industrial fabricated painted coated inox monel inconel hastelloy titanium chrome aluminum
+  aluminium rubber neoprene epdm nitrile viton ptfe teflon graphite asbestos cnaf caf fiber fibre`.split(
+    /\s+/,
+  ),
 ];
 
 /** Whole words that only begin a term, and so are not taken for one that is half typed. */

@@ -3,7 +3,7 @@ import type { Marker } from './markers';
 import { readMeasure, type Measure } from './measures';
 import { pipeSizes } from './tables';
 import { ANGLES, PIPE, type Term } from './terms';
-import { beside, type Token } from './tokens';
+import { beside, isTag, type Token } from './tokens';
 
 export const IS_CLASS = new Set(CLASSES);
 export const IS_SCHEDULE = new Set(SCHEDULES);
@@ -15,6 +15,8 @@ const CLASS_OF_PN: Record<string, string> = {
   260: '1500',
   420: '2500',
 };
+/** Older names of three classes. They are EN ratings too, so they pass only beside their own class. */
+const CLASS_OF_OLD_PN: Record<string, string> = { 'PN 64': '400', 'PN 100': '600', 'PN 250': '1500' };
 const STEEL_GRADES = new Set('304 309 310 316 317 321 347 410 420 625 825 904 2205 2507 4130'.split(' '));
 const LINE_PIPE_GRADES = new Set('42 46 52 56 60 65 70 80'.split(' '));
 const MEASURE_MARKS = new Set<Marker | undefined>([
@@ -177,7 +179,7 @@ const ring: Rule = (spot, found) => {
 
 /** "A105", "CF8M", "A333-6", "X52", "316L", "13CR". */
 const code: Rule = (spot) => {
-  const { token, text, previous, next } = spot;
+  const { tokens, index, token, text, previous, next } = spot;
   const marker = previous?.marker;
   const isPlainWord = previous?.isNumber === false && !previous.meaning?.terms && !previous.meaning?.schedule;
   if (
@@ -188,6 +190,7 @@ const code: Rule = (spot) => {
     !isMarked(spot)
   )
     return 0;
+  if (previous?.meaning?.terms && !isMarked(spot) && isTag(tokens, index - 1)) return 0;
   if (isMarked(spot) || marker === 'dn' || marker === 'nps') return undefined;
   if (marker === 'by')
     return token.lead === '' && previous?.lead !== '' && LINE_PIPE_GRADES.has(text) && next?.text !== 'a'
@@ -327,5 +330,6 @@ export function readNumbers(tokens: Token[], noun: Term | undefined): Numbers {
     } else spent = index + used;
   }
   found.schedules.push(...namedSchedules);
+  found.otherRatings = found.otherRatings.filter((pn) => !found.classes.includes(CLASS_OF_OLD_PN[pn] ?? ''));
   return found;
 }

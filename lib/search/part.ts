@@ -1,6 +1,5 @@
-import { CLASSES } from '@/lib/catalog/axes';
 import { BOLT_UP, FLAT_FACE, NOTHING, RAISED_FACE, RANK, RING_JOINT, STUDS, type Term } from './terms';
-import { beside, type Token } from './tokens';
+import { beside, isTag, type Token } from './tokens';
 import type { Kinds } from './vocabulary';
 
 /** What a line's words say. Each of `others` is a word, as the terms that it may stand for. */
@@ -9,6 +8,10 @@ export type Words = {
   nounAt: number;
   others: Term[][];
   unknown: string[];
+  /** The noun with an unknown word that touches it: "pipe rack", "shaft coupling". */
+  compound?: string;
+  /** An unknown word comes before every known one, where a list puts the part's name. */
+  leadsWithUnknown: boolean;
   isHalfTyped: boolean;
 };
 
@@ -19,18 +22,6 @@ const nounOf = (token: Token | undefined) => {
   const term = token?.meaning?.terms?.[0];
   return term?.role === 'noun' ? term : undefined;
 };
-
-/** "GV-101" and "BL15150RF" are tags, but "WN150", "ELL90" and "TEE-100NB" are not. */
-function isTag(tokens: Token[], index: number): boolean {
-  const number = tokens[index + 1];
-  if (!number?.isNumber || (number.lead !== '' && number.lead !== '-')) return false;
-  const isSerial = /^(0\d|\d{3})/.test(number.text) && !/[05]$/.test(number.text);
-  return (
-    (tokens[index] as Token).text.length <= 3 &&
-    (isSerial || number.text.length > 4) &&
-    !CLASSES.includes(number.text)
-  );
-}
 
 /** Where the other part that "with" or "for" brings in is named, if it is. */
 function asideEnd(tokens: Token[], index: number): number {
@@ -58,7 +49,14 @@ function takesOver(tokens: Token[], index: number, noun: Term, nounAt: number): 
 }
 
 export function readWords(tokens: Token[]): Words {
-  const words: Words = { noun: undefined, nounAt: 0, others: [], unknown: [], isHalfTyped: false };
+  const words: Words = {
+    noun: undefined,
+    nounAt: 0,
+    others: [],
+    unknown: [],
+    leadsWithUnknown: false,
+    isHalfTyped: false,
+  };
   let nounTerms: Term[] | undefined;
   let asideUntil = -1;
   for (let index = 0; index < tokens.length; index++) {
@@ -71,7 +69,13 @@ export function readWords(tokens: Token[]): Words {
       const isCode = lead === '' || tokens[index + 1]?.lead === '';
       const isLast = index === tokens.length - 1;
       const mayBeName = text > '~' || (text.length > 2 && !isCode);
-      if (mayBeName && (!meaning || (meaning.isOrdinary && !isLast))) words.unknown.push(text);
+      if (!mayBeName || (meaning && (!meaning.isOrdinary || isLast))) continue;
+      words.unknown.push(text);
+      if (!words.noun && words.others.length === 0) words.leadsWithUnknown = true;
+      // A typed query often ends with the figure that is wanted: "6 elbow takeout".
+      const [before, after] = [beside(tokens, index, -1), beside(tokens, index, 1)];
+      if (nounOf(after)) words.compound ??= `${text} ${after?.text}`;
+      else if (nounOf(before) && !isLast) words.compound ??= `${before?.text} ${text}`;
       continue;
     }
     const term = terms[0] as Term;

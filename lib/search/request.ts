@@ -1,7 +1,7 @@
 import { memoize } from '@/lib/memoize';
 import type { SizeLabel } from '@/lib/units/size';
 import { IS_CLASS, readNumbers, type Numbers } from './numbers';
-import { narrow, readWords, type Part } from './part';
+import { narrow, readWords, type Part, type Words } from './part';
 import { ANY_RUN } from './size';
 import { readSizes, type Reading, type Shape } from './sizes';
 import {
@@ -37,6 +37,8 @@ export type Request = Pick<Numbers, 'classes' | 'schedules' | 'ring'> & {
   unrecognized: string[];
 };
 
+const SHORTEST_STOCK_MM = 1500;
+
 const isForgedClass = (id: string) => id.length === 4 && id.endsWith('000');
 const bendTerm = memoize((bend: string) => ANGLES[bend] ?? otherBend(bend));
 
@@ -67,11 +69,13 @@ const OPEN_SHAPE: Shape = {
   thinnerThan: 0,
 };
 
-/** "Valve" alone, or one style such as "angle", leaves room for an unknown word to be the part's name. */
-function isVague(noun: Term | undefined, { used }: Part): boolean {
-  if (noun && noun !== VALVE && noun !== FITTING) return false;
+/** The unknown words that may be the part's real name, because too little else in the line names it. */
+function possibleNames(words: Words, noun: Term | undefined, { used }: Part, isRated: boolean): string[] {
+  if (words.unknown.length === 0) return [];
   const naming = used.filter((term) => term !== noun && (term.role === 'noun' || term.role === 'style'));
-  return naming.length < (noun ? 1 : 2);
+  if (!noun) return naming.length < 2 || words.leadsWithUnknown ? words.unknown : [];
+  if (noun === VALVE || noun === FITTING) return naming.length === 0 ? words.unknown : [];
+  return words.compound && !isRated && used.length === 1 ? [words.compound] : [];
 }
 
 /** Accounts for every token: it is used, harmless, or reported in the request. */
@@ -103,12 +107,13 @@ export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel
     !isNamed &&
     classes.length === 0 &&
     schedules.length + walls.length > 0 &&
-    !sizes.some(({ isChained }) => isChained);
+    !sizes.some(({ isChained, value }) => isChained && value < SHORTEST_STOCK_MM);
   const part = narrow(everything, { noun: isPipe ? PIPE : noun, others });
   if (isPipe) part.used.shift();
   if (numbers.looseClasses.length > 0 && part.kinds.list[0]?.sample.class)
     classes.push(...numbers.looseClasses);
-  if (part.lacking.length > 0 && classes.length + schedules.length + walls.length > 0)
+  const isRated = classes.length + schedules.length + walls.length > 0;
+  if (part.lacking.length > 0 && isRated)
     part.lacking = part.lacking.filter((term) => !OTHER_SERIES.includes(term));
 
   const shape = isNamed ? traitsOf(part.unhinted).shape : OPEN_SHAPE;
@@ -130,8 +135,8 @@ export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel
       mayBeRated && pressures.length > 0
         ? [...numbers.otherRatings, ...pressures.map(({ value, unit }) => `${value} ${unit}`)]
         : numbers.otherRatings,
-    unplaced,
+    unplaced: isPipe ? undefined : unplaced,
     measureCount: numbers.measures.length,
-    unrecognized: isVague(noun, part) ? words.unknown : [],
+    unrecognized: possibleNames(words, noun, part, isRated),
   };
 }

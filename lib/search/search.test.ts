@@ -166,6 +166,11 @@ test('notes say that no part was named, and that EN pipe of DN 65 differs', () =
   expect(search('2-1/2 sch 40', 'NPS').notes).toEqual([]);
 });
 
+test('a 3D elbow in a metric size gets a note that EN means another radius', () => {
+  expect(search('elbow 90 3D 60.3x2.9', 'NPS').notes).toEqual([expect.stringContaining('twice')]);
+  expect(search('2 elbow 90 3D', 'NPS').notes).toEqual([]);
+});
+
 test('a marker, a wall or a harmless word has no other meaning', () => {
   const lists = [MARKERS, SCHEDULE_WORDS, PAGES].flatMap(Object.values);
   const words = [

@@ -35,6 +35,7 @@ const SMALLEST_SURE_DN = 15;
 const SMALLEST_QUANTITY_BEFORE_FRACTION = 7;
 
 const isDn = ({ value }: Measure) => pipeSizes().byDn.has(value);
+const unitOf = (chain: Measure[]) => chain.find(({ unit }) => unit)?.unit;
 
 /** "6 3/4 sockolet" has two sizes, and "12 3/4 elbow" a quantity, as neither is an NPS. */
 function splitMixed(measure: Measure, shape: Shape): Measure[] {
@@ -52,12 +53,12 @@ function splitMixed(measure: Measure, shape: Shape): Measure[] {
   ];
 }
 
-function strengthOf(chain: Measure[], sizes: Size[], unit: Measure['unit'], { label, walls }: Line): number {
+function strengthOf(chain: Measure[], sizes: Size[], hasWall: boolean, label: SizeLabel): number {
+  const unit = unitOf(chain);
   const first = chain[0] as Measure;
   const { value, text, isAlone } = first;
   if (first.isDoubtful) return STRENGTH.doubtful;
   if (unit === 'inch' || unit === 'dn' || first.isOd || text.includes('/')) return STRENGTH.marked;
-  const hasWall = walls.some(({ measure }) => measure.isChained && measure.from === first.to + 2);
   if (hasWall || chain.length > 1 || (sizes[0]?.isByOd && text.includes('.'))) return STRENGTH.metric;
   if (unit === 'mm') return sizes[0]?.nps ? STRENGTH.metric : STRENGTH.likeDn;
   if (label === 'DN' && value >= SMALLEST_SURE_DN && (isDn(first) || value % 5 === 0))
@@ -84,17 +85,17 @@ function candidateOf(whole: Measure[], shape: Shape, line: Line): Candidate {
     (whole.length > 2 && shape.sizes === 'two' && !whole[0]?.unit);
   const chain = isCounted ? whole.slice(1) : whole;
   const first = chain[0] as Measure;
-  const unit = chain.find((measure) => measure.unit)?.unit;
+  const unit = unitOf(chain);
   const isBareDn =
     line.label === 'DN' &&
     chain.every((each) => isDn(each) || (each.value > LARGEST_NPS && each.value % 5 === 0));
-  // A whole number before a wall, as in "273 x 9.27", is an OD.
-  const isOd =
-    first.value > LARGEST_NPS &&
-    line.walls.some(({ measure }) => measure.isChained && measure.from === first.to + 2);
-  const shared = unit ?? (isBareDn ? 'dn' : isOd && !isDn(first) ? 'mm' : undefined);
-  const sizes = chain.map((measure) => sizeOf(measure, shared));
-  const strength = strengthOf(chain, sizes, unit, line);
+  // Before a wall, a number that is no nominal size is an OD: "273 x 9.27", "6-5/8 x .280".
+  const hasWall = line.walls.some(({ measure }) => measure.isChained && measure.from === first.to + 2);
+  const isMm = hasWall && first.value > LARGEST_NPS && !isDn(first);
+  const shared = unit ?? (isBareDn ? 'dn' : isMm ? 'mm' : undefined);
+  const isOd = hasWall && !pipeSizes().byInches.has(first.value) && !isDn(first);
+  const sizes = chain.map((measure) => sizeOf(isOd ? { ...measure, isOd } : measure, shared));
+  const strength = strengthOf(chain, sizes, hasWall, line.label);
   // A row starts with its item number or quantity, and has its size next to the description.
   const distance =
     strength >= STRENGTH.metric || !shape.isNamed

@@ -70,7 +70,7 @@ export const FLAT_FACE = ends(
   'flat or full face',
   / FF|fullFace/,
   'ff flatface flatfaced fullface fullfaced',
-  /^(flanges|valves|gaskets)/,
+  /^(flanges|valves|gaskets)| (elbow|tee|cross|reduc)/,
 );
 /** What Class 2000 and up says of a fitting. */
 export const FORGED = ends('forged', /^fittings (SW|TH)/, 'b16.11', FITTINGS);
@@ -134,6 +134,7 @@ const SHIPPED: Term[] = [
     'th threaded thread thd thrd thr thdd npt fnpt nptf mnpt fpt fip screwed scrd scd scr screw screwedend',
     /^(flanges (?!BL)|valves|fittings|olets)/,
   ),
+  ends('female', /^fittings TH/, 'female fxf', FITTINGS),
   hint('threaded', /^flanges TH/, 'companion'),
   hint('weld', / BW|^olets weld|^flanges WN/, 'weld welding'),
   hint('forged', /^fittings (SW|TH)/, 'forged'),
@@ -201,12 +202,12 @@ const SHIPPED: Term[] = [
     'red reducer reducing reduced reduction rdcr redr rdc redu unequal',
     /^(flanges|valves|fittings)/,
   ),
-  reducer('concentric', /concentric/, 'concentric conc concentrical', / reducer/),
-  reducer('eccentric', /eccentric/, 'eccentric ecc ecentric excentric eccentrical', FITTINGS),
+  reducer('concentric', /concentric/, 'concentric conc concentrical conred concred redc', / reducer/),
+  reducer('eccentric', /eccentric/, 'eccentric ecc ecentric excentric eccentrical eccred rede', FITTINGS),
   hint('concentric', /concentric/, 'con cr'),
   hint('eccentric', /eccentric/, 'er exc'),
   part('coupling', /coupling/, 'coupling cplg cpl coup cplng coupler'),
-  style('half', /half_/, 'half hlf', /coupling/),
+  style('half', /half_/, 'half hlf', /^pipe|coupling/),
   hint('half', /half_/, 'hf'),
   part('cap', / cap/, 'cap endcap'),
   part('stub end', / stub/, 'stubend stub'),
@@ -267,11 +268,18 @@ export const OTHER_SERIES = [
     DIN_2576 DIN_2631 DIN_2632 DIN_2633 DIN_2634 DIN_2635 DIN_2642`,
   ),
   ...lacking(style, /^(flanges|valves|gaskets)/, 'JIS KS'),
+  // With no class or schedule, these are screwed plumbing parts.
+  ...lacking(style, VALVES, 'brass bronze gunmetal'),
+  ...lacking(style, FITTINGS, 'GI'),
 ];
 
 export const LACKING: Term[] = [
   ...OTHER_SERIES,
-  ...lacking(style, /^(flanges|valves|gaskets|blanks)/, 'BS_10 tongue_and_groove=tongue=tonguegroove'),
+  ...lacking(
+    style,
+    /^(flanges|valves|gaskets|blanks)/,
+    'BS_10 tongue_and_groove=tongue=tonguegroove=tg male_and_female=malefemale=lmf',
+  ),
   ...lacking(
     part,
     VALVES,
@@ -301,12 +309,12 @@ export const LACKING: Term[] = [
   ...lacking(
     style,
     FITTINGS,
-    'street stub-in=stubon flexible dielectric camlock=quick miter=mitre=mitered=mitred barred split duckfoot',
+    'street=mf=mxf=malefemale stub-in=stubon flexible dielectric camlock=quick miter=mitre=mitered=mitred barred split duckfoot',
   ),
   ...lacking(
     style,
     NOT_GASKETS,
-    `PVC=upvc=cpvc HDPE=pe100=polyethylene=sdr polypropylene=ppr=pph PEX PVDF
+    `PVC=upvc=cpvc HDPE=pe100=polyethylene=sdr=pepipe polypropylene=pp=ppr=pph PEX PVDF
     fiberglass=frp=grp=gre grooved=victaulic=groovedend compression sanitary=triclamp press-fit=propress
     solder=sweat mechanical_joint=mj BSP=bspt=bspp`,
   ),
@@ -319,19 +327,19 @@ export const LACKING: Term[] = [
   ...lacking(
     style,
     GASKETS,
-    'kammprofile=camprofile=kamprofile=grooved jacketed corrugated insulating=isolation lens',
+    'kammprofile=camprofile=kamprofile=grooved jacketed corrugated insulating=isolation lens manway=manhole=handhole',
   ),
   ...lacking(
     part,
     NOTHING,
     `pump trap strainer filter flowmeter=orificeplate=restrictionorifice transmitter
     thermowell pressure_gauge sight_glass expansion_joint=bellowsjoint bleed_ring=dripring=flushingring hydrant
-    rupture_disc flame_arrester=flamearrestor`,
+    rupture_disc flame_arrester=flamearrestor stem seat=seatring handwheel actuator packing`,
   ),
   ...lacking(
     accessory,
     /^pipe/,
-    `support=shoe=hanger=guide=trunnionsupport clamp=clip U-bolt nut washer O-ring
+    `support=shoe=hanger=guide=stand=trunnionsupport clamp=clip U-bolt nut washer O-ring
     cap_screw kit sleeve guard=protector reinforcing_pad=repad electrode spool cutter bearing tape sealant insulation`,
   ),
 ];

@@ -1,3 +1,4 @@
+import { CLASSES } from '@/lib/catalog/axes';
 import type { Lexicon, Meaning } from './lexicon';
 import type { Marker } from './markers';
 import { respelled } from './spelling';
@@ -16,7 +17,7 @@ export type Token = {
 
 // A fraction; a decimal or whole number; a unit run into an x; a word; a mark; a word in another script.
 const PIECE =
-  /(?:\d\d?[-.])?\d\d?\/(?:16|32|\d)(?![\d.]\d|\d)|\d+(?:\.\d+)?|(?<![a-z\d.])\.\d+|(?:in|nb|mm|a|s)(?=x ?\d|xdn|xs\W?\d|xsch)|x(?=dn|sch)|(?<=\ds?)x(?=s\W?\d)|[a-zß-öù-ž]+|["#°'%+øφ]|[\u0400-\u1fff\u3040-\ud7ff]+/g;
+  /(?:\d\d?[-.])?\d\d?\/(?:16|32|\d)(?![\d.]\d|\d)|\d+(?:\.\d+)?|(?<![a-wyz\d.]|[a-z]x)\.\d+|(?:in|nb|mm|a|s)(?=x ?\d|xdn|xs\W?\d|xsch)|x(?=dn|sch)|(?<=\ds?)x(?=s\W?\d)|[a-zß-öù-ž]+|["#°'%+øφ]|[\u0400-\u1fff\u3040-\ud7ff]+/g;
 const CELL_BREAK = /[\t\n,;()[\]|]| {3}/;
 const SIZE_MARKS = new Set<Marker | undefined>(['inch', 'dn', 'mm']);
 const LONGEST_PHRASE = 5;
@@ -122,4 +123,14 @@ export function tokenize(
 export function beside(tokens: Token[], index: number, offset: number): Token | undefined {
   const token = tokens[index + offset];
   return token?.cell === tokens[index]?.cell ? token : undefined;
+}
+
+/** "GV-101", "BL15150RF" and a first cell of "GV1" are tags, but "WN150", "ELL90" and "TEE-100NB" are not. */
+export function isTag(tokens: Token[], index: number): boolean {
+  const [word, number] = [tokens[index] as Token, tokens[index + 1]];
+  if (!number?.isNumber || (number.lead !== '' && number.lead !== '-')) return false;
+  if (word.marker || word.text.length > 3 || CLASSES.includes(number.text)) return false;
+  const isFirstCell = index === 0 && word.text.length < 3 && (tokens[2]?.cell ?? 0) > number.cell;
+  const isSerial = /^(0\d|\d{3})/.test(number.text) && !/[05]$/.test(number.text);
+  return isFirstCell || isSerial || number.text.length > 4;
 }
