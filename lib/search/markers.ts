@@ -61,11 +61,9 @@ export const HARMLESS = [
   be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
-  insidescrew squarecut squareend mfrstd mfgstd crosssection liftinglug handwheeloperated
+  insidescrew squarecut squareend mfrstd mfgstd crosssection handwheeloperated
   mild commercial industrial fabricated painted coated inox monel inconel hastelloy titanium chrome aluminum
-  aluminium rubber neoprene epdm nitrile viton ptfe teflon graphite asbestos cnaf caf fiber fibre`.split(
-    /\s+/,
-  ),
+  aluminium rubber neoprene epdm nitrile viton ptfe teflon graphite asbestos fiber fibre`.split(/\s+/),
 ];
 
 /** Whole words that only begin a term, and so are not taken for one that is half typed. */

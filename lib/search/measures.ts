@@ -25,6 +25,7 @@ export type Measure = {
 
 const UNITS: Partial<Record<Marker, Measure['unit']>> = { inch: 'inch', dn: 'dn', mm: 'mm', feet: 'feet' };
 const PREFIX_UNITS: Partial<Record<Marker, Measure['unit']>> = { nps: 'inch', dn: 'dn' };
+const STOCK_GROUP = /^0\d|^(?!\d\d00$)\d{4}/;
 const FRACTION = /^\d\/\d+$/;
 /** "1½" pasted as plain text. */
 const FLATTENED = /^([1-3])(1\/[24])$/;
@@ -41,6 +42,16 @@ function startsMixedNumber(tokens: Token[], index: number): boolean {
 /** The 50A of Japanese and Korean lists is DN 50. */
 const isASize = (value: number, mark: Token | undefined) =>
   mark?.text === 'a' && mark.lead === '' && (pipeSizes().byDn.has(value) || (value > 10 && value % 5 === 0));
+
+/** In a stock number such as 06-0011-0, one group is padded or too long for a size. */
+function isInStockNumber(tokens: Token[], index: number): boolean {
+  const isTied = (at: number) => tokens[at]?.lead === '-' && tokens[at].isNumber && tokens[at - 1]?.isNumber;
+  let at = index;
+  while (isTied(at)) at--;
+  do if (STOCK_GROUP.test(tokens[at]?.text ?? '')) return true;
+  while (isTied(++at));
+  return false;
+}
 
 /** Reads the number at `index` with its marks: `80 mm NB`, `DN 50`, `Ø114.3`, `1 1/2"`. */
 export function readMeasure(
@@ -87,6 +98,9 @@ export function readMeasure(
     to++;
   }
 
+  // The Japanese 2B is NPS 2, but 2B is also a finish, so it is no surer than a bare number.
+  if (!unit && tokens[to + 1]?.text === 'b' && tokens[to + 1]?.lead === '') to++;
+
   const isAfterFeet =
     last?.unit === 'feet' && last.to === index - 1 && last.cell === token.cell && value < 12;
   return {
@@ -102,6 +116,7 @@ export function readMeasure(
     isChained: tokens[from - 1]?.marker === 'by' && last?.to === from - 2,
     isDoubtful:
       isAfterFeet ||
+      (!unit && isInStockNumber(tokens, index)) ||
       beside(tokens, to, 1)?.marker === 'fixture' ||
       (beside(tokens, to, 1)?.text === 'long' && !beside(tokens, to, 2)?.meaning?.terms),
     halves,

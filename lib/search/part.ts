@@ -12,6 +12,8 @@ export type Words = {
   compound?: string;
   /** An unknown word comes before every known one, where a list puts the part's name. */
   leadsWithUnknown: boolean;
+  /** The first token, where it is a term. */
+  opening?: string;
   isHalfTyped: boolean;
 };
 
@@ -64,7 +66,7 @@ export function readWords(tokens: Token[]): Words {
     if (isNumber) continue;
     const terms = meaning?.terms;
     if (!terms) {
-      if (marker === 'aside' && (words.noun || words.unknown.length > 0))
+      if (marker === 'aside' && (words.noun || words.unknown.length + words.others.length > 0))
         asideUntil = asideEnd(tokens, index);
       const isCode = lead === '' || tokens[index + 1]?.lead === '';
       const isLast = index === tokens.length - 1;
@@ -81,6 +83,7 @@ export function readWords(tokens: Token[]): Words {
     const term = terms[0] as Term;
     if ((index <= asideUntil && !FACINGS.includes(term)) || isTag(tokens, index)) continue;
     if (meaning.isHalfTyped) words.isHalfTyped = true;
+    else if (index === 0) words.opening = text;
     const mayLead = term.role === 'noun' && asideUntil < 0;
     if (mayLead && (!words.noun || takesOver(tokens, index, words.noun, words.nounAt))) {
       if (nounTerms) words.others.push(nounTerms);

@@ -37,6 +37,8 @@ export type Request = Pick<Numbers, 'classes' | 'schedules' | 'ring'> & {
   unrecognized: string[];
 };
 
+/** Too common in other names for a rating to vouch for them. */
+const EVERYDAY_NOUN = /\b(stub|cross|spacer|ball|gate|check)\b/;
 const SHORTEST_STOCK_MM = 1500;
 
 const isForgedClass = (id: string) => id.length === 4 && id.endsWith('000');
@@ -71,11 +73,15 @@ const OPEN_SHAPE: Shape = {
 
 /** The unknown words that may be the part's real name, because too little else in the line names it. */
 function possibleNames(words: Words, noun: Term | undefined, { used }: Part, isRated: boolean): string[] {
+  // "FB" says full bore of a valve, but may itself be the name of a part: flat bar.
+  const [first] = words.others[0] ?? [];
+  if (!noun && words.opening && first?.role === 'hint' && !used.includes(first)) return [words.opening];
   if (words.unknown.length === 0) return [];
   const naming = used.filter((term) => term !== noun && (term.role === 'noun' || term.role === 'style'));
   if (!noun) return naming.length < 2 || words.leadsWithUnknown ? words.unknown : [];
   if (noun === VALVE || noun === FITTING) return naming.length === 0 ? words.unknown : [];
-  return words.compound && !isRated && used.length === 1 ? [words.compound] : [];
+  const { compound } = words;
+  return compound && used.length === 1 && (!isRated || EVERYDAY_NOUN.test(compound)) ? [compound] : [];
 }
 
 /** Accounts for every token: it is used, harmless, or reported in the request. */
@@ -135,7 +141,7 @@ export function readRequest(tokens: Token[], everything: Kinds, label: SizeLabel
       mayBeRated && pressures.length > 0
         ? [...numbers.otherRatings, ...pressures.map(({ value, unit }) => `${value} ${unit}`)]
         : numbers.otherRatings,
-    unplaced: isPipe ? undefined : unplaced,
+    unplaced,
     measureCount: numbers.measures.length,
     unrecognized: possibleNames(words, noun, part, isRated),
   };

@@ -19,7 +19,9 @@ const DECIMAL_COMMA = /\b([0-3]),(5|50|25|75)\b(?!\/)|(\d),(\d\d?)(?![\d/"#]| ?i
 const SPACED_FRACTION = /\b([1357]) ?\/ ?([248]|16)\b/g;
 const FRACTION_AFTER_MARK = /\b([1-3])"-?(1\/[24])"?/g;
 
-/** Japanese and Korean lists give the style as a letter: "90E(S)", "REDUCER(E)", "T(R)". */
+/** Japanese and Korean lists give a thickness in mm as "4.5t" or "t4.5". */
+const THICKNESS_T = /(?<![\d./]|[a-wyz])([\d.]+)t\b|(?<![a-wyz/]|\d(?=t))t=?(\d\d?\.\d+)(?:mm)?/g;
+/** They give the style as a letter: "90E(S)", "REDUCER(E)", "T(R)". */
 const LETTERED = /(elbow|\d[e°]|90|reducer|tee|\b[rt]) ?\(([lsrce])\)/g;
 const LETTERS: Record<string, string> = { l: 'lr', s: 'sr', r: 'reducing', c: 'conc', e: 'ecc' };
 const lettered = (_: string, part: string, letter: string) =>
@@ -36,6 +38,7 @@ export function respelled(query: string): string {
       .replace(SPELLED_FRACTION, (_, name: string) => FRACTIONS[name] ?? '3/4')
       .replace(SPELLED_WHOLE, spelledWhole);
   if (text.includes('(')) text = text.replace(LETTERED, lettered);
+  if (/\dt|t=?\d/.test(text)) text = text.replace(THICKNESS_T, '$1$2mm thk');
   if (text.includes('xd')) text = text.replace(/(\d) ?xd\b/, '$1d');
   if (text.includes('00')) text = text.replace(THOUSANDS, '$1$2$3$4');
   if (text.includes(',') && !COMMA_BETWEEN_CELLS.test(text)) text = text.replace(DECIMAL_COMMA, '$1$3.$2$4');

@@ -236,6 +236,7 @@ const SHIPPED: Term[] = [
   style('oval or octagonal ring', /^gaskets ringJoint/, 'oval octagonal oct softiron', GASKETS),
   style('metallic', /^gaskets (spiral|ringJoint)/, 'b16.20 metallic semimetallic', GASKETS),
   style('flat ring', /^gaskets ring\b/, 'flatring ibc', GASKETS),
+  hint('sheet', /^gaskets (ring\b|fullFace)/, 'cnaf caf'),
   hint('ring', /^gaskets ring\b/, 'ring'),
   hint('ring type', / RTJ|^gaskets ring\b/, 'ringtype'),
 
@@ -334,7 +335,7 @@ export const LACKING: Term[] = [
     NOTHING,
     `pump trap strainer filter flowmeter=orificeplate=restrictionorifice transmitter
     thermowell pressure_gauge sight_glass expansion_joint=bellowsjoint bleed_ring=dripring=flushingring hydrant
-    rupture_disc flame_arrester=flamearrestor stem seat=seatring handwheel actuator packing`,
+    rupture_disc flame_arrester=flamearrestor stem seat=seatring handwheel actuator packing lifting_lug`,
   ),
   ...lacking(
     accessory,

@@ -17,7 +17,7 @@ export type Token = {
 
 // A fraction; a decimal or whole number; a unit run into an x; a word; a mark; a word in another script.
 const PIECE =
-  /(?:\d\d?[-.])?\d\d?\/(?:16|32|\d)(?![\d.]\d|\d)|\d+(?:\.\d+)?|(?<![a-wyz\d.]|[a-z]x)\.\d+|(?:in|nb|mm|a|s)(?=x ?\d|xdn|xs\W?\d|xsch)|x(?=dn|sch)|(?<=\ds?)x(?=s\W?\d)|[a-zß-öù-ž]+|["#°'%+øφ]|[\u0400-\u1fff\u3040-\ud7ff]+/g;
+  /(?:\d\d?[-.])?\d\d?\/(?:16|32|\d)(?![\d.]\d|\d)|\d+(?:\.\d+)?|(?<![a-wyz\d.]|[a-z]x)\.\d+|(?:in|nb|mm|a|s|(?<=\d)[bk])(?=x ?\d|xdn|xs\W?\d|xsch)|x(?=dn|sch)|(?<=\ds?)x(?=s\W?\d)|[a-zß-öù-ž]+|["#°'%+øφ]|[\u0400-\u1fff\u3040-\ud7ff]+/g;
 const CELL_BREAK = /[\t\n,;()[\]|]| {3}/;
 const SIZE_MARKS = new Set<Marker | undefined>(['inch', 'dn', 'mm']);
 const LONGEST_PHRASE = 5;

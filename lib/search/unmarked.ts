@@ -9,6 +9,7 @@ import { ANGLES } from './terms';
 export type Expected = { isPipe?: boolean; isBend?: boolean; hasClass?: boolean };
 
 const ODD_ANGLES = new Set(['11.25', '15', '22.5', '30', '60']);
+const THINNEST_WALL_MM = 1.6;
 const LOWEST_RATING = 100;
 const HIGHEST_RATING = 20_000;
 
@@ -19,7 +20,9 @@ const isDn = (measure: Measure | undefined) => pipeSizes().byDn.has(measure?.val
 function isInChain(measures: Measure[], at: number): boolean {
   const [before, own, after] = [measures[at - 1], measures[at] as Measure, measures[at + 1]];
   if (after?.isChained && isDn(own) && (isDn(after) || after.text.includes('.'))) return true;
-  return own.isChained && before !== undefined && (before.unit === 'dn' || before.value >= own.value);
+  if (!own.isChained || !before) return false;
+  const isAfterWall = before.isChained && before.text.includes('.') && before.value > THINNEST_WALL_MM;
+  return isAfterWall || before.unit === 'dn' || before.value >= own.value;
 }
 
 /** A number that has a cell to itself is more likely a quantity than one that stands among the words. */
@@ -96,6 +99,7 @@ export function placeUnmarked(numbers: Numbers, expected: Expected, label: SizeL
     const isRating = (each: Measure) =>
       each.value >= LOWEST_RATING &&
       each.value <= HIGHEST_RATING &&
+      !each.isDoubtful &&
       numbers.measures.includes(each) &&
       (each.isAlone ? each.value % 25 === 0 : Number.isInteger(each.value)) &&
       !(
