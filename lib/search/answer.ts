@@ -1,14 +1,13 @@
 import type { Link } from '@/lib/catalog/routes';
 import { capitalized } from '@/lib/units/words';
-import type { SizeLabel } from '@/lib/units/size';
-import { collect, MOST_RESULTS, ringFilters, wallChoices, type WallChoice } from './filters';
-import type { Hit } from './kinds';
+import { sizePhrase, type SizeLabel } from '@/lib/units/size';
+import { collect, MOST_RESULTS, type Hit, type Kinds } from './kinds';
+import { ANY_RUN, isDn } from './measures';
 import type { Request } from './request';
-import { ANY_RUN, sizeWords } from './size';
 import type { Reading } from './sizes';
-import { pipeSizes } from './tables';
+import { flangesTaking } from './tables';
 import { RANK, type Term } from './terms';
-import type { Kinds } from './vocabulary';
+import { wallChoices, type WallChoice } from './walls';
 
 export type ToolLink = { href: Link; title: string; tool: string };
 
@@ -51,6 +50,8 @@ const EN_DN_65 = 'EN pipe named DN 65 has another OD: 76.1 mm, not 73.0 mm.';
 const EN_3D = 'An EN elbow of type 3D is the long-radius elbow here. An ASME 3D elbow has twice that radius.';
 
 const classText = (id: string) => `Class ${id}`;
+const sizeWords = (sizes: Reading, label: SizeLabel) =>
+  sizes.map(({ nps, typed }) => (nps ? sizePhrase(nps, label) : typed)).join(' × ');
 
 /** One from each list in turn, so that every reading is in view. */
 function interleaved(lists: Hit[][]): Hit[] {
@@ -96,6 +97,16 @@ function rated(start: Kinds, { classes, schedules, walls, isNamed, readings }: R
   };
 }
 
+/** The sizes and classes that a ring fits, less those that the line rules out. */
+const ringFilters = ({ ring = '', classes, readings }: Request) =>
+  flangesTaking(ring)
+    .filter(
+      (row) =>
+        (classes.length === 0 || classes.includes(row.class)) &&
+        (readings.length === 0 || readings.some(([size]) => size?.nps === row.nps)),
+    )
+    .map(({ nps, class: pressureClass }) => ({ nps, class: pressureClass }));
+
 /** Each reading of the line's sizes and ratings, with the items that it finds. */
 function lookUp(start: Kinds, request: Request) {
   const { kinds, usesClass, usesWall } = rated(start, request);
@@ -103,7 +114,7 @@ function lookUp(start: Kinds, request: Request) {
   const classes = usesClass ? request.classes.filter((id, at, all) => all.indexOf(id) === at) : [undefined];
   for (const sizes of request.readings.length > 0 ? request.readings : [[]]) {
     const exists = sizes.length < 3 && sizes.every((size) => size.nps ?? size === ANY_RUN);
-    const choices = usesWall ? wallChoices(request, sizes) : ANY_WALL;
+    const choices = usesWall ? wallChoices(request.schedules, request.walls, sizes) : ANY_WALL;
     for (const id of classes)
       for (const { words, schedules } of choices.length > 0 ? choices : ANY_WALL) {
         const filter = { nps: sizes[0]?.nps, nps2: sizes[1]?.nps, class: id, schedules };
@@ -120,14 +131,8 @@ function lookUp(start: Kinds, request: Request) {
 }
 
 /** What in the line rules out every item, whatever its size. */
-function obstacle({
-  part,
-  otherRatings,
-  unplaced,
-  unrecognized,
-  noun,
-  schedules,
-}: Request): string | undefined {
+function obstacle(request: Request): string | undefined {
+  const { part, otherRatings, unplaced, unrecognized, noun, schedules } = request;
   const [term] = part.lacking;
   if (term) {
     const nouns = part.used.filter((each) => each === noun || each.rank > RANK.pipe);
@@ -160,7 +165,7 @@ export function answerFor(request: Request, label: SizeLabel): Answer {
   const { found, answers, usesClass, usesWall } = lookup;
   if (!usesClass) for (const id of request.classes) ignored.push(classText(id));
   if (!usesWall && request.schedules.length > 0)
-    ignored.push(...wallChoices({ ...request, walls: [] }, []).map(({ words }) => words));
+    ignored.push(...wallChoices(request.schedules, [], []).map(({ words }) => words));
 
   const offered = answers ? found.filter(({ hits }) => hits.length > 0) : found.slice(0, 1);
   const { sizes = [], rating = '' } = offered[0] ?? {};
@@ -200,7 +205,6 @@ export function answerFor(request: Request, label: SizeLabel): Answer {
 function absence(sizes: Reading, understood: string[], label: SizeLabel): string {
   const missing = sizes.find(({ nps }) => !nps)?.typed;
   const asDn = missing?.replace('NPS ', '') ?? '';
-  const advice =
-    label === 'NPS' && pipeSizes().byDn.has(Number(asDn)) ? ` For a metric size, type DN${asDn}.` : '';
+  const advice = label === 'NPS' && isDn(Number(asDn)) ? ` For a metric size, type DN${asDn}.` : '';
   return `${capitalized(missing ?? understood.join(' '))} is not offered, or is not in this app's data.${advice}`;
 }

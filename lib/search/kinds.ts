@@ -3,11 +3,14 @@ import type { Catalog, Item } from '@/lib/catalog/types';
 import { unlessDamaged } from '@/lib/data/table';
 import { groupBy } from '@/lib/group-by';
 import { memoize } from '@/lib/memoize';
+import { createLexicon } from './lexicon';
+import { NOTHING, RANK, TERMS, termsOf, type Term } from './terms';
+import { tokenize } from './tokens';
 
 export type Hit = { catalog: Catalog; item: Item };
 
 /** The items that differ only in size and rating, such as all RTJ wedge gates. Words choose among kinds. */
-export type Kind = {
+type Kind = {
   signature: string;
   sample: Item['choice'];
   catalog: Catalog;
@@ -15,6 +18,17 @@ export type Kind = {
   names: string[];
   /** The default rating first. With no size, every size, smallest first. */
   hitsAt(nps: string | undefined): Hit[];
+};
+
+/** Some kinds, and what is left of them by each term. Each step is worked out once. */
+export type Kinds = {
+  list: Kind[];
+  /** Undefined where the term fits none. */
+  fitting(term: Term): Kinds | undefined;
+  isChangedBy(term: Term): boolean;
+  /** Those that have, or lack, a link parameter. Undefined where none does. */
+  having(axisId: string): Kinds | undefined;
+  lacking(axisId: string): Kinds | undefined;
 };
 
 function kindsOf(catalog: Catalog): Kind[] {
@@ -48,6 +62,76 @@ function kindsOf(catalog: Catalog): Kind[] {
   return kinds.sort((a, b) => departures(a) - departures(b) || by(words, a.sample, b.sample));
 }
 
-/** In result order: by module, and within a module the default variants first. */
-export const listKinds = (catalogs: Catalog[]) =>
-  catalogs.flatMap((catalog) => unlessDamaged(() => kindsOf(catalog)) ?? []);
+const NOUNS = TERMS.filter(({ role }) => role === 'noun');
+
+/** The trade's words, and the catalogs' own words for whatever the trade's do not cover. */
+export function createVocabulary(catalogs: Catalog[]) {
+  const lexicon = createLexicon();
+  // In result order: by module, and within a module the default variants first.
+  const all = catalogs.flatMap((catalog) => unlessDamaged(() => kindsOf(catalog)) ?? []);
+  const isKnown = memoize((id: string) => NOUNS.some(({ kinds }) => kinds.test(id)));
+  const wordsOf = memoize((name: string) =>
+    tokenize(name, lexicon, { mayBeCutShort: false }).filter((token) => !token.isNumber),
+  );
+
+  const ownTerms = new Map<Kind, Set<Term>>();
+  for (const kind of all) {
+    const isNew = !isKnown(kind.catalog.id);
+    const own = new Set<Term>();
+    for (const { text, meaning } of [kind.catalog.title, ...kind.names].flatMap(wordsOf)) {
+      const isHarmless = meaning && (meaning.isOrdinary ?? Object.keys(meaning).length === 0);
+      if (!lexicon.meaningOf(text)?.terms && (!meaning || (isNew && isHarmless))) {
+        const make = isHarmless ? termsOf('hint') : isNew ? termsOf('noun', RANK.part) : termsOf('style');
+        lexicon.learn(make(text, NOTHING, text.replace(/(...[^s])s$/, '$1')));
+      }
+      for (const term of (lexicon.meaningOf(text) ?? meaning)?.terms ?? [])
+        if (isNew || term.kinds === NOTHING) own.add(term);
+    }
+    ownTerms.set(kind, own);
+  }
+
+  function kindsFrom(list: Kind[]): Kinds {
+    const where = (holds: (kind: Kind) => unknown) => {
+      const left = list.filter(holds);
+      return left.length === list.length ? kinds : left.length > 0 && kindsFrom(left);
+    };
+    const step = <Key>(holds: (kind: Kind, key: Key) => unknown) => {
+      const left = memoize((key: Key) => where((kind) => holds(kind, key)));
+      return (key: Key) => left(key) || undefined;
+    };
+    const kinds: Kinds = {
+      list,
+      fitting: step((kind, term: Term) => term.kinds.test(kind.signature) || ownTerms.get(kind)?.has(term)),
+      isChangedBy: memoize((term: Term) => list.some(({ signature }) => term.bears.test(signature))),
+      having: step(({ sample }, axisId: string) => sample[axisId]),
+      lacking: step(({ sample }, axisId: string) => !sample[axisId]),
+    };
+    return kinds;
+  }
+
+  return { lexicon, everything: kindsFrom(all) };
+}
+
+export const MOST_RESULTS = 20;
+
+/** One reading of a line, as link parameters. An item has any one of `schedules`. */
+type Filter = { nps?: string; nps2?: string; class?: string; schedules?: string[] };
+
+/** Items with no published figure come last. */
+export function collect({ list }: Kinds, { nps, nps2, class: pressureClass, schedules }: Filter): Hit[] {
+  const hits: Hit[] = [];
+  const unpublished: Hit[] = [];
+  for (const kind of list) {
+    const { sample } = kind;
+    if (nps2 && !sample.nps2 && nps2 !== nps) continue;
+    for (const hit of kind.hitsAt(nps)) {
+      const { choice } = hit.item;
+      if (pressureClass && choice.class !== pressureClass) continue;
+      if (nps2 && sample.nps2 && choice.nps2 !== nps2) continue;
+      if (schedules && choice.schedule && !schedules.includes(choice.schedule)) continue;
+      if (hit.item.isUnsourced) unpublished.push(hit);
+      else if (hits.push(hit) === MOST_RESULTS) return hits;
+    }
+  }
+  return unpublished.length > 0 ? hits.concat(unpublished).slice(0, MOST_RESULTS) : hits;
+}

@@ -1,6 +1,76 @@
 import { memoize } from '@/lib/memoize';
-import { HARMLESS, MARKERS, ORDINARY, PAGES, SCHEDULE_WORDS, type Marker, type Page } from './markers';
 import { LACKING, NOTHING, RANK, TERMS, type Term } from './terms';
+
+/** Words that say what the number beside them is. */
+export const MARKERS = {
+  inch: '" in inch inches ins zoll pulg pol',
+  nps: 'nps size npd',
+  dn: 'dn nb nd nominalbore',
+  mm: 'mm',
+  od: 'od ø φ outsidediameter outerdiameter',
+  class: 'class cl cls clss clase c rating ratings',
+  pound: '# lb lbs pound pounds',
+  pressure: 'psi psig wog cwp wsp swp bar barg mpa kpa kgcm kgf',
+  pn: 'pn',
+  table: 'table tbl',
+  thousand: 'm k',
+  schedule: 'sch sched schedule schd schno sked shd sh sc s',
+  degree: '° deg degree degrees d',
+  ring: 'r rx bx',
+  by: 'x to',
+  thickness: 'thk thick thickness wt wall wallthickness',
+  length: 'lg lng length len l',
+  feet: "' ft feet foot",
+  finish: 'aarh rms ra',
+  /** A standard's or a material's number may follow. */
+  issuer: 'ansi asme asa a b f sa type',
+  /** The next number is a grade, a quantity or a reference. */
+  before:
+    'api astm bs iso en din is mr gr grade trim psl qty quantity item pos no sl tp rev tag heat line dwg sheet alloy uns ca',
+  /** The last number is a quantity or another measure. */
+  after:
+    'ea each pc pcs pce piece pieces nos off set sets unit units pair lot jts mtr mtrs meter meters metre metres rm rmt lf cm kg kgs % micron microns',
+  /** The last number is the size of an opening in the part. */
+  fixture: 'hole drain vent bypass tap tapping',
+  /** What follows is another part, which comes with this one or which this one is for. */
+  aside: 'with w cw wo without incl including for suit match matching tapped +',
+};
+export type Marker = keyof typeof MARKERS;
+
+export const SCHEDULE_WORDS: Record<string, string> = {
+  STD: 'std standard stdwt stdwall stdweight standardweight standardwall schstd sstd',
+  XS: 'xs xh extrastrong extraheavy xstrong xheavy xhvy xstg exhvy exheavy schxs sxs',
+  XXS: 'xxs xxh doubleextrastrong doubleextraheavy xxstrong xxheavy xxhvy xxstg dblxs doublexs schxxs sxxs',
+};
+
+/** Words that open a tool's page. */
+export const PAGES = {
+  identify: 'identify',
+  chart: 'boltchart studchart',
+  ratings: 'pressurerating ptrating',
+};
+export type Page = keyof typeof PAGES;
+
+const VALVE_TRIM = 'screwed threaded welded union bolted bolt plug rising extended soft metal resilient'
+  .split(' ')
+  .flatMap((how) => ['bonnet', 'seat', 'cover', 'stem', 'gland', 'disc'].map((what) => how + what));
+
+/** Known to change no dimension. Some are here because they hold, or begin, a word that would. */
+export const HARMLESS = [
+  ...VALVE_TRIM,
+  ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced bore
+  steel stl carbon stainless cast iron cs ss ms ltcs duplex gal galv galvanized galvanised hdg black bare
+  wpb wcb wcc lcb lcc sus aisi nace mss ibr seamless smls erw efw saw lsaw dsaw welded wld
+  be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
+  boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
+  dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
+  insidescrew squarecut squareend mfrstd mfgstd crosssection handwheeloperated
+  mild commercial industrial fabricated painted coated inox monel inconel hastelloy titanium chrome aluminum
+  aluminium rubber neoprene epdm nitrile viton ptfe teflon graphite asbestos fiber fibre`.split(/\s+/),
+];
+
+/** Whole words that only begin a term, and so are not taken for one that is half typed. */
+const ORDINARY = 'flat soft metal single double inner outer center through outside pressure press plate';
 
 /** What a word or phrase means. With no field set, it is harmless. */
 export type Meaning = {

@@ -1,5 +1,7 @@
+import { MM_PER_INCH } from '@/lib/units/numbers';
+import { npsValue } from '@/lib/units/size';
 import { numberValue } from '@/lib/units/typed-text';
-import type { Marker } from './markers';
+import type { Marker } from './lexicon';
 import { pipeSizes } from './tables';
 import { beside, type Token } from './tokens';
 
@@ -23,6 +25,10 @@ export type Measure = {
   halves: [whole: string, fraction: string] | undefined;
 };
 
+export const isDn = (value: number) => pipeSizes().byDn.has(value);
+export const isDecimal = ({ text }: Measure) => text.includes('.') && !text.includes('/');
+export const SMALLEST_SURE_DN = 15;
+
 const UNITS: Partial<Record<Marker, Measure['unit']>> = { inch: 'inch', dn: 'dn', mm: 'mm', feet: 'feet' };
 const PREFIX_UNITS: Partial<Record<Marker, Measure['unit']>> = { nps: 'inch', dn: 'dn' };
 const STOCK_GROUP = /^0\d|^(?!\d\d00$)\d{4}/;
@@ -41,7 +47,7 @@ function startsMixedNumber(tokens: Token[], index: number): boolean {
 
 /** The 50A of Japanese and Korean lists is DN 50. */
 const isASize = (value: number, mark: Token | undefined) =>
-  mark?.text === 'a' && mark.lead === '' && (pipeSizes().byDn.has(value) || (value > 10 && value % 5 === 0));
+  mark?.text === 'a' && mark.lead === '' && (isDn(value) || (value > 10 && value % 5 === 0));
 
 /** In a stock number such as 06-0011-0, one group is padded or too long for a size. */
 function isInStockNumber(tokens: Token[], index: number): boolean {
@@ -121,4 +127,55 @@ export function readMeasure(
       (beside(tokens, to, 1)?.text === 'long' && !beside(tokens, to, 2)?.meaning?.terms),
     halves,
   };
+}
+
+/** `nps` is absent when the size was understood but no such size exists. */
+export type Size = {
+  nps: string | undefined;
+  typed: string;
+  inches: number;
+  isByDn: boolean;
+  isByOd: boolean;
+};
+
+const OD_SLACK_MM = 0.16;
+const OD_SLACK_IN = 0.006;
+const LARGEST_NB_IN_INCHES = 24;
+
+const size = (nps: string | undefined, typed: string, by?: 'dn' | 'od'): Size => ({
+  nps,
+  typed,
+  inches: nps ? npsValue(nps) : Infinity,
+  isByDn: by === 'dn',
+  isByOd: by === 'od' && nps !== undefined,
+});
+
+export const ANY_RUN = size(undefined, 'any run');
+
+/** Lists round an OD in mm to the tenth or to the whole. */
+function npsOfMm(mm: number) {
+  const slack = Number.isInteger(mm) ? 0.51 : OD_SLACK_MM;
+  return pipeSizes().rows.find(({ od }) => Math.abs(od * MM_PER_INCH - mm) <= slack)?.nps;
+}
+const npsOfInches = (inches: number) =>
+  pipeSizes().rows.find(({ od }) => Math.abs(od - inches) <= OD_SLACK_IN)?.nps;
+
+/** The size that a measure names, given its own unit or the one that it shares: "DN 200 x 150". */
+export function sizeOf(measure: Measure, shared?: Measure['unit']): Size {
+  const { text, value, isOd, unit = shared } = measure;
+  const { byDn, byInches } = pipeSizes();
+  if (unit === 'dn' || (unit === 'mm' && !isOd && byDn.has(value))) {
+    // Some countries write inch sizes as "2 NB".
+    const nps = byDn.get(value) ?? (value <= LARGEST_NB_IN_INCHES ? byInches.get(value) : undefined);
+    return size(nps, `DN ${text}`, byDn.has(value) ? 'dn' : undefined);
+  }
+  const nominal = byInches.get(value);
+  if (unit === 'mm')
+    return size(npsOfMm(value), isOd || isDecimal(measure) ? `OD ${text} mm` : `${text} mm`, 'od');
+  if (!isOd && (nominal || !isDecimal(measure))) return size(nominal, `NPS ${text}`);
+  // 4.500 and 10.75 are outside diameters, but 4.5 may be meant for a size.
+  const inInches = isOd || /\.\d\d/.test(text) ? npsOfInches(value) : undefined;
+  if (inInches || unit === 'inch' || value < 10)
+    return size(inInches, isOd ? `OD ${text} in` : `NPS ${text}`, 'od');
+  return size(npsOfMm(value), `OD ${text} mm`, 'od');
 }

@@ -1,7 +1,6 @@
 import { CLASSES, SCHEDULES } from '@/lib/catalog/axes';
-import type { Marker } from './markers';
-import { readMeasure, type Measure } from './measures';
-import { pipeSizes } from './tables';
+import type { Marker } from './lexicon';
+import { isDn, readMeasure, type Measure } from './measures';
 import { ANGLES, PIPE, type Term } from './terms';
 import { beside, isTag, type Token } from './tokens';
 
@@ -86,7 +85,7 @@ const reference: Rule = (spot) => {
     isNumbered &&
     !IS_CLASS.has(text) &&
     !ANGLES[text] &&
-    !pipeSizes().byDn.has(Number(text))
+    !isDn(Number(text))
     ? 0
     : undefined;
 };
@@ -289,19 +288,15 @@ export function readNumbers(tokens: Token[], noun: Term | undefined): Numbers {
   let asideCell = -1;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index] as Token;
+    const after = tokens[index + 1];
     if (!token.isNumber) {
       if (token.meaning?.schedule) namedSchedules.push(token.meaning.schedule);
       else if (token.marker === 'aside') asideCell = token.cell;
-      else if (
-        token.marker === 'table' &&
-        tokens[index + 1]?.text.length === 1 &&
-        !tokens[index + 1]?.isNumber
-      )
-        found.otherRatings.push(`Table ${tokens[index + 1]?.text.toUpperCase()}`);
+      else if (token.marker === 'table' && after?.text.length === 1 && !after.isNumber)
+        found.otherRatings.push(`Table ${after.text.toUpperCase()}`);
       continue;
     }
     if (index <= spent) continue;
-    const after = tokens[index + 1];
     // A unit may have a column of its own.
     const isUnitCell = after?.marker !== undefined && tokens[index + 2]?.cell !== after.cell;
     const spot: Spot = {

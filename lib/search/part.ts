@@ -1,6 +1,6 @@
+import type { Kinds } from './kinds';
 import { BOLT_UP, FLAT_FACE, NOTHING, RAISED_FACE, RANK, RING_JOINT, STUDS, type Term } from './terms';
 import { beside, isTag, type Token } from './tokens';
-import type { Kinds } from './vocabulary';
 
 /** What a line's words say. Each of `others` is a word, as the terms that it may stand for. */
 export type Words = {

@@ -1,8 +1,9 @@
 import { memoize } from '@/lib/memoize';
 import type { SizeLabel } from '@/lib/units/size';
+import type { Kinds } from './kinds';
+import { ANY_RUN } from './measures';
 import { IS_CLASS, readNumbers, type Numbers } from './numbers';
 import { narrow, readWords, type Part, type Words } from './part';
-import { ANY_RUN } from './size';
 import { readSizes, type Reading, type Shape } from './sizes';
 import {
   ANGLES,
@@ -17,7 +18,6 @@ import {
 } from './terms';
 import type { Token } from './tokens';
 import { placeUnmarked, type Expected } from './unmarked';
-import type { Kinds } from './vocabulary';
 import { separateWalls, type Wall } from './walls';
 
 /** All that a line asks for. */

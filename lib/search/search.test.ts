@@ -8,7 +8,7 @@ import { CATALOGS } from '@/lib/modules/registry';
 import samples from '@/test/fixtures/search-queries.json';
 import { itemAt } from '@/test/items';
 import { NO_ANSWER } from './answer';
-import { HARMLESS, MARKERS, PAGES, SCHEDULE_WORDS } from './markers';
+import { HARMLESS, MARKERS, PAGES, SCHEDULE_WORDS } from './lexicon';
 import { createSearch } from './search';
 import { LACKING, TERMS } from './terms';
 

@@ -1,10 +1,10 @@
 import type { Catalog } from '@/lib/catalog/types';
 import type { SizeLabel } from '@/lib/units/size';
 import { answerFor, bothOf, NO_ANSWER, type Answer } from './answer';
+import { createVocabulary } from './kinds';
 import { readRequest, type Request } from './request';
 import { tokenize } from './tokens';
 import { toolAnswer } from './tools';
-import { createVocabulary } from './vocabulary';
 
 export const LONGEST_QUERY = 200;
 /** DN 6, 8 and 10 are tiny, and with sizes shown as DN people still type the inch sizes of those names. */

@@ -1,7 +1,6 @@
 import type { SizeLabel } from '@/lib/units/size';
 import { numberValue } from '@/lib/units/typed-text';
-import type { Measure } from './measures';
-import { sizeOf, type Size } from './size';
+import { isDn, sizeOf, SMALLEST_SURE_DN, type Measure, type Size } from './measures';
 import { pipeSizes } from './tables';
 import type { Token } from './tokens';
 import type { Wall } from './walls';
@@ -30,11 +29,9 @@ type Line = { tokens: Token[]; nounAt: number; walls: Wall[]; label: SizeLabel }
 const STRENGTH = { marked: 5, metric: 4, likeDn: 3, amongWords: 2, alone: 1, doubtful: 0 };
 const LARGEST_NPS = 48;
 const SMALLEST_FLANGE = 1 / 2;
-const SMALLEST_SURE_DN = 15;
 /** No pipe is sold as 7-1/2, though casing and tube are sold as 4-1/2. */
 const SMALLEST_QUANTITY_BEFORE_FRACTION = 7;
 
-const isDn = ({ value }: Measure) => pipeSizes().byDn.has(value);
 const unitOf = (chain: Measure[]) => chain.find(({ unit }) => unit)?.unit;
 
 /** "6 3/4 sockolet" has two sizes, and "12 3/4 elbow" a quantity, as neither is an NPS. */
@@ -61,9 +58,9 @@ function strengthOf(chain: Measure[], sizes: Size[], hasWall: boolean, label: Si
   if (unit === 'inch' || unit === 'dn' || first.isOd || text.includes('/')) return STRENGTH.marked;
   if (hasWall || chain.length > 1 || (sizes[0]?.isByOd && text.includes('.'))) return STRENGTH.metric;
   if (unit === 'mm') return sizes[0]?.nps ? STRENGTH.metric : STRENGTH.likeDn;
-  if (label === 'DN' && value >= SMALLEST_SURE_DN && (isDn(first) || value % 5 === 0))
+  if (label === 'DN' && value >= SMALLEST_SURE_DN && (isDn(first.value) || value % 5 === 0))
     return STRENGTH.likeDn - (isAlone ? 0.5 : 0);
-  if (value > LARGEST_NPS && !isDn(first)) return STRENGTH.doubtful;
+  if (value > LARGEST_NPS && !isDn(first.value)) return STRENGTH.doubtful;
   return isAlone ? STRENGTH.alone : STRENGTH.amongWords;
 }
 
@@ -72,9 +69,11 @@ function startsWithQuantity([count, size]: Measure[], shape: Shape, tokens: Toke
   if (!count || !size || count.unit || count.isOd || !Number.isInteger(count.value)) return false;
   const isMarked = size.unit ?? (size.isOd || size.text.includes('/'));
   if (!isMarked || tokens[size.from]?.lead === '') return false;
-  if (size.unit !== 'inch' && isDn(size) && size.value >= SMALLEST_SURE_DN)
+  if (size.unit !== 'inch' && isDn(size.value) && size.value >= SMALLEST_SURE_DN)
     return (
-      !isDn(count) || count.value < SMALLEST_SURE_DN || (shape.sizes === 'one' && count.value < size.value)
+      !isDn(count.value) ||
+      count.value < SMALLEST_SURE_DN ||
+      (shape.sizes === 'one' && count.value < size.value)
     );
   return shape.sizes === 'one' && !(shape.isReducible && count.value > size.value);
 }
@@ -88,12 +87,12 @@ function candidateOf(whole: Measure[], shape: Shape, line: Line): Candidate {
   const unit = unitOf(chain);
   const isBareDn =
     line.label === 'DN' &&
-    chain.every((each) => isDn(each) || (each.value > LARGEST_NPS && each.value % 5 === 0));
+    chain.every((each) => isDn(each.value) || (each.value > LARGEST_NPS && each.value % 5 === 0));
   // Before a wall, a number that is no nominal size is an OD: "273 x 9.27", "6-5/8 x .280".
   const hasWall = line.walls.some(({ measure }) => measure.isChained && measure.from === first.to + 2);
-  const isMm = hasWall && first.value > LARGEST_NPS && !isDn(first);
+  const isMm = hasWall && first.value > LARGEST_NPS && !isDn(first.value);
   const shared = unit ?? (isBareDn ? 'dn' : isMm ? 'mm' : undefined);
-  const isOd = hasWall && !pipeSizes().byInches.has(first.value) && !isDn(first);
+  const isOd = hasWall && !pipeSizes().byInches.has(first.value) && !isDn(first.value);
   const sizes = chain.map((measure) => sizeOf(isOd ? { ...measure, isOd } : measure, shared));
   const strength = strengthOf(chain, sizes, hasWall, line.label);
   // A row starts with its item number or quantity, and has its size next to the description.

@@ -1,6 +1,6 @@
+import { scheduleText } from '@/lib/catalog/axes';
 import { MM_PER_INCH } from '@/lib/units/numbers';
-import type { Measure } from './measures';
-import { sizeOf } from './size';
+import { isDecimal, sizeOf, SMALLEST_SURE_DN, type Measure, type Size } from './measures';
 import { wallsOf } from './tables';
 import { beside, type Token } from './tokens';
 
@@ -9,11 +9,9 @@ export type Wall = { measure: Measure; isSure: boolean };
 
 const THICKEST_IN = 3;
 const THICKEST_MM = 65;
-const SMALLEST_DN_IN_MM = 15;
 
 const inchesOf = ({ value, unit, text }: Measure) =>
   unit === 'mm' || (!unit && value > THICKEST_IN && text.includes('.')) ? value / MM_PER_INCH : value;
-const isDecimal = ({ text }: Measure) => text.includes('.') && !text.includes('/');
 const isOd = (measure: Measure) =>
   measure.isOd || (measure.value > 48 && !measure.unit) || sizeOf(measure).isByOd;
 
@@ -42,14 +40,14 @@ function describedBy(tokens: Token[], index: number, measures: Measure[]): Measu
 function looksLikeWall(measure: Measure, before: Measure | undefined, isPipe: boolean): boolean {
   const { value, unit, text } = measure;
   if (measure.isOd || unit === 'dn' || value > (unit === 'inch' ? THICKEST_IN : THICKEST_MM)) return false;
-  if (unit === 'mm' && value < SMALLEST_DN_IN_MM) return true;
+  if (unit === 'mm' && value < SMALLEST_SURE_DN) return true;
   if (!measure.isChained || !before)
     return (
       isDecimal(measure) &&
       (/^[0-2]?\.\d{3}$/.test(text) || !sizeOf(measure).nps) &&
-      (unit === 'inch' || value < SMALLEST_DN_IN_MM)
+      (unit === 'inch' || value < SMALLEST_SURE_DN)
     );
-  if (isOd(before) && !sizeOf(measure).isByOd && (isPipe || isDecimal(measure) || value < SMALLEST_DN_IN_MM))
+  if (isOd(before) && !sizeOf(measure).isByOd && (isPipe || isDecimal(measure) || value < SMALLEST_SURE_DN))
     return true;
   if (isDecimal(measure)) return isPipe || /\.\d{3}$/.test(text) || !sizeOf(measure).nps;
   return isPipe && before.unit !== undefined && (value < 1 || unit !== 'inch');
@@ -77,7 +75,7 @@ export function separateWalls(measures: Measure[], tokens: Token[], isPipe: bool
 }
 
 /** The schedules whose wall is the one given, in inches or mm, as far as its digits go. */
-export function schedulesWith(nps: string | undefined, { value, unit, text }: Measure): string[] {
+function schedulesWith(nps: string | undefined, { value, unit, text }: Measure): string[] {
   const inchSlack = /\.\d\d$/.test(text) ? 0.0051 : 0.0011;
   return wallsOf(nps)
     .filter(
@@ -88,5 +86,38 @@ export function schedulesWith(nps: string | undefined, { value, unit, text }: Me
     .map(({ schedule }) => schedule);
 }
 
-export const wallText = ({ text, unit }: Measure) =>
+const wallText = ({ text, unit }: Measure) =>
   `${text}${unit === 'mm' ? ' mm' : unit === 'inch' ? ' in' : ''} wall`;
+
+function areSameWall(nps: string | undefined, one: string, other: string): boolean {
+  const wallOf = (schedule: string) => wallsOf(nps).find((row) => row.schedule === schedule)?.wall;
+  return one === other || wallOf(one) === (wallOf(other) ?? 0);
+}
+
+/** An outlet is sold as STD or XS, which at small sizes are the very same walls as Schedules 40 and 80. */
+const outletWall = (schedule: string, sizes: Size[]) =>
+  ['STD', 'XS'].find((other) => sizes.every(({ nps }) => !nps || areSameWall(nps, schedule, other))) ??
+  schedule;
+
+/** A way to read a line's wall, and what the screen calls it. */
+export type WallChoice = { words: string; schedules: string[] | undefined };
+
+const choiceOf = (schedule: string): WallChoice => ({ words: scheduleText(schedule), schedules: [schedule] });
+
+/** The walls that a line may mean at these sizes. A wall that no schedule has gives a choice with none. */
+export function wallChoices(schedules: string[], walls: Wall[], sizes: Size[]): WallChoice[] {
+  if (sizes.length > 1) return [...new Set(schedules.map((each) => outletWall(each, sizes)))].map(choiceOf);
+  const nps = sizes[0]?.nps;
+  const named = schedules
+    .filter((each, at) => at === schedules.findIndex((other) => areSameWall(nps, other, each)))
+    .map(choiceOf);
+  for (const { measure, isSure } of walls) {
+    const matching = schedulesWith(nps, measure);
+    const words = wallText(measure);
+    if (named.length === 0 && (matching.length > 0 || isSure || !measure.isAlone || measure.unit))
+      return [{ words, schedules: matching }];
+    if (isSure && !schedules.some((each) => matching.includes(each)))
+      return [{ words: `${named[0]?.words} with a ${words}`, schedules: [] }];
+  }
+  return named;
+}
