@@ -12,7 +12,7 @@ export const MARKERS = {
   pound: '# lb lbs pound pounds',
   pressure: 'psi psig wog cwp wsp swp bar barg mpa kpa kgcm kgf',
   pn: 'pn',
-  table: 'table tbl',
+  table: 'table tbl tab',
   thousand: 'm k',
   schedule: 'sch sched schedule schd schno sked shd sh sc s',
   degree: '° deg degree degrees d',
@@ -83,8 +83,8 @@ export type Meaning = {
   isOrdinary?: boolean;
 };
 
-/** Short forms that material lists run together with a type: WNRF, RFSO, LRELL. */
-const JOINERS = ['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr', 'flg'];
+/** Lists run two terms together: ECCRED, BALLVALVE. Of two-letter terms only these do: WNRF, RFSO, LRELL. */
+const JOINERS = new Set(['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr', 'flg']);
 
 export type Lexicon = ReturnType<typeof createLexicon>;
 
@@ -122,11 +122,13 @@ export function createLexicon() {
     (word.length > 3 && word.endsWith('s') ? meanings.get(word.slice(0, -1)) : undefined);
 
   function splitRunTogether(word: string): string[] | undefined {
-    for (const joiner of JOINERS) {
-      const rest = word.startsWith(joiner)
-        ? word.slice(joiner.length)
-        : word.endsWith(joiner) && word.slice(0, -joiner.length);
-      if (rest && rest.length > 1 && meanings.get(rest)?.terms) return [rest, joiner];
+    for (let cut = 2; cut < word.length - 1; cut++) {
+      const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+      if (meanings.get(head)?.terms && meanings.get(tail)?.terms) {
+        if (JOINERS.has(head)) return [tail, head];
+        if (JOINERS.has(tail) || Math.min(head.length, tail.length) > 2) return [head, tail];
+      }
+      if (!stems.has(head)) break;
     }
   }
 

@@ -16,6 +16,7 @@ const CLASS_OF_PN: Record<string, string> = {
 };
 /** Older names of three classes. They are EN ratings too, so they pass only beside their own class. */
 const CLASS_OF_OLD_PN: Record<string, string> = { 'PN 64': '400', 'PN 100': '600', 'PN 250': '1500' };
+const CLASS_ISSUERS = new Set<string | undefined>(['ansi', 'asme', 'asa']);
 const STEEL_GRADES = new Set('304 309 310 316 317 321 347 410 420 625 825 904 2205 2507 4130'.split(' '));
 const LINE_PIPE_GRADES = new Set('42 46 52 56 60 65 70 80'.split(' '));
 const MEASURE_MARKS = new Set<Marker | undefined>([
@@ -180,6 +181,7 @@ const ring: Rule = (spot, found) => {
 const code: Rule = (spot) => {
   const { tokens, index, token, text, previous, next } = spot;
   const marker = previous?.marker;
+  if (IS_CLASS.has(text) && marker === 'issuer' && CLASS_ISSUERS.has(previous?.text)) return undefined;
   const isPlainWord = previous?.isNumber === false && !previous.meaning?.terms && !previous.meaning?.schedule;
   if (
     token.lead === '' &&
@@ -229,9 +231,10 @@ const classBySuffix: Rule = ({ tokens, index, token, text, previous, next, beyon
   return 1;
 };
 
-/** "90 deg", "30°", "5D". A temperature is not an angle. */
-const bend: Rule = ({ text, next, beyond }, found) => {
-  if (next?.marker !== 'degree') return undefined;
+/** "90 deg", "30°", "45'", "5D". A temperature is not an angle. */
+const bend: Rule = ({ text, next, beyond, noun }, found) => {
+  const isTypedDegree = next?.text === "'" && ANGLES[text] && noun && noun !== PIPE;
+  if (next?.marker !== 'degree' && !isTypedDegree) return undefined;
   const isTemperature = (beyond?.text === 'c' || beyond?.text === 'f') && !ANGLES[text];
   const isRadius = next.text === 'd' && Number(text) <= 10;
   if (!isTemperature && Number(text) <= 180)

@@ -1,5 +1,16 @@
 import type { Kinds } from './kinds';
-import { BOLT_UP, FLAT_FACE, NOTHING, RAISED_FACE, RANK, RING_JOINT, STUDS, type Term } from './terms';
+import {
+  BOLT_UP,
+  FLAT_FACE,
+  NOTHING,
+  PIPE,
+  RAISED_FACE,
+  RANK,
+  RING_JOINT,
+  STUDS,
+  VALVE,
+  type Term,
+} from './terms';
 import { beside, isTag, type Token } from './tokens';
 
 /** What a line's words say. Each of `others` is a word, as the terms that it may stand for. */
@@ -37,7 +48,9 @@ function asideEnd(tokens: Token[], index: number): number {
 function takesOver(tokens: Token[], index: number, noun: Term, nounAt: number): boolean {
   const token = tokens[index] as Token;
   const later = nounOf(token) as Term;
-  if (later.rank <= noun.rank) return false;
+  // After a number, a pipe's SWG is its wire gauge.
+  if (later.rank <= noun.rank || (noun === PIPE && token.text === 'swg' && tokens[index - 1]?.isNumber))
+    return false;
   const isCompound = token.cell === tokens[nounAt]?.cell && tokens.slice(nounAt, index).every(nounOf);
   if (noun.rank >= RANK.part) return isCompound && later !== STUDS && later !== BOLT_UP;
   if (token.text.length <= 2 || token.meaning?.isHalfTyped) return isCompound;
@@ -70,12 +83,14 @@ export function readWords(tokens: Token[]): Words {
         asideUntil = asideEnd(tokens, index);
       const isCode = lead === '' || tokens[index + 1]?.lead === '';
       const isLast = index === tokens.length - 1;
-      const mayBeName = text > '~' || (text.length > 2 && !isCode);
+      const [before, after] = [beside(tokens, index, -1), beside(tokens, index, 1)];
+      // Stock systems give a valve's type in two letters: "VLV PL".
+      const shortest = nounOf(before) === VALVE ? 2 : 3;
+      const mayBeName = text > '~' || (text.length >= shortest && !isCode);
       if (!mayBeName || (meaning && (!meaning.isOrdinary || isLast))) continue;
       words.unknown.push(text);
       if (!words.noun && words.others.length === 0) words.leadsWithUnknown = true;
       // A typed query often ends with the figure that is wanted: "6 elbow takeout".
-      const [before, after] = [beside(tokens, index, -1), beside(tokens, index, 1)];
       if (nounOf(after)) words.compound ??= `${text} ${after?.text}`;
       else if (nounOf(before) && !isLast) words.compound ??= `${before?.text} ${text}`;
       continue;

@@ -101,10 +101,10 @@ const SHIPPED: Term[] = [
   flange('lap joint', /^flanges LJ/, 'lj lapjoint lapjt lappedjoint ljf vanstone', FLANGES),
   style('lap joint', /^flanges LJ/, 'lap lapped loose backing backup'),
   flange('blank', /^blanks (spectacle|paddle)/, 'blank'),
-  flange('blind', /^flanges BL|^blanks (spectacle|paddle)/, 'bl blind bld blnd bf blank', FLANGES),
+  flange('blind', /^flanges BL|^blanks (spectacle|paddle)/, 'bl blind bld blnd bf brf dummy blank', FLANGES),
   flange('blind flange', /^flanges BL/, 'blankflange blankflg blankingflange', FLANGES),
-  style('Series A', /^(flanges|gaskets)(?!.* B\b)/, 'seriesa sera b16.47a sp44'),
-  style('Series B', /^(flanges|gaskets).* B\b/, 'seriesb serb b16.47b api605', /^(flanges|gaskets)/),
+  style('Series A', /^(flanges|gaskets)(?!.* B\b)/, 'seriesa sera sra b16.47a sp44'),
+  style('Series B', /^(flanges|gaskets).* B\b/, 'seriesb serb srb b16.47b api605', /^(flanges|gaskets)/),
 
   RAISED_FACE,
   RING_JOINT,
@@ -134,7 +134,7 @@ const SHIPPED: Term[] = [
     'th threaded thread thd thrd thr thdd npt fnpt nptf mnpt fpt fip screwed scrd scd scr screw screwedend',
     /^(flanges (?!BL)|valves|fittings|olets)/,
   ),
-  ends('female', /^fittings TH/, 'female fxf', FITTINGS),
+  ends('female', /^fittings TH/, 'female fxf', /^(fittings|valves)/),
   hint('threaded', /^flanges TH/, 'companion'),
   hint('weld', / BW|^olets weld|^flanges WN/, 'weld welding'),
   hint('forged', /^fittings (SW|TH)/, 'forged'),
@@ -143,7 +143,7 @@ const SHIPPED: Term[] = [
   part('gate', /^valves gate/, 'gate gt gv gtv gav sluice'),
   part('globe', /^valves globe/, 'globe glb glv gl'),
   part('check', /^valves check/, 'check chk ck chkv ckv cv nrv nonreturn oneway'),
-  part('ball', /^valves ball/, 'ball bv blv bav'),
+  part('ball', /^valves ball/, 'ball bv blv bav bl'),
   style('OS&Y', /^valves (gate|globe)/, 'osy osandy outsidescrew'),
   style('wedge', / wedge/, 'wedge doubledisc'),
   style('conduit', / conduit/, 'conduit slab throughconduit thruconduit', /^(pipe|fittings)/),
@@ -202,8 +202,8 @@ const SHIPPED: Term[] = [
     'red reducer reducing reduced reduction rdcr redr rdc redu unequal',
     /^(flanges|valves|fittings)/,
   ),
-  reducer('concentric', /concentric/, 'concentric conc concentrical conred concred redc', / reducer/),
-  reducer('eccentric', /eccentric/, 'eccentric ecc ecentric excentric eccentrical eccred rede', FITTINGS),
+  reducer('concentric', /concentric/, 'concentric conc concentrical redc', / reducer/),
+  reducer('eccentric', /eccentric/, 'eccentric ecc ecentric excentric eccentrical rede', FITTINGS),
   hint('concentric', /concentric/, 'con cr'),
   hint('eccentric', /eccentric/, 'er exc'),
   part('coupling', /coupling/, 'coupling cplg cpl coup cplng coupler'),
@@ -276,6 +276,7 @@ export const OTHER_SERIES = [
 
 export const LACKING: Term[] = [
   ...OTHER_SERIES,
+  ...lacking(style, /^pipe/, 'wire_gauge=swg'),
   ...lacking(
     style,
     /^(flanges|valves|gaskets|blanks)/,
@@ -293,7 +294,7 @@ export const LACKING: Term[] = [
     style,
     VALVES,
     `control safety knife three-way=3way four-way=4way=multiport tilting_disc=tilting
-    nozzle_check=axial=nonslam=silent v-port=segmented`,
+    nozzle_check=axial=nonslam=silent v-port=segmented true_union=doubleunion`,
   ),
   ...lacking(
     style,
@@ -323,19 +324,20 @@ export const LACKING: Term[] = [
     style,
     /^(pipe|fittings)/,
     `copper brass malleable=mi=b16.3=a197 cast_iron=ci ductile_iron=di=ductile
-    concrete=rcc ABS square=rectangular`,
+    concrete=rcc ABS plastic square=rectangular`,
   ),
   ...lacking(
     style,
     GASKETS,
-    'kammprofile=camprofile=kamprofile=grooved jacketed corrugated insulating=isolation lens manway=manhole=handhole',
+    'kammprofile=camprofile=kamprofile=grooved jacketed corrugated insulating=isolation envelope lens manway=manhole=handhole',
   ),
   ...lacking(
     part,
     NOTHING,
     `pump trap strainer filter flowmeter=orificeplate=restrictionorifice transmitter
     thermowell pressure_gauge sight_glass expansion_joint=bellowsjoint bleed_ring=dripring=flushingring hydrant
-    rupture_disc flame_arrester=flamearrestor stem seat=seatring handwheel actuator packing lifting_lug`,
+    rupture_disc flame_arrester=flamearrestor stem seat=seatring handwheel actuator packing lifting_lug
+    wire cable rod channel beam`,
   ),
   ...lacking(
     accessory,

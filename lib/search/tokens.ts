@@ -31,6 +31,7 @@ const THOUSANDS = /\b([1-9]),(000|500)\b|\b([1-9])\.(000|500)(?= ?(?:#|lb))/g;
 const COMMA_BETWEEN_CELLS = /[a-z"#],\S|\d,[a-z]/;
 const DECIMAL_COMMA = /\b([0-3]),(5|50|25|75)\b(?!\/)|(\d),(\d\d?)(?![\d/"#]| ?in)/g;
 const SPACED_FRACTION = /\b([1357]) ?\/ ?([248]|16)\b/g;
+const QUOTED_LETTER = /["']([a-c])["']/g;
 const FRACTION_AFTER_MARK = /\b([1-3])"-?(1\/[24])"?/g;
 
 /** Japanese and Korean lists give a thickness in mm as "4.5t" or "t4.5". */
@@ -51,6 +52,7 @@ function respelled(query: string): string {
     text = text
       .replace(SPELLED_FRACTION, (_, name: string) => FRACTIONS[name] ?? '3/4')
       .replace(SPELLED_WHOLE, spelledWhole);
+  text = text.replace(QUOTED_LETTER, ' $1 ');
   if (text.includes('(')) text = text.replace(LETTERED, lettered);
   if (/\dt|t=?\d/.test(text)) text = text.replace(THICKNESS_T, '$1$2mm thk');
   if (text.includes('xd')) text = text.replace(/(\d) ?xd\b/, '$1d');
