@@ -65,7 +65,7 @@ export const HARMLESS = [
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
   insidescrew squarecut squareend mfrstd mfgstd crosssection handwheeloperated
-  mild commercial industrial fabricated painted coated inox monel inconel hastelloy titanium chrome aluminum
+  13cr 9cr mild commercial industrial fabricated painted coated inox monel inconel hastelloy titanium chrome aluminum
   aluminium rubber neoprene epdm nitrile viton ptfe teflon graphite asbestos fiber fibre`.split(/\s+/),
 ];
 

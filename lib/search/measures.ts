@@ -165,9 +165,10 @@ export function sizeOf(measure: Measure, shared?: Measure['unit']): Size {
   const { text, value, isOd, unit = shared } = measure;
   const { byDn, byInches } = pipeSizes();
   if (unit === 'dn' || (unit === 'mm' && !isOd && byDn.has(value))) {
-    // Some countries write inch sizes as "2 NB".
-    const nps = byDn.get(value) ?? (value <= LARGEST_NB_IN_INCHES ? byInches.get(value) : undefined);
-    return size(nps, `DN ${text}`, byDn.has(value) ? 'dn' : undefined);
+    // Some countries write inch sizes as "2 NB" or "NB 6.0".
+    const inInches = value <= LARGEST_NB_IN_INCHES ? byInches.get(value) : undefined;
+    const byName = inInches && unit === 'dn' && isDecimal(measure) ? undefined : byDn.get(value);
+    return size(byName ?? inInches, `DN ${text}`, byName ? 'dn' : undefined);
   }
   const nominal = byInches.get(value);
   if (unit === 'mm')

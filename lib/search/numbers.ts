@@ -138,7 +138,7 @@ const otherRating: Rule = (spot, found) => {
     else found.otherRatings.push(`PN ${text}`);
     return next?.isNumber && next.lead === '/' ? 1 : 0;
   }
-  if (token.lead === '' && isUnknown(previous)) return undefined;
+  if (token.lead === '' && (isUnknown(previous) || previous?.marker === 'issuer')) return undefined;
   if (next?.text === 'k' && text.length <= 2 && !IS_CLASS.has(`${text}000`))
     found.otherRatings.push(`${text}K`);
   else if (next?.marker === 'pressure') found.pressures.push({ value: text, unit: next.text });
@@ -172,7 +172,8 @@ const ring: Rule = (spot, found) => {
   const { text, previous, next } = spot;
   const isRing =
     previous?.marker === 'ring' && /^[1-9]\d\d?$/.test(text) && !isMarked(spot) && next?.lead !== '';
-  if (!isRing || (spot.token.lead === ' ' && IS_CLASS.has(text))) return undefined;
+  const isInCode = previous?.lead === '' && spot.tokens[spot.index - 2]?.isNumber;
+  if (!isRing || isInCode || (spot.token.lead === ' ' && IS_CLASS.has(text))) return undefined;
   found.ring = previous.text.toUpperCase() + text;
   return 0;
 };
