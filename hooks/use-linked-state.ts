@@ -2,7 +2,8 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import type { Choice } from '@/lib/catalog/types';
 
-const LINK_DELAY_MS = 200;
+/** Longer than a slow typist takes over a key, since a new link renders the whole router again. */
+const LINK_DELAY_MS = 500;
 
 type State<T> = { value: T; linked: T; published?: { value: T } };
 

@@ -12,7 +12,8 @@ import { useAssumptions } from './use-display';
 import { useStableHandler } from './use-stable-handler';
 import { useAppDispatch, useAppStore } from './use-store';
 
-const LINK_DELAY_MS = 150;
+/** Lets the table go first. */
+const LINK_DELAY_MS = 50;
 
 /** The item that the route names; with no parameters, the one that the wheels were left on. */
 export function useLinkedItem(catalog: Catalog) {

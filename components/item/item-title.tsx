@@ -19,24 +19,44 @@ type Props = { selection: Selection; name(choice: Choice): string };
 const BUTTONS_WIDTH = 3 * TOUCH;
 const CHEVRON = 16;
 
-/** Opens the grids of size and rating, so that they can be changed from anywhere on the page. */
-export function ItemTitle({ selection, name }: Props) {
-  const styles = useStyles();
+function TitleWords({ selection, name }: Props) {
   const { choice } = useLiveItem(selection);
-  const onTurn = useTurn(selection);
-  const [isOpen, setOpen] = useState(false);
   const title = sizeAndRating(choice, useSizeLabel());
   const room = useRoom().width - BUTTONS_WIDTH - CHEVRON;
   const [fitted] = useFitted(room, ['title', title]);
   // A name that takes two lines closes them up, so that the bar keeps its height.
-  const lines = {
-    lineHeight: Math.floor(useBarHeight() / (useFits(room, 'subtitle', name(choice)) ? 2.5 : 3.2)),
-  };
+  const lineHeight = Math.floor(useBarHeight() / (useFits(room, 'subtitle', name(choice)) ? 2.5 : 3.2));
+  return (
+    <Heading level={1} variant="title" tone="onBar" style={[useStyles().words, fitted, { lineHeight }]}>
+      {title}
+      <Text variant="subtitle" tone="onBarMuted" style={{ lineHeight }}>{`\n${name(choice)}`}</Text>
+    </Heading>
+  );
+}
+
+function SizeSheet({ selection, onClose }: { selection: Selection; onClose(): void }) {
+  const { choice } = useLiveItem(selection);
+  const onTurn = useTurn(selection);
   function choose(axis: Axis, value: string) {
-    setOpen(false);
+    onClose();
     onTurn(axis, value);
     selection.rest();
   }
+  return (
+    <Sheet title={sizeAndRating(choice, useSizeLabel())} onClose={onClose}>
+      {controlsFor(selection.catalog, choice)
+        .filter(({ axis }) => axis.kind !== 'word')
+        .map((control) => (
+          <AxisGrid key={control.axis.id} {...control} onTurn={choose} />
+        ))}
+    </Sheet>
+  );
+}
+
+/** Opens the grids of size and rating, so that they can be changed from anywhere on the page. */
+export function ItemTitle({ selection, name }: Props) {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Tap
@@ -46,21 +66,10 @@ export function ItemTitle({ selection, name }: Props) {
         pressedLook={styles.pressed}
         onPress={() => setOpen(true)}
       >
-        <Heading level={1} variant="title" tone="onBar" style={[styles.words, fitted, lines]}>
-          {title}
-          <Text variant="subtitle" tone="onBarMuted" style={lines}>{`\n${name(choice)}`}</Text>
-        </Heading>
+        <TitleWords selection={selection} name={name} />
         <Icon name="chevron-down" color="barAccent" size={CHEVRON} />
       </Tap>
-      {isOpen && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          {controlsFor(selection.catalog, choice)
-            .filter(({ axis }) => axis.kind !== 'word')
-            .map((control) => (
-              <AxisGrid key={control.axis.id} {...control} onTurn={choose} />
-            ))}
-        </Sheet>
-      )}
+      {isOpen && <SizeSheet selection={selection} onClose={() => setOpen(false)} />}
     </>
   );
 }

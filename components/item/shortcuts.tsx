@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { LinkTap, Tap } from '@/components/ui/tap';
@@ -27,34 +28,40 @@ export function KeyFigures({ words, href, width }: { words: Words; href: Link; w
   );
 }
 
-export function Shortcuts({ actions, onSection }: { actions: Action[]; onSection(title: string): void }) {
+type OnSection = (title: string) => void;
+type ShortcutProps = { label: string; href?: Link; section?: string; onSection: OnSection };
+
+// Its props are plain text, so a step renders only a shortcut whose link has changed.
+const Shortcut = memo(function Shortcut({ label, href, section = label, onSection }: ShortcutProps) {
+  const styles = useStyles();
+  const isLink = href !== undefined;
+  const face = (
+    <>
+      <Text variant="notice" tone="accent">
+        {label}
+      </Text>
+      <Icon name={isLink ? 'chevron-forward' : 'chevron-down'} color="accent" size={CHEVRON} />
+    </>
+  );
+  return href ? (
+    <LinkTap href={href} look={styles.shortcut}>
+      {face}
+    </LinkTap>
+  ) : (
+    <Tap onPress={() => onSection(section)} look={styles.shortcut}>
+      {face}
+    </Tap>
+  );
+});
+
+export function Shortcuts({ actions, onSection }: { actions: Action[]; onSection: OnSection }) {
   const styles = useStyles();
   if (actions.length === 0) return null;
   return (
     <View style={styles.row}>
-      {actions.map((action) => {
-        const face = (
-          <>
-            <Text variant="notice" tone="accent">
-              {action.label}
-            </Text>
-            <Icon
-              name={'href' in action ? 'chevron-forward' : 'chevron-down'}
-              color="accent"
-              size={CHEVRON}
-            />
-          </>
-        );
-        return 'href' in action ? (
-          <LinkTap key={action.label} href={action.href} look={styles.shortcut}>
-            {face}
-          </LinkTap>
-        ) : (
-          <Tap key={action.label} onPress={() => onSection(action.section)} look={styles.shortcut}>
-            {face}
-          </Tap>
-        );
-      })}
+      {actions.map((action) => (
+        <Shortcut key={action.label} {...action} onSection={onSection} />
+      ))}
     </View>
   );
 }

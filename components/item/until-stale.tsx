@@ -18,17 +18,12 @@ export function UntilStale({
 }) {
   const isStale = useIsStale(selection, item);
   return (
-    <View
-      onFocus={selection.rest}
-      collapsable={false}
-      style={isStale && (keepsLook ? styles.inert : styles.hidden)}
-    >
+    <View onFocus={selection.rest} collapsable={false} style={isStale && !keepsLook && styles.hidden}>
       {children}
+      {/* A cover, since turning touches off would restyle everything inside. */}
+      {isStale && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   View,
@@ -69,6 +69,8 @@ export function WheelPage({ selection, hasShortcuts, drawing, answer, rest }: Pr
   const content = useRef<ViewInstance>(null);
   const [place, setPlace] = useState<'start' | 'top' | 'table'>('start');
   const [wanted, setWanted] = useState<string>();
+  const showsTable = panes.isTall || place !== 'start';
+  useEffect(() => selection.setWatched(showsTable), [selection, showsTable]);
   useToastArea(isLandscape || place !== 'table', isLandscape ? panes.drawing.width : undefined);
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
@@ -98,9 +100,7 @@ export function WheelPage({ selection, hasShortcuts, drawing, answer, rest }: Pr
             {!isLandscape && drawing(panes.drawing)}
             {answer(width, onSection)}
             <LiveControls selection={selection} width={width} neighborHeight={panes.neighborHeight} />
-            <PageScroll value={{ showsTable: panes.isTall || place !== 'start', wanted, scrollTo }}>
-              {rest(width)}
-            </PageScroll>
+            <PageScroll value={{ showsTable, wanted, scrollTo }}>{rest(width)}</PageScroll>
           </View>
         </ScrollView>
         {place !== 'table' && !panes.isTall && <MoreBelow />}

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { GUTTER, themedStyles } from '@/components/ui/theme';
@@ -12,38 +11,17 @@ type Props = { catalog: Catalog; choice: Choice; isUnsourced?: boolean };
 
 const ART_SIZE = 40;
 
-function ItemWords({ catalog, choice, isUnsourced }: Props) {
+export function ItemLabel({ catalog, choice, isUnsourced }: Props) {
   const styles = useItemRowStyles();
   return (
-    <View style={styles.words}>
-      <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
-      <Text variant="small" tone="muted">
-        {isUnsourced ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
-      </Text>
-    </View>
-  );
-}
-
-export function ItemLabel(props: Props) {
-  return (
     <>
-      <ModuleArt module={props.catalog.id} size={ART_SIZE} />
-      <ItemWords {...props} />
-    </>
-  );
-}
-
-/** For a row that changes with each keystroke: a new picture follows the words by a frame. */
-export function LiveItemLabel(props: Props) {
-  const styles = useItemRowStyles();
-  const { id } = props.catalog;
-  const isPictured = useDeferredValue(id, '') === id;
-  return (
-    <>
-      <View collapsable={false} style={styles.art}>
-        {isPictured && <ModuleArt module={id} size={ART_SIZE} />}
+      <ModuleArt module={catalog.id} size={ART_SIZE} />
+      <View style={styles.words}>
+        <Text variant="strong">{itemTitle(catalog, choice, useSizeLabel())}</Text>
+        <Text variant="small" tone="muted">
+          {isUnsourced ? `${catalog.title} · ${MISSING_NOTES['not-in-app']}` : catalog.title}
+        </Text>
       </View>
-      <ItemWords {...props} />
     </>
   );
 }
@@ -59,6 +37,5 @@ export const useItemRowStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
-  art: { width: ART_SIZE, height: ART_SIZE },
   words: { flex: 1 },
 }));

@@ -7,7 +7,7 @@ import { useAddRecent } from '@/hooks/use-lists';
 import { itemLink } from '@/lib/catalog/links';
 import type { ToolLink } from '@/lib/search/answer';
 import type { Hit } from '@/lib/search/kinds';
-import { LiveItemLabel, useItemRowStyles } from './item-label';
+import { ItemLabel, useItemRowStyles } from './item-label';
 
 export function HitRow({ hit: { catalog, item }, testID }: { hit: Hit; testID: string }) {
   const styles = useItemRowStyles();
@@ -15,7 +15,7 @@ export function HitRow({ hit: { catalog, item }, testID }: { hit: Hit; testID: s
   const link = itemLink(catalog, item.choice);
   return (
     <LinkTap testID={testID} href={link} onPress={() => addRecent(link)} look={[styles.row, styles.ruled]}>
-      <LiveItemLabel catalog={catalog} choice={item.choice} isUnsourced={item.isUnsourced} />
+      <ItemLabel catalog={catalog} choice={item.choice} isUnsourced={item.isUnsourced} />
     </LinkTap>
   );
 }

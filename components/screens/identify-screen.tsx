@@ -12,7 +12,8 @@ import { useIdentify } from '@/hooks/use-identify';
 import { ENDS_OPTIONS, PART_OPTIONS, TYPE_OPTIONS } from '@/lib/tools/identify/form';
 import { FIELDS, type Measure } from '@/lib/tools/identify/measures';
 
-export function IdentifyScreen() {
+/** Apart from the screen, so that a keystroke leaves the bar and the scroll view alone. */
+function LiveIdentify() {
   const styles = useStyles();
   const { form, actions, answer, showsDeciders, guide, autoFocused } = useIdentify();
   const { part, type, ends } = form;
@@ -30,43 +31,49 @@ export function IdentifyScreen() {
   );
   // Whatever changes height stands below the fields, so that none moves under a finger.
   return (
-    <Screen title={`Identify a ${part}`}>
-      <Column>
-        <View style={styles.choices}>
-          <Segments label="Part" options={PART_OPTIONS} value={part} onChange={actions.setPart} />
+    <>
+      <View style={styles.choices}>
+        <Segments label="Part" options={PART_OPTIONS} value={part} onChange={actions.setPart} />
+      </View>
+      <FieldRow>{rows[0].map(field)}</FieldRow>
+      <FieldRow>
+        {rows[1].map(field)}
+        <TapePicture guide={guide} />
+      </FieldRow>
+      <Announced words={answer.verdict} testID="identify-verdict" style={styles.verdict}>
+        <Text variant="strong" tone={answer.faulty.length > 0 ? 'accent' : 'ink'}>
+          {answer.verdict}
+        </Text>
+      </Announced>
+      {part === 'valve' && (
+        <View style={[styles.choices, styles.aboveList]}>
+          <Segments
+            label="Type"
+            options={TYPE_OPTIONS}
+            value={type}
+            onChange={(id) => actions.choose('type', id)}
+          />
+          <Segments
+            label="Ends"
+            options={ENDS_OPTIONS}
+            value={ends}
+            onChange={(id) => actions.choose('ends', id)}
+          />
         </View>
-        <FieldRow>{rows[0].map(field)}</FieldRow>
-        <FieldRow>
-          {rows[1].map(field)}
-          <TapePicture guide={guide} />
-        </FieldRow>
-        <Announced words={answer.verdict} testID="identify-verdict" style={styles.verdict}>
-          <Text variant="strong" tone={answer.faulty.length > 0 ? 'accent' : 'ink'}>
-            {answer.verdict}
-          </Text>
-        </Announced>
-        {part === 'valve' && (
-          <View style={[styles.choices, styles.aboveList]}>
-            <Segments
-              label="Type"
-              options={TYPE_OPTIONS}
-              value={type}
-              onChange={(id) => actions.choose('type', id)}
-            />
-            <Segments
-              label="Ends"
-              options={ENDS_OPTIONS}
-              value={ends}
-              onChange={(id) => actions.choose('ends', id)}
-            />
-          </View>
-        )}
-        {showsDeciders && <FieldRow>{deciders.map(field)}</FieldRow>}
-        <IdentifyResults answer={answer} />
-      </Column>
-    </Screen>
+      )}
+      {showsDeciders && <FieldRow>{deciders.map(field)}</FieldRow>}
+      <IdentifyResults answer={answer} />
+    </>
   );
 }
+
+export const IdentifyScreen = () => (
+  <Screen title="Identify" subtitle="A valve, flange or pipe, with a tape">
+    <Column>
+      <LiveIdentify />
+    </Column>
+  </Screen>
+);
 
 const useStyles = themedStyles(() => ({
   choices: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },

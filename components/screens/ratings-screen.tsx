@@ -16,39 +16,47 @@ import { materialKind } from '@/lib/tools/ratings/materials';
 import { ratingNotes, tableValues, testValue } from '@/lib/tools/ratings/rating-table';
 import { serviceOf, type Service } from '@/lib/tools/ratings/service';
 
-/** What follows the answer. Each part names its own class, so it may catch up a frame later. */
+/** Its props leave out what is typed, so a keystroke renders none of it. */
+function ClassTables(rated: Pick<Service, 'material' | 'class' | 'unit'>) {
+  return (
+    <>
+      <Group title="Hydrostatic test">
+        <ValueRows values={[testValue(rated)]} />
+      </Group>
+      <GoesWith place={{ kind: 'Ratings', class: rated.class }} />
+      <Group title={`${rated.material.material}, Class ${rated.class}: greatest working pressure`}>
+        <ValueRows values={tableValues(rated)} />
+      </Group>
+    </>
+  );
+}
+
 function Details({ service }: { service: Service }) {
   const { material, class: pressureClass, unit } = service;
   const rated = { material, class: pressureClass, unit };
-  const test = testValue(rated);
-  const rows = tableValues(rated);
   return (
     <>
       <RatingPlot service={service} />
-      <Group title="Hydrostatic test">
-        <ValueRows values={[test]} />
-      </Group>
-      <GoesWith place={{ kind: 'Ratings', class: pressureClass }} />
-      <Group title={`${material.material}, Class ${pressureClass}: greatest working pressure`}>
-        <ValueRows values={rows} />
-      </Group>
-      <Confidence values={[...rows, test, ...answerValues(service)]} />
+      <ClassTables material={material} class={pressureClass} unit={unit} />
+      <Confidence values={[...tableValues(rated), testValue(rated), ...answerValues(service)]} />
       <Notes notes={ratingNotes(rated)} />
     </>
   );
 }
 
+/** Each part names its own class, so it may follow the answer by a frame. */
+const LaterDetails = ({ service }: { service: Service }) => <Details service={useDeferredValue(service)} />;
+
 export function RatingsScreen() {
   const { form, linked, change, switchUnit } = useRatings();
   const { service, refusal } = serviceOf(form);
-  const settled = useDeferredValue(service);
   return (
     <Screen title="Ratings" subtitle={service && materialKind(service.material)}>
       <Column>
         <RatingControls form={form} linked={linked} onChange={change} onUnit={switchUnit} />
         {refusal && <Message {...refusal} />}
         {service && <RatingAnswers service={service} form={form} onChange={change} />}
-        {service && settled && <Details service={settled} />}
+        {service && <LaterDetails service={service} />}
       </Column>
     </Screen>
   );

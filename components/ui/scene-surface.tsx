@@ -1,6 +1,6 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useIsInSight } from '@/hooks/use-in-sight';
 import { usePainter } from '@/hooks/use-painter';
+import { SkiaPictureView } from '@/lib/device/skia';
 import type { Scene } from '@/lib/drawing/types';
 import { useTheme } from './theme';
 

@@ -1,12 +1,16 @@
-import { Link } from 'expo-router';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useNavigate } from '@/hooks/use-navigate';
 import { isSecondTap } from '@/lib/device/double-tap';
-import type { Link as AppLink } from '@/lib/catalog/routes';
+import type { Link } from '@/lib/catalog/routes';
 import { themedStyles, TOUCH } from './theme';
 
 export type TapProps = Omit<PressableProps, 'style'> & {
-  /** Not `style`, which a Link would flatten away. */
   look?: StyleProp<ViewStyle>;
   pressedLook?: StyleProp<ViewStyle>;
   /** Takes fast repeated taps, as a key does. A radio does so unless told otherwise. */
@@ -29,17 +33,21 @@ export function Tap({ look, pressedLook, repeats, onPress, ...props }: TapProps)
   );
 }
 
-export function LinkTap({ href, onPress, ...props }: TapProps & { href: AppLink }) {
-  const { isInFront } = useNavigate();
-  return (
-    <Link href={href} push asChild>
-      <Tap
-        role="link"
-        {...props}
-        onPress={(event) => (isInFront() ? onPress?.(event) : event.preventDefault())}
-      />
-    </Link>
-  );
+/** With one of these keys held, a browser opens the link in another tab or window. */
+const opensElsewhere = (event: GestureResponderEvent) =>
+  ['metaKey', 'ctrlKey', 'shiftKey'].some((key) => Reflect.get(event, key));
+
+/** A real link in a browser. The router's own Link renders seven components more, on each wheel step. */
+export function LinkTap({ href, onPress, ...props }: TapProps & { href: Link }) {
+  const { isInFront, push } = useNavigate();
+  function follow(event: GestureResponderEvent) {
+    if (opensElsewhere(event)) return;
+    event.preventDefault();
+    if (isInFront()) onPress?.(event);
+    push(href);
+  }
+  const address = { href: `${process.env.EXPO_BASE_URL ?? ''}${href}` };
+  return <Tap role="link" {...address} {...props} onPress={follow} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

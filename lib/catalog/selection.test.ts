@@ -39,9 +39,19 @@ test('the rested item waits until the wheel stops', () => {
   const selection = createSelection(pipe, itemAt('/pipe?nps=2'));
   for (const nps of ['3', '4', '5']) {
     selection.turn(pipe.axes[0], nps);
-    jest.advanceTimersByTime(REST_MS - 1);
+    jest.advanceTimersByTime(REST_MS.unwatched - 1);
   }
   expect([selection.live().choice.nps, selection.rested().choice.nps]).toEqual(['5', '2']);
   jest.advanceTimersByTime(1);
   expect(selection.rested()).toBe(selection.live());
+});
+
+test('a table that comes into sight catches up at once, and sooner from then on', () => {
+  const selection = createSelection(pipe, itemAt('/pipe?nps=2'));
+  selection.turn(pipe.axes[0], '3');
+  selection.setWatched(true);
+  expect(selection.rested().choice.nps).toBe('3');
+  selection.turn(pipe.axes[0], '4');
+  jest.advanceTimersByTime(REST_MS.watched);
+  expect(selection.rested().choice.nps).toBe('4');
 });

@@ -1,8 +1,8 @@
 import { turn, type Turn } from './turn';
 import type { Axis, Catalog, Choice, Item } from './types';
 
-/** A wheel that has not stepped for this long is at rest. */
-export const REST_MS = 150;
+/** A wheel that has not stepped for this long is at rest. With no table in sight, it waits for one more tap. */
+export const REST_MS = { watched: 150, unwatched: 350 };
 
 /**
  * What one screen's wheels are on. It stands outside React, so that a step renders only the views that watch the
@@ -13,6 +13,7 @@ export function createSelection(catalog: Catalog, first: Item) {
   let rested = first;
   // All turns of one wheel start from the same item, so passing NPS 22 does not lose Class 900.
   let run: { axis: Axis; from: Choice } | undefined;
+  let restMs = REST_MS.unwatched;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const listeners = new Set<() => void>();
   const announce = () => listeners.forEach((listener) => listener());
@@ -36,7 +37,7 @@ export function createSelection(catalog: Catalog, first: Item) {
       const result = turn(catalog, run.from, axis, value);
       live = result.item;
       clearTimeout(timer);
-      timer = setTimeout(rest, REST_MS);
+      timer = setTimeout(rest, restMs);
       announce();
       return result;
     },
@@ -47,6 +48,11 @@ export function createSelection(catalog: Catalog, first: Item) {
       rest();
     },
     rest,
+    /** Tells whether what follows the rested item can be seen. */
+    setWatched(isWatched: boolean) {
+      restMs = REST_MS[isWatched ? 'watched' : 'unwatched'];
+      if (isWatched && live !== rested) rest();
+    },
   };
 }
 

@@ -1,7 +1,7 @@
-import { loadData, PaintStyle, PathVerb, Skia, StrokeJoin, TileMode } from '@shopify/react-native-skia';
 import { FONTS } from '@/lib/theme/fonts';
 import { FONT_FILES } from './font-files';
 import { createPainter, type Painter } from './painter';
+import { loadData, PaintStyle, PathVerb, Skia, StrokeJoin, TileMode } from './skia';
 
 let loaded: Painter | undefined;
 
