@@ -20,10 +20,14 @@ describe('a typed length', () => {
     '403.225 mm',
     '40,3225cm',
     '0.403225 M',
+    '403.225 millimeters',
+    '40.3225 centimetres',
+    '0.403225 meters',
+    '15.875'.padEnd(40),
   ])('%s is 15.875 in', (typed) => expect(parseLength(typed, 'in').inches).toBeCloseTo(15.875, 9));
 
   test.each([
-    ['', /above 0/],
+    ['', /^Enter a length above 0$/],
     ['0', /above 0/],
     ['-3', /above 0/],
     ['abc', /“abc” is not a number/],
@@ -36,7 +40,8 @@ describe('a typed length', () => {
     ['1,00,000', /not a number/],
     ['10-6', /^For feet and inches, add the marks: 10' 6"$/],
     ['157/8', /space after the whole number/],
-    ['15 7', /^“15 7” is not a number/],
+    ['8/8', /not a tape fraction/],
+    [' 15 7 ', /^“15 7” is not a number/],
     ['1,250 m', /thousands or decimals/],
     ['15,875', /thousands or decimals/],
     ['9'.repeat(41), /Too long/],
@@ -47,6 +52,15 @@ describe('a typed length', () => {
     ['1⅓ ft', 16],
     ['1,000,000', 1_000_000],
     ['1,016,000 mm', 40_000],
+    ['1,016 mm', 40],
+    ['1,016mm', 40],
+    [`1,000'`, 12_000],
+    ['1,000.5', 1000.5],
+    ['0,500', 0.5],
+    ['1234,500', 1234.5],
+    ['½', 0.5],
+    [`1'½"`, 12.5],
+    ['2.½', 2.5],
   ])('%s is %d in', (typed, inches) => expect(parseLength(typed, 'in').inches).toBeCloseTo(inches, 6));
 
   test('reads back whatever the app writes', () =>

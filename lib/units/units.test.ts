@@ -1,5 +1,7 @@
 import { feetInchesText, roundHalfAway } from './numbers';
-import { exactInches, formatReading, quantity, roundedFraction } from './reading';
+import { exactInches, formatReading, formatUnrounded, quantity, roundedFraction } from './reading';
+import { sizePhrase, sizeText } from './size';
+import { readAmount } from './typed-amount';
 
 test.each([
   [0.75, 2, 'mm', '19.1 mm'],
@@ -15,6 +17,9 @@ test.each([
   [0.028, 3, 'fraction', '0.028 in'],
   [0.22, 2, 'fraction', '1/4 in (7/32)'],
   [0.219, 3, 'fraction', '1/4 in (0.219)'],
+  [0.245, 3, 'fraction', '1/4 in'],
+  [0.065, 3, 'fraction', '1/16 in'],
+  [2.26, 2, 'mm', '57.2 mm'],
   [3.82, 2, 'mm', '96.8 mm'],
   [3.82, 2, 'decimal', '3.82 in'],
   [1.61, 2, 'mm', '40.9 mm'],
@@ -34,10 +39,64 @@ test('millimeters agree with integer arithmetic for every thousandth to 80 in', 
   expect(wrong).toEqual([]);
 });
 
-test('quantities group thousands and never read as zero', () => {
-  expect(formatReading(quantity('torque', 38566.7, 0), 'decimal')).toBe('38,567 ft-lb');
-  expect(formatReading(quantity('torque', 188.7, 0), 'mm')).toBe('256 N·m');
-  expect(formatReading(quantity('volume', 0.00042, 2), 'decimal')).toBe('0.00042 US gal');
+test.each([
+  ['torque', 38566.7, 0, 'decimal', '38,567 ft-lb'],
+  ['weight', 1234567, 0, 'decimal', '1,234,567 lb'],
+  ['torque', 188.7, 0, 'mm', '256 N·m'],
+  ['weightPerLength', 100, 2, 'mm', '148.82 kg/m'],
+  // Only a true zero reads as zero.
+  ['volume', 0.00042, 2, 'decimal', '0.00042 US gal'],
+  ['volume', 0.01, 2, 'decimal', '0.01 US gal'],
+  ['volume', 0, 2, 'decimal', '0.00 US gal'],
+])('a %s of %d to %d places in %s is %s', (kind, amount, decimals, notation, text) =>
+  expect(formatReading(quantity(kind, amount, decimals), notation)).toBe(text),
+);
+
+test('in a sum, a figure printed more than a rounding from its fraction shows the fraction’s value', () =>
+  expect([4.32, 4.31].map((printed) => formatUnrounded(roundedFraction(printed), 'decimal'))).toEqual([
+    '4.3125 in',
+    '4.31 in',
+  ]));
+
+test('a whole inch after feet takes no leading zero', () =>
+  expect([207, 208].map(feetInchesText)).toEqual([`1' 0-15/16"`, `1' 1"`]));
+
+test('a size is named by NPS or by DN', () =>
+  expect(['NPS', 'DN'].flatMap((label) => [sizePhrase('6', label), sizeText(['8', '6'], label)])).toEqual([
+    'NPS 6',
+    '8" × 6"',
+    'DN 150',
+    'DN 200 × 150',
+  ]));
+
+describe('a typed amount', () => {
+  const read = (typed) => readAmount(typed, ['psi'], '600');
+
+  // The separator is reported only where it could mean thousands or decimals.
+  test.each([
+    ['1,000,000', 1_000_000, undefined],
+    ['1,500.25', 1500.25, undefined],
+    ['1,500.', 1500, undefined],
+    ['1234,500', 1234.5, undefined],
+    ['1,5005', 1.5005, undefined],
+    ['.25', 0.25, undefined],
+    ['12.500', 12.5, '.'],
+    ['10000000', 10_000_000, undefined],
+    [' 600 psi'.padEnd(24), 600, undefined],
+  ])('“%s” is %d', (typed, amount, separator) =>
+    expect(read(typed).reading).toMatchObject({ amount, separator }),
+  );
+
+  test.each([
+    ['1.2.3', false],
+    ['4 5 6', false],
+    ['1 5000', false],
+    ['12 5', true],
+  ])('“%s” is no number; that more typing may mend it is %s', (typed, isUnfinished) =>
+    expect(read(typed)).toEqual({ error: 'Enter one number, such as 600', isUnfinished }),
+  );
+
+  test('an empty field is no fault', () => expect([read(''), read('  ')]).toEqual([{}, {}]));
 });
 
 test('rounding carries, and there is no negative zero', () => {
