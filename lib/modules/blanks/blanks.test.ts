@@ -1,6 +1,6 @@
 import { BLANKS } from '@/lib/data/blanks';
 import { findFlange } from '@/lib/parts/flange';
-import { figuresAt, itemAt } from '@/test/items';
+import { figuresAt, itemAt, linesAt, notesAt, titleAt } from '@/test/items';
 import { breaking, byClass, falling, figureColumns, near } from '@/test/rows';
 
 const rows = BLANKS.rows();
@@ -45,3 +45,24 @@ test('an 8 in Class 300 paddle takes 12 studs of 7/8 × 6-1/2 and two gaskets', 
     stud_length: '6-1/2 in',
     gasket_count: '2',
   }));
+
+test('each figure of a spectacle blind stands under its own name, and its bore is a true decimal', () => {
+  expect(linesAt('/blanks?nps=6&class=150')).toEqual([
+    'Thickness: 0.50 in · Minimum, through the plate',
+    'Outside diameter / OD: 8.62 in · Across one disc',
+    'Inside diameter / ID: 6.62 in · Across the opening',
+    'Center to center: 9.50 in · Between the two discs',
+    'Web width: 3.00 in · Across the tie bar',
+  ]);
+  // 0.82 in, where 13/16 would be 20.6.
+  expect(figuresAt('/blanks?nps=3/4&class=150', 'mm').id).toBe('20.8 mm');
+});
+
+test.each([
+  ['spectacle', 'spectacle blind', /^For raised-face B16.5/],
+  ['paddle', 'paddle blank', /blank’s is solid/],
+  ['spacer', 'ring spacer', /spacer’s has a hole/],
+])('a %s is a %s, and only a handle needs telling apart', (type, name, note) => {
+  const link = `/blanks?nps=6&class=150&type=${type}`;
+  expect([titleAt(link), notesAt(link)[0]]).toEqual([`6" Class 150 ${name}`, expect.stringMatching(note)]);
+});

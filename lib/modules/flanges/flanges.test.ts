@@ -3,7 +3,7 @@ import { pipeSize } from '@/lib/data/pipe';
 import { citation } from '@/lib/figures/wording';
 import { findFlange } from '@/lib/parts/flange';
 import { wordsIn } from '@/lib/units/words';
-import { figuresAt, itemAt, valuesAt } from '@/test/items';
+import { figuresAt, footingOf, itemAt, lineOf, linesAt, notesAt, titleAt, valuesAt } from '@/test/items';
 import { breaking, falling, near } from '@/test/rows';
 import { flanges } from './catalog';
 
@@ -179,3 +179,193 @@ test('a weight is the catalog’s where there is one, and otherwise near that of
   const { reading } = valuesAt('/flanges?nps=6&class=150&type=BL&ends=FF').calculated_lb;
   expect(Math.abs(reading.amount / plate - 1)).toBeLessThan(0.05);
 });
+
+test.each([
+  ['nps=1&class=150', 'Weight: 3.0 lb', 'Approximate, maker’s figure, one source'],
+  ['nps=6&class=300&type=BL', 'Weight: 50 lb', 'Approximate, maker’s figure, one source'],
+  ['nps=26&class=150&series=B', 'Weight: 120 lb', 'Approximate, maker’s figure, one source'],
+  ['nps=6&class=300&type=LJ', 'Weight: 35.4 lb', 'Approximate, calculated'],
+  ['nps=12&class=300&type=LJ', 'Weight: 124 lb', 'Approximate, calculated'],
+  ['nps=6&class=300&ends=RTJ', 'Weight: 44.0 lb · Of the raised-face flange', 'Approximate, calculated'],
+  ['nps=6&class=125', 'Weight: 23.5 lb', 'Approximate, calculated'],
+])('%s has %s', (query, line, cite) => {
+  const [weight] = itemAt(`/flanges?${query}`).detail({}).sections.at(-1).values;
+  expect([lineOf(weight), citation(weight.basis)]).toEqual([line, cite]);
+});
+
+describe('each figure stands under its own name and datum', () => {
+  const RAISED_FACE = ['Raised face diameter / Raised face: 3.62 in', 'Raised face height: 0.06 in'];
+  const SHORT_HUB = [
+    'Outside diameter / OD: 6.50 in',
+    'Overall length / Overall: 1.31 in · Gasket face to hub end; not a take-off',
+    'Thickness: 0.81 in · Minimum, without the raised face',
+    'Length through hub: 1.25 in · Without the raised face',
+    'Hub diameter / Hub: 3.31 in · At its base',
+  ];
+
+  test.each([
+    ['nps=2&class=300&type=SO', [...SHORT_HUB, 'Bore: 2.44 in · Minimum', ...RAISED_FACE]],
+    [
+      'nps=2&class=300&type=TH',
+      [
+        ...SHORT_HUB,
+        'Thread length: 1.12 in · Minimum, below the counterbore',
+        'Counterbore: 2.50 in · Diameter',
+        ...RAISED_FACE,
+      ],
+    ],
+    [
+      'nps=2&class=300&type=SW',
+      [
+        'Face to socket bottom: 0.62 in · The pipe stops about 1/16 in short of it',
+        ...SHORT_HUB,
+        'Socket bore: 2.44 in · Minimum',
+        'Socket depth: 0.69 in · From the hub end',
+        ...RAISED_FACE,
+      ],
+    ],
+    [
+      'nps=2&class=300&type=LJ',
+      [
+        'Outside diameter / OD: 6.50 in',
+        'Overall length / Overall: 1.31 in · Flat front to hub end; not a take-off',
+        'Thickness: 0.88 in · Minimum, from the flat front',
+        'Length through hub: 1.31 in · From the flat front',
+        'Hub diameter / Hub: 3.31 in · At its base',
+        'Bore: 2.46 in · Minimum',
+        'Corner radius: 0.31 in · Where the bore meets the front',
+      ],
+    ],
+    [
+      'nps=6&class=300&ends=RTJ',
+      [
+        'Overall length / Overall: 4.12 in · RTJ face to weld end: take-off',
+        'Outside diameter / OD: 12.50 in',
+        'Thickness: 1.38 in · Minimum, without the RTJ face',
+        'Length through hub: 3.82 in · Without the RTJ face',
+        'Hub diameter / Hub: 8.12 in · At its base',
+        'Neck diameter / Neck: 6.63 in · At the weld bevel',
+      ],
+    ],
+    [
+      'nps=6&class=250&type=BL',
+      [
+        'Thickness: 1.44 in · Raised face included',
+        'Outside diameter / OD: 12.50 in',
+        'Overall length / Overall: 1.44 in · Raised face included; not a take-off',
+        'Raised face diameter / Raised face: 9.69 in',
+        'Raised face height: 0.06 in',
+      ],
+    ],
+    [
+      'nps=6&class=125&type=TH',
+      [
+        'Outside diameter / OD: 11.00 in',
+        'Overall length / Overall: 1.56 in · From the flat face; not a take-off',
+        'Thickness: 1.00 in · From the flat face',
+        'Length through hub: 1.56 in · From the flat face',
+        'Hub diameter / Hub: 7.56 in',
+        'Thread length: —',
+      ],
+    ],
+  ])('%s', (query, lines) => expect(linesAt(`/flanges?${query}`)).toEqual(lines));
+
+  test.each([
+    ['RF', ['Thread length: 1.00 in · Minimum, raised face included', ...RAISED_FACE]],
+    ['FF', ['Thread length: 1.00 in · Minimum, as on the raised-face flange']],
+  ])('a Class 150 %s flange is threaded right through', (ends, lines) =>
+    expect(linesAt(`/flanges?nps=2&class=150&type=TH&ends=${ends}`).slice(5)).toEqual(lines),
+  );
+
+  test('the groove and the drilling', () => {
+    const link = '/flanges?nps=6&class=300&ends=RTJ';
+    expect([...linesAt(link, 'Ring joint'), ...linesAt(link, 'Drilling')]).toEqual([
+      'Ring number: R45',
+      'Groove pitch diameter / Groove pitch: 8.312 in · Through the groove’s center',
+      'Groove depth: 0.312 in · Also the height of the RTJ face',
+      'Groove width: 0.469 in · Across the top',
+      'Groove corner radius: 0.03 in',
+      'RTJ face diameter: 9.50 in',
+      'Ring gap: 0.22 in · Approximate, between the RTJ faces when made up',
+      'Bolt circle: 10.62 in · Through the hole centers',
+      'Bolt holes: 12 · Straddling the centerlines',
+      'Hole diameter / 12 holes: 0.875 in',
+    ]);
+  });
+
+  test('the bolting has one length, and iron says that it has none for studs', () => {
+    const lengths = (query) => linesAt(`/flanges?${query}`, 'Bolting').slice(1, -1);
+    expect(lengths('nps=6&class=300')).toEqual([expect.stringMatching(/^Stud length: 4-3\/4 in/)]);
+    expect(lengths('nps=6&class=250')).toEqual([
+      'Machine bolt length: 4 in · From under the head',
+      'Stud length: —',
+    ]);
+  });
+
+  test('the bores run from the thinnest wall, with schedules of one wall together', () => {
+    // 6.625 less twice the published wall.
+    const bores = { '5, 5S': 6.407, '10, 10S': 6.357, 'STD, 40, 40S': 6.065, 'XS, 80, 80S': 5.761 };
+    expect(linesAt('/flanges?nps=6&class=300', 'Bore by schedule').slice(0, 4)).toEqual(
+      Object.entries(bores).map(
+        ([names, bore]) => `${names}: ${bore} in · The pipe’s own bore: order the flange by schedule`,
+      ),
+    );
+    expect(
+      linesAt('/flanges?nps=8&class=300', 'Bore by schedule')
+        .slice(-2)
+        .map((line) => line.split(' · ')[0]),
+    ).toEqual(['XXS: 6.875 in', '160: 6.813 in']);
+  });
+});
+
+test.each([
+  [
+    'nps=6&class=300',
+    '6" Class 300 weld neck flange, RF',
+    'Dimensions, Drilling, Bolting, Bore by schedule, Weight',
+  ],
+  ['nps=6&class=300&type=LJ', '6" Class 300 lap joint flange', 'Dimensions, Drilling, Bolting, Weight'],
+  [
+    'nps=30&class=600&type=BL&ends=RTJ',
+    '30" Class 600 blind flange, Series A, RTJ',
+    'Dimensions, Ring joint, Drilling, Bolting, Weight',
+  ],
+])('%s is the %s', (query, title, sections) => {
+  const link = `/flanges?${query}`;
+  expect([
+    titleAt(link),
+    itemAt(link)
+      .detail({})
+      .sections.map((each) => each.title)
+      .join(', '),
+  ]).toEqual([title, sections]);
+});
+
+test.each([
+  ['nps=6&class=300', 'thickness', 'ASME B16.5-2020 | Matches two or more published tables'],
+  ['nps=2&class=400', 'od', 'ASME B16.5-2020, calculated | Calculated: takes Class 600 dimensions'],
+  ['nps=14&class=125', 'od', 'ASME B16.1, calculated | Calculated: drilled as the B16.5 150 flange'],
+  [
+    'nps=6&class=150&ends=FF',
+    'thickness',
+    'Calculated | Calculated: the tabulated figure, with no raised face added',
+  ],
+])('%s: its %s rests on %s', (query, id, footing) =>
+  expect(footingOf(valuesAt(`/flanges?${query}`)[id])).toBe(footing),
+);
+
+test.each([
+  ['nps=6&class=300', []],
+  ['nps=2&class=400', [/^At this size, Class 400 takes Class 600 dimensions/]],
+  ['nps=2&class=900&type=SW', [/takes Class 1500/, /^Unconfirmed: not every maker/]],
+  ['nps=6&class=300&type=LJ', [/^The stub end carries the gasket face/]],
+  ['nps=6&class=125', [/^Gray iron/, /needs a flat-faced mate/, /^Drilled to match ASME B16.5 150/]],
+  ['nps=6&class=250', [/^Gray iron/, /^Drilled to match ASME B16.5 300/]],
+])('%s carries its own warnings', (query, notes) =>
+  expect(notesAt(`/flanges?${query}`)).toEqual(notes.map((note) => expect.stringMatching(note))),
+);
+
+test('only a lap joint lacks a facing because its stub end has it', () =>
+  expect(
+    [{ type: 'LJ', ends: 'RTJ' }, { type: 'LJ' }, { type: 'WN', ends: 'RTJ' }].map(flanges.whyAbsent),
+  ).toEqual([expect.stringMatching(/^Lap joint has no RTJ face/), undefined, undefined]));

@@ -3,7 +3,7 @@ import { FLAT_GASKETS, RINGS, SPIRAL_GASKETS } from '@/lib/data/gaskets';
 import { pipeSize } from '@/lib/data/pipe';
 import { isUnconfirmed } from '@/lib/figures/wording';
 import { findFlange } from '@/lib/parts/flange';
-import { figuresAt, itemAt, valuesAt } from '@/test/items';
+import { figuresAt, footingOf, itemAt, linesAt, notesAt, titleAt, valuesAt } from '@/test/items';
 import { breaking, falling, figureColumns, near } from '@/test/rows';
 import { gaskets } from './catalog';
 
@@ -80,4 +80,99 @@ test('only the disputed inner ring is marked, and what the data lacks is not cal
   const needsInnerRing = (nps) =>
     itemAt(`/gaskets?nps=${nps}&class=1500&type=spiral`).detail({}).notes[0].includes('at this size');
   expect([needsInnerRing(10), needsInnerRing(12)]).toEqual([false, true]);
+});
+
+test.each([
+  [
+    'nps=30&class=150&series=B',
+    '30" Class 150 flat ring gasket, Series B',
+    ['Outside diameter / OD: 32.56 in', 'Inside diameter / ID: 30.00 in', 'Thickness: — · Set by the order'],
+  ],
+  [
+    'nps=6&class=150&type=fullFace',
+    '6" Class 150 full face gasket',
+    [
+      'Outside diameter / OD: 11.00 in',
+      'Inside diameter / ID: 6.62 in',
+      'Bolt circle: 9.50 in · Through the hole centers',
+      'Hole diameter / 8 holes: 0.875 in',
+      'Bolt holes: 8',
+      'Thickness: — · Set by the order',
+    ],
+  ],
+  [
+    'nps=6&class=300&type=spiral',
+    '6" Class 300 spiral-wound gasket',
+    [
+      'Outer ring OD: 9.88 in · It centers the gasket inside the studs',
+      'Winding OD: 8.25 in',
+      'Winding ID: 7.19 in',
+      'Inner ring ID: 6.19 in · Where it has one',
+      'Winding thickness: 0.175 in · New; about 0.13 in when tightened',
+    ],
+  ],
+  [
+    'nps=6&class=300&type=ringJoint',
+    '6" Class 300 ring-joint gasket',
+    [
+      'Ring number: R45',
+      'Pitch diameter / Pitch: 8.313 in · Through the middle of the ring',
+      'Ring width / Width: 0.438 in',
+      'Height, octagonal / Octagonal: 0.63 in',
+      'Height, oval / Oval: 0.69 in',
+    ],
+  ],
+])('%s is the %s', (query, title, lines) =>
+  expect([titleAt(`/gaskets?${query}`), ...linesAt(`/gaskets?${query}`)]).toEqual([title, ...lines]),
+);
+
+test.each([
+  ['nps=2&class=400', 'winding_od', 'ASME B16.20, calculated | Calculated: takes Class 600 dimensions'],
+  ['nps=2&class=900', 'winding_od', 'ASME B16.20, calculated | Calculated: takes Class 1500 dimensions'],
+  ['nps=6&class=300', 'thickness', 'ASME B16.20, one source | From one published table'],
+])('the spiral-wound %s: its %s rests on %s', (query, id, footing) =>
+  expect(footingOf(valuesAt(`/gaskets?${query}&type=spiral`)[id])).toBe(footing),
+);
+
+test.each([
+  ['nps=6&class=125', [/for ASME B16.1 flanges/]],
+  ['nps=36&class=600', [/for ASME B16.47 Series A flanges/]],
+  ['nps=38&class=300', [/Series A flanges/]],
+  ['nps=38&class=400', [/Series A flanges/, /fits Series B flanges too/]],
+  ['nps=6&class=300&type=ringJoint', [/oval or octagonal/]],
+  ['nps=30&class=900&type=ringJoint', [/octagonal only/]],
+])('%s says what it fits', (query, notes) =>
+  expect(notesAt(`/gaskets?${query}`)).toEqual(
+    [...notes, /edition not verified/].map((note) => expect.stringMatching(note)),
+  ),
+);
+
+test.each([
+  [/takes the Series A gasket/, ['38 400 ring B']],
+  [/not in this app's data/, ['22 150 spiral', '3-1/2 300 spiral', '30 600 ringJoint B']],
+  // These are offered, or are not made at all.
+  [
+    /^$/,
+    [
+      '38 400 ring A',
+      '38 400 spiral B',
+      '36 600 ring B',
+      '38 300 ring B',
+      '22 150 ring',
+      '22 900 spiral',
+      '3-1/2 125 spiral',
+      '30 75 spiral B',
+      '1/2 75 spiral',
+      '30 150 ringJoint B',
+      '30 600 fullFace B',
+      '3/4 150 ringJoint',
+      '30 600 ringJoint A',
+    ],
+  ],
+])('the reason for a gasket’s absence matches %s', (reason, gasketNames) => {
+  const isTold = (name) => {
+    const [nps, pressureClass, type, series] = name.split(' ');
+    return reason.test(gaskets.whyAbsent({ nps, class: pressureClass, type, series }) ?? '');
+  };
+  expect(gasketNames.filter((name) => !isTold(name))).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { VALVE_RING_JOINTS, VALVES } from '@/lib/data/valves';
 import { isUnconfirmed, termsText } from '@/lib/figures/wording';
 import { findFlange, ringOf } from '@/lib/parts/flange';
+import { formatReading } from '@/lib/units/reading';
 import { npsValue } from '@/lib/units/size';
-import { figuresAt, itemAt, valuesAt } from '@/test/items';
+import { figuresAt, footingOf, itemAt, lineOf, linesAt, notesAt, titleAt, valuesAt } from '@/test/items';
 import { breaking, byClass, falling, nameOf, near } from '@/test/rows';
 import { valves } from './catalog';
 import { kindDescription } from './patterns';
@@ -187,4 +188,166 @@ test('a kit names its gaskets and links to them', () => {
   expect(kit('nps=6&class=300&ends=RTJ').actions.map(({ href }) => href)).toEqual([
     '/gaskets?nps=6&class=300&type=ringJoint',
   ]);
+});
+
+const detailAt = (query) => itemAt(`/valves?${query}`).detail({});
+
+test.each([
+  ['nps=6&class=150', '6" Class 150 wedge gate valve, RF', 'Face to face: 10.50 in · Raised faces included'],
+  [
+    'nps=6&class=150&ends=BW',
+    '6" Class 150 wedge gate valve, BW',
+    'End to end: 15.88 in · Bevel to bevel, no root gaps',
+  ],
+  [
+    'nps=6&class=150&type=ball&ends=RTJ',
+    '6" Class 150 long-pattern ball valve, RTJ',
+    'End to end: 16.00 in · Over the RTJ faces, not the groove bottoms',
+  ],
+  [
+    'nps=6&class=300&type=globe&pattern=angle',
+    '6" Class 300 angle globe valve, RF',
+    'Center to face: 8.75 in · Each leg, raised face included',
+  ],
+  [
+    'nps=6&class=300&type=check&pattern=wafer_long',
+    '6" Class 300 long wafer check valve, RF',
+    'Face to face: 3.88 in · Its own faces',
+  ],
+  [
+    'nps=6&class=125',
+    '6" Class 125 iron wedge gate valve, FF',
+    'Face to face: 10.50 in · Between the flat faces',
+  ],
+])('%s is the %s', (query, title, line) =>
+  expect([titleAt(`/valves?${query}`), lineOf(detailAt(query).main)]).toEqual([title, line]),
+);
+
+test('the tolerance doubles above NPS 10', () =>
+  expect([10, 12].map((nps) => linesAt(`/valves?nps=${nps}&class=150`)[1])).toEqual([
+    'Tolerance: ±0.06 in · On the length',
+    'Tolerance: ±0.12 in · On the length',
+  ]));
+
+test.each([
+  ['class=300&type=globe&ends=RTJ', 'RF length + the ring-joint allowance'],
+  ['class=300&type=globe&pattern=angle', 'half the straight globe’s length'],
+  [
+    'class=300&type=globe&pattern=angle&ends=RTJ',
+    'half the straight globe’s RF length and ring-joint allowance',
+  ],
+  ['class=300&type=check&pattern=lift&ends=BW', 'the standard prints one column for BW and RF'],
+  ['class=125&type=check&pattern=lift', 'the standard prints one column for check and globe'],
+  ['nps=5&class=300&type=gate&pattern=conduit', 'the standard prints one column for conduit and wedge'],
+])('the length of %s is derived: %s', (query, rule) =>
+  expect(footingOf(detailAt(`nps=6&${query}`).main)).toBe(`ASME B16.10, calculated | Calculated: ${rule}`),
+);
+
+test.each([
+  [
+    'nps=6&class=300',
+    [1 / 8, 1 / 16],
+    'valve + 2 × gasket',
+    [
+      'Opening: 16.12 in · Between the mating flange faces',
+      'Weld to weld: 23.88 in · To the flange bevels, no root gaps',
+    ],
+  ],
+  [
+    'nps=6&class=300&ends=BW',
+    [1 / 8, 3 / 32, 1 / 16, 0],
+    'valve + 2 × root gap',
+    ['Opening: 16.12 in · Between the mating pipe ends'],
+  ],
+  // 9-1/16 + 7/32, and the weld neck's 4-1/8.
+  [
+    'nps=6&class=300&type=globe&pattern=angle&ends=RTJ',
+    undefined,
+    'valve + ring gap',
+    [
+      'Opening, each leg / Opening: 9.28 in · Center to the mating RTJ face',
+      'Center to weld, each leg / Center to weld: 13.41 in · To the flange bevels, no root gaps',
+    ],
+  ],
+])('the fit-up of %s', (query, options, rule, lines) => {
+  const { assumption, values, drawing } = detailAt(query).sections[1];
+  expect([assumption?.options, assumption?.value, values[0].basis.rule]).toEqual([
+    options,
+    options?.[0],
+    rule,
+  ]);
+  expect(values.map((value) => lineOf(value))).toEqual(lines);
+  expect(drawing.dimensions.some(({ valueId }) => valueId === 'weld_to_weld')).toBe(lines.length > 1);
+});
+
+test.each([
+  ['nps=6&class=150&type=ball&ends=RTJ', ['RF BW RTJ', 'Long: 15.50 18.00 [16.00]', 'Short: 10.50 — 11.00']],
+  [
+    'nps=6&class=300&type=check',
+    [
+      'RF BW RTJ',
+      'Swing: [17.50] 17.50 18.12',
+      'Lift: 17.50 17.50 18.12',
+      'Angle lift, each leg: 8.75 8.75 9.06',
+      'Wafer long: 3.88 none none',
+    ],
+  ],
+  // A pattern with no published length has a row only while it is the one shown.
+  [
+    'nps=6&class=600&pattern=short',
+    ['RF BW RTJ', 'Wedge: 22.00 22.00 22.12', 'Conduit: 22.00 22.00 22.12', 'Short: none [—] none'],
+  ],
+  ['nps=6&class=125', ['FF', 'Wedge: [10.50]']],
+])('the other lengths of %s, with its own in brackets', (query, lines) => {
+  const { columns, rows } = detailAt(query).sections[0].grid;
+  const cellText = (cell) => {
+    const figure = cell ? formatReading(cell.value.reading, 'decimal').replace(' in', '') : 'none';
+    return cell?.isCurrent ? `[${figure}]` : figure;
+  };
+  expect([
+    columns.join(' '),
+    ...rows.map(({ label, cells }) => `${label}: ${cells.map(cellText).join(' ')}`),
+  ]).toEqual(lines);
+});
+
+test.each([
+  ['nps=6&class=300', 'Fit-up, What to take, Bolt-up', 'Fit-up, What to take, End flange'],
+  [
+    'nps=6&class=300&ends=RTJ',
+    'Fit-up, What to take, Bolt-up',
+    'Fit-up, What to take, Ring joint, End flange',
+  ],
+  ['nps=6&class=300&ends=BW', 'Fit-up', 'Fit-up'],
+  ['nps=6&class=300&type=check&pattern=wafer_short', 'Other lengths, Bolt-up', ''],
+])('%s offers %s', (query, labels, titles) => {
+  const { actions, sections } = detailAt(query);
+  expect(actions.map(({ label }) => label).join(', ')).toBe(labels);
+  expect(
+    sections
+      .slice(1)
+      .map(({ title }) => title)
+      .join(', '),
+  ).toBe(titles);
+});
+
+test('a valve warns of soft seats, of iron, and above NPS 24 of the other series', () => {
+  expect(notesAt('/valves?nps=6&class=300')).toEqual([expect.stringMatching('Soft seats')]);
+  expect(notesAt('/valves?nps=6&class=250')).toEqual([expect.stringMatching('^Gray iron')]);
+  expect([24, 26].map((nps) => detailAt(`nps=${nps}&class=300`).sections.at(-1).notes)).toEqual([
+    [],
+    [expect.stringMatching('Series A drilling')],
+  ]);
+});
+
+test.each([
+  ['check wafer_long RTJ', 'Wafer long pattern is listed for raised faces only'],
+  ['gate short RF', 'Short pattern has butt-weld ends only'],
+  ['globe angle_short RTJ', 'Short angle pattern has butt-weld ends only'],
+  ...['check wafer_long RF', 'gate short BW', 'gate short', 'ball short RF', 'gate wedge RTJ'].map((kind) => [
+    kind,
+    undefined,
+  ]),
+])('the reason for having no %s is: %s', (kind, reason) => {
+  const [type, pattern, ends] = kind.split(' ');
+  expect(valves.whyAbsent({ type, pattern, ends })).toBe(reason);
 });
