@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { displayOf, pressKey } from './keypad';
+import { displayOf, pressKey, STORED_KEY } from './keypad';
 
 const START = { memoryInSixteenths: 0, lastEntry: '' };
 const keyed = (keys, from = START) => keys.split(' ').reduce(pressKey, from);
@@ -41,6 +41,30 @@ test.each([
   [`1 . 4 1 4 M+ C MR`, '1.414'],
   [`1 . 4 1 4 M+ C 1 0 0 ' × MR =`, `141' 4-13/16"`],
   [`1 . 1 M+ 1 ' M+ MR`, `1' 1-1/8"`],
+  [`1 " M+ C 2 M+ MR`, '3"'],
+  [`1 " M+ C ± MR`, '−1"'],
+  [`3 ± M+ C MR`, '−3'],
+  [`1 . 0 5 M+ C MR`, '1.05'],
+  [`6 " ÷ 2 ± =`, '−3"'],
+  [`6 " ± ÷ 2 ± =`, '3"'],
+  [`2 × 3 =`, '6'],
+  [`7 =`, '7"'],
+  [`1 ' ÷ 2 " + 1 =`, '7'],
+  [`1 ' + 2 =`, `1' 2"`],
+  [`5 × =`, '5"'],
+  [`5 × ÷ 2 =`, '2-1/2'],
+  [`2 + 3 + 4 +`, '4'],
+  [`2 + ±`, '−'],
+  [`=`, '0'],
+  [`5 ' 0 4/16`, `5' 0-1/4`],
+  [`4/16`, '1/4'],
+  [`' " 5`, '5'],
+  [`5 " '`, '5"'],
+  [`5 " 2`, '5"'],
+  [`5 ' 2 '`, `5' 2`],
+  [`5 8/16 2`, '5-1/2'],
+  [`1 . 5 8/16 =`, '1-1/2"'],
+  [`. 1 2 3 4 5 6`, '0.12345'],
   [`5 ÷ 0 =`, 'Error'],
   [`5 ÷ 0 = 7 + 1 =`, 'Error'],
   [`5 ÷ 0 = C 7`, '7'],
@@ -82,7 +106,7 @@ test('a long day of sums stays right and stays small', () => {
   expect(state.lastEntry.length).toBeLessThan(1000);
 });
 
-test('random expressions agree with arithmetic over one common denominator', () => {
+test('random expressions agree with arithmetic over one common denominator', async () => {
   const length = fc.record({
     feet: fc.nat(40),
     inches: fc.nat(30),
@@ -93,7 +117,7 @@ test('random expressions agree with arithmetic over one common denominator', () 
   const addend = fc.record({ subtracts: fc.boolean(), length, factors: fc.array(factor, { maxLength: 2 }) });
   // Every product of two divisors up to 9 divides this, so the sum is a whole number of these parts.
   const PARTS = 2520 ** 2;
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(addend, { minLength: 1, maxLength: 5 }), (addends) => {
       const keys = ['0'];
       let parts = 0;
@@ -125,9 +149,9 @@ test('random expressions agree with arithmetic over one common denominator', () 
   );
 });
 
-test('backspace undoes any key that did something', () => {
+test('backspace undoes any key that did something', async () => {
   const key = fc.constantFrom(...`0 1 7 9 . ' " 8/16 3/16 + − × ÷ = ± MR`.split(' '));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(key, { maxLength: 25 }), key, (keys, last) => {
       const before = keys.reduce(pressKey, { ...START, memoryInSixteenths: 40 });
       const after = pressKey(before, last);
@@ -135,4 +159,33 @@ test('backspace undoes any key that did something', () => {
     }),
     { seed: 11, numRuns: 1000 },
   );
+});
+
+test.each([
+  [`5 ÷ 2 " =`, 'cannot be divided by a length'],
+  [`1 ' ÷ 2 " + 1 " =`, 'cannot be added to a length'],
+])('%s is refused, and memory takes nothing from it', (keys, cause) => {
+  expect(shown(keys).refusal).toMatch(cause);
+  expect(keyed(`${keys} M+`).memoryInSixteenths).toBe(0);
+});
+
+test.each([
+  ['5', ''],
+  ['2 + 3 = =', '2 + 3 ='],
+  ['2 + =', '2 ='],
+  ['+ 2', '0 + 2'],
+  ['2 + 3 = = ⌫', '2 + 3'],
+  ['5 = ⌫ ⌫ = 7', ''],
+])('after %s the expression is “%s”', (keys, expression) => expect(shown(keys).expression).toBe(expression));
+
+test('an expression takes 400 keys, and then only its =', () => {
+  const full = { ...START, lastEntry: `${'1 + '.repeat(199)}1 1` };
+  expect(keyed('1 +', full)).toBe(full);
+  expect(displayOf(keyed('=', full)).figure).toBe(`17' 6"`); // 199 + 11
+});
+
+test('every key that is kept may be read back, and nothing else', () => {
+  const kept = `0 9 . ' " + − × ÷ = ± ! 1/16 9/16 10/16 15/16 L16 L-19199808 N22.624`.split(' ');
+  const foreign = ['12', 'x', '0/16', '16/16', '1/161', 'L', 'X16', 'L123456789', 'N1.', 'N1.x'];
+  expect([...kept, ...foreign].filter((key) => STORED_KEY.test(key))).toEqual(kept);
 });
