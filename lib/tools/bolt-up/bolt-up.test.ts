@@ -6,15 +6,18 @@ import { flanges } from '@/lib/modules/flanges/catalog';
 import { flangeFrom, isIron, ringOf } from '@/lib/parts/flange';
 import { formatReading } from '@/lib/units/reading';
 import { numberValue } from '@/lib/units/typed-text';
+import { wordsIn } from '@/lib/units/words';
 import torqueChecks from '@/test/fixtures/torque-checks.json';
-import { boltUpOf } from './bolt-up';
-import { chartCell, chartOf, chartSize, valuesIn } from './chart';
-import { guideStop, stopsIn, whereIs } from './guide';
+import { lineOf } from '@/test/items';
+import { boltUpDetail, boltUpOf, jointName, savedJointName } from './bolt-up';
+import { chartCell, chartFacings, chartOf, chartSize, valuesIn } from './chart';
+import { gradeId, gradeOptions } from './grades';
+import { guideStop, guideWords, stopsIn, whereIs } from './guide';
 import { PASSES, passTorque } from './passes';
-import { tighteningSequence } from './sequence';
-import { setupFrom, toField, toParam } from './setup';
+import { boltCounts, tighteningSequence } from './sequence';
+import { jointLink, setupFrom, toField, toParam, unitOf } from './setup';
 import { tighteningOf, torque } from './torque';
-import { targetValue } from './torque-values';
+import { nutFactorHints, targetValue } from './torque-values';
 
 const bolt = (diameter) => BOLTS.rows().find((row) => row.bolt_dia === diameter);
 
@@ -49,6 +52,9 @@ test('every count from 4 to 68 is tightened in crosses, each bolt once', () => {
     );
   }
   expect(tighteningSequence(12).text).toBe('1-7-4-10, 2-8-5-11, 3-9-6-12');
+  expect(tighteningSequence(16).text).toBe('1-9-5-13, 3-11-7-15,\n2-10-6-14, 4-12-8-16');
+  expect(boltCounts()).toEqual(Array.from({ length: 17 }, (_, index) => String(4 * index + 4)));
+  expect(tighteningSequence(6)).toBeUndefined();
 });
 
 function opened(query) {
@@ -79,6 +85,9 @@ describe('the stud to order', () => {
       '12 studs of 3/4 in',
       '7 in | 24 nuts · 2 rings',
     ],
+    ['nps=8&class=300&thickness=36', '12 studs of 7/8 in', '41-3/4 in | 24 nuts · 2 gaskets'],
+    // No washer is listed for this stud, and none is asked about.
+    ['nps=26&class=900&washers=0', '20 studs of 2-3/4 in', '18-1/4 in | 40 nuts · 1 gasket'],
     ['nps=6&class=125&thickness=1/2', '8 bolts of 3/4 in', '4-1/4 in | 8 nuts · 2 gaskets'],
   ])('%s', (query, label, start) => {
     const { main } = opened(query);
@@ -101,7 +110,9 @@ describe('the stud to order', () => {
     ['nps=8&class=300&thickness=0', /above 0/],
     ['nps=8&class=300&thickness=−5', /above 0/],
     ['nps=8&class=300&thickness=1e9', /“1e9”/],
-    ['nps=8&class=300&thickness=1000000000', /Too thick/],
+    ['nps=8&class=300&thickness=1000000000', /Too thick: the most is 36 in \(914 mm\)/],
+    ['nps=8&class=300&insert=other&thickness=+', /Type the thickness/],
+    ['nps=30&class=150&series=B&insert=wafer_long', /wafer check is not in this app's data/],
     ['nps=8&class=300&insert=other', /Type the thickness/],
     ['nps=8&class=400&insert=paddle', /No paddle blank is listed/],
     ['nps=30&class=150&insert=spectacle', /No spectacle blind is listed/],
@@ -117,6 +128,24 @@ describe('the stud to order', () => {
     expect([main.reading.kind, take.values[0].reading.kind]).toEqual(['missing', 'missing']);
     expect(smallPrint(main, 'decimal')).toMatch(reason);
   });
+
+  test('what is in the joint is listed with its thickness, where it has one', () => {
+    const held = (query) => opened(`nps=8&class=300&${query}`).held.map((value) => lineOf(value));
+    expect(
+      ['insert=paddle', 'thickness=1', 'ends=RTJ&insert=spacer&thickness=1', 'insert=other'].map(held),
+    ).toEqual([
+      ['Paddle blank: 0.88 in · Face to face'],
+      ['Insert: 1.000 in · Face to face'],
+      ['Ring spacer: 1.000 in · Face to face'],
+      [],
+    ]);
+  });
+
+  test('a thickness that cannot be read has its error beside its field', () =>
+    expect(opened('nps=8&class=300&type=LJ&thickness=0').asks).toEqual({
+      thickness: { error: 'Enter a length above 0' },
+      laps: {},
+    }));
 
   test('is never shorter than what it clamps and its two nuts', () => {
     const short = new Set();
@@ -192,6 +221,8 @@ describe('the torque', () => {
     'torque=256 Nm',
     'stress=50&k=,2',
     'stress=50&k=K=0.20',
+    'stress=50&k=+k+0.20',
+    'stress=50&torque=+',
   ])('%s is 189 ft-lb', (load) => expect(target(`${SIX}&${load}`)).toMatch(/^189 ft-lb \| 50(\.\d)? ksi/));
 
   test.each([
@@ -203,6 +234,9 @@ describe('the torque', () => {
     ['stress=50&k=0.301', /from 0.08 to 0.30/],
     ['stress=50&k=2', /from 0.08 to 0.30/],
     ['stress=50&k=abc', /“abc” is not a nut factor/],
+    ['stress=50&k=+', /Type a nut factor/],
+    ['stress=+', /Tap or type a stress/],
+    ['stress=high', /such as 50 ksi or 345 MPa/],
     ['torque=0', /torque above 0/],
     ['torque=−5', /torque above 0/],
     ['torque=1e9', /Enter one number/],
@@ -241,6 +275,52 @@ describe('the torque', () => {
     ).toEqual([75, 113, 151, 189, undefined]);
   });
 
+  test.each([
+    ['B7', ['b7', ' A193-B7 ', 'a193 b7']],
+    ['L7', ['A320 L7']],
+    ['B8-1', ['B8', 'b8 class 1']],
+    ['B8M-1', ['b8m']],
+    ['B8M-2', ['B8M-2', 'b8m cl. 2', 'b8m class - 2', 'b8m2']],
+    ['XB7', ['xb7']],
+    ['B70', ['b70']],
+  ])('%s is the grade typed as %j', (id, spellings) =>
+    expect(spellings.map(gradeId)).toEqual(spellings.map(() => id)),
+  );
+
+  test('the alloy grades are offered before the stainless ones', () =>
+    expect(
+      gradeOptions()
+        .map(({ label }) => label)
+        .join(', '),
+    ).toBe('B7, B7M, B16, L7, L7M, B8 Class 1, B8 Class 2, B8M Class 1, B8M Class 2'));
+
+  test('typical nut factors run from the lowest, and are marked as typical', () => {
+    expect(
+      nutFactorHints()
+        .map(({ reading }) => reading.text)
+        .join(' '),
+    ).toBe('0.10 0.12 0.12 0.12–0.16 0.15 0.15–0.20 0.16 0.18 0.20 0.20 0.20 0.20–0.25 0.25');
+    expect([nutFactorHints()[0].label, shown(nutFactorHints()[0])]).toEqual([
+      'Waxed',
+      '0.10 | Typical only: use the lubricant maker’s figure · Published charts, one source',
+    ]);
+  });
+
+  test.each([
+    [`${SIX}&k=0.16&stress=50`, '91 ft-lb', /^50 ksi stress, B7, K 0.16, root area$/],
+    [SIX, 'No target', /^Set one under Torque/],
+    [`${SIX}&stress=80`, 'No target', /^Over the stud’s limit/],
+    [`${SIX}&stress=50&k=2`, 'No target', /^A nut factor is from/],
+    ['nps=6&class=125&stress=50', 'No target', /^Iron cracks/],
+  ])('at the third pass of %s the guide says %s, and why', (query, footPounds, basis) => {
+    const boltUp = opened(query);
+    expect(guideWords(guideStop(boltUp.sequence, 16), boltUp, 'decimal')).toEqual({
+      pass: 'Pass 3 of 5: 60%',
+      torque: footPounds,
+      basis: expect.stringMatching(basis),
+    });
+  });
+
   test('iron gets its order and a warning, but no torque', () => {
     const { tightening, sequence, take } = opened('nps=6&class=250&stress=50');
     expect([tightening, sequence.order.length]).toEqual([undefined, 12]);
@@ -255,6 +335,20 @@ describe('the torque', () => {
       toField('stress', '50', 'mm'),
     ]).toEqual(['345', '345 MPa', '50 ksi']);
     expect(target(`${SIX}&stress=${param}`, 'mm')).toMatch(/^256 N·m \| 345/);
+  });
+
+  test.each([
+    ['thickness', 'in', 'mm'],
+    ['laps', 'in', 'mm'],
+    ['washer', 'in', 'mm'],
+    ['torque', 'ft-lb', 'N·m'],
+  ])('a bare %s is in %s, or in %s in a metric field', (measure, us, metric) => {
+    expect([unitOf(measure, 'in'), toParam(measure, '20', 'in'), toParam(measure, '20', 'mm')]).toEqual([
+      us,
+      '20',
+      `20_${metric}`,
+    ]);
+    expect([`20 ${us}`, `1' 2`].map((typed) => toParam(measure, typed, 'mm'))).toEqual([`20 ${us}`, `1' 2`]);
   });
 });
 
@@ -301,4 +395,112 @@ test('the pocket chart has every size of a class and facing', () => {
   expect(table('150', 'RF')).toContain('26 A | 24 | 1-1/4 | 8-3/4 | 2');
   expect(table('125', 'FF')).toContain('6 | 8 | 3/4 | 3-1/2 | 1-1/4');
   expect([table('300', 'FF'), table('200', 'RF')]).toEqual([undefined, undefined]);
+});
+
+test.each([
+  [
+    '150',
+    'RF RTJ FF',
+    'RF',
+    'Class 150, RF: Studs Dia. Length Wrench',
+    [
+      /^Inches. Studs/,
+      /series of B16.47/,
+      /^ASME B16.5-2020; ASME B18.2.2; ASME B16.47-2020 Series A; .* Series B.$/,
+    ],
+  ],
+  [
+    '600',
+    'RF RTJ',
+    'RTJ',
+    'Class 600, RTJ: Studs Dia. Length Wrench Ring',
+    [/^Inches. Studs/, /series of B16.47/, /^— is not in this app's data/, /^ASME B16.5/],
+  ],
+  [
+    '2500',
+    'RF RTJ',
+    'RF',
+    'Class 2500, RF: Studs Dia. Length Wrench',
+    [/^Inches. Studs/, /^ASME B16.5-2020; ASME B18.2.2.$/],
+  ],
+  [
+    '125',
+    'FF',
+    'FF',
+    'Class 125 iron, FF: Bolts Dia. Length Wrench',
+    [/^Inches. Machine bolts/, /^ASME B16.1; ASME B18.2.2.$/],
+  ],
+])(
+  'Class %s has charts for %s, and that for %s has its own heads and notes',
+  (pressureClass, facings, facing, top, notes) => {
+    const chart = chartOf(pressureClass, facing);
+    expect(chartFacings(pressureClass).sort()).toEqual(facings.split(' ').sort());
+    expect([`${chart.title}: ${chart.heads.join(' ')}`, ...chart.notes]).toEqual([
+      top,
+      ...notes.map((note) => expect.stringMatching(note)),
+    ]);
+  },
+);
+
+describe('the datasheet', () => {
+  const sheet = (query, notation = 'decimal') =>
+    Object.fromEntries(
+      boltUpDetail(opened(query), notation).sections.map(({ title, values, notes }) => [
+        title,
+        [...values.map((value) => lineOf(value, notation)), ...notes.map((note) => wordsIn(note, notation))],
+      ]),
+    );
+
+  test('has the torque, its limit and formula, each pass, and the numbers to chalk', () => {
+    const sections = sheet('nps=6&class=300&grade=B16&k=0.16&stress=50');
+    expect(sections['What to take'].at(-1)).toMatch('tensioner needs longer studs');
+    expect(sections.Torque).toEqual([
+      'Target torque: 151 ft-lb · 50 ksi stress, B16, K 0.16, root area',
+      'Stud’s limit: 73.5 ksi · 70% of B16 yield. Its nuts are A194 Grade 7 or 4',
+      expect.stringMatching('70% of yield protects the stud alone'),
+      expect.stringMatching('torque = K × D × F ÷ 12, with D in inches'),
+    ]);
+    expect(sheet('nps=6&class=300', 'mm').Torque.at(-1)).toMatch('torque = K × D × F, with D in meters');
+    expect(sections.Passes[2]).toMatch(/^60%, 91 ft-lb: In order/);
+    expect(sections['Star pattern']).toEqual([
+      'Going clockwise from the top, mark the bolts 1, 5, 9, 3, 7, 11, 2, 6, 10, 4, 8, 12. Then tighten 1, 2, 3 and on to 12.',
+      'ASME PCC-1-2019 · Matches two or more published tables',
+    ]);
+  });
+
+  test('has no torque in a pass without a target, no limit without a grade, and neither for iron', () => {
+    const unknown = sheet('nps=6&class=300&grade=8.8&stress=50');
+    expect([unknown.Passes[2], unknown.Torque.length]).toEqual([expect.stringMatching(/^60%: In order/), 3]);
+    expect(Object.keys(sheet('nps=6&class=250&stress=50'))).toEqual([
+      'What to take',
+      'Passes',
+      'Star pattern',
+    ]);
+  });
+});
+
+describe('a saved joint', () => {
+  const CHOICE = { nps: '6', class: '300', type: 'WN', ends: 'RF' };
+
+  test.each([
+    [{}, ''],
+    [{ insert: 'paddle', washers: '2' }, ', paddle, washers'],
+    [{ thickness: '1/2', torque: '150' }, ', 1/2 in insert, 150 ft-lb'],
+    [{ grade: 'b8m', k: '0.16', stress: '100_MPa' }, ', B8M Class 1, K 0.16, 100 MPa'],
+  ])('with %j is named by what sets it apart', (setup, rest) =>
+    expect([jointName(CHOICE), savedJointName(CHOICE, setup)]).toEqual([
+      'Bolt-up, weld neck, RF',
+      `bolt-up, weld neck flange, RF${rest}`,
+    ]),
+  );
+
+  test.each([
+    [{ washers: '2', laps: '' }, 'washers=2'],
+    [{ stress: '50' }, 'grade=B16&k=0.16&stress=50'],
+    [{ torque: '150' }, 'grade=B16&k=0.16&torque=150'],
+  ])('with %j names its grade and nut factor in its link only beside a target', (setup, query) =>
+    expect(jointLink('bolt-up', CHOICE, { grade: 'B16', k: '0.16', ...setup })).toBe(
+      `/bolt-up?nps=6&class=300&type=WN&ends=RF&${query}`,
+    ),
+  );
 });

@@ -33,6 +33,18 @@ test.each([
   ['/pipe?nps=6', 'Bolt-up Flange Gasket Blank Valve Ratings'],
 ])('%s goes with %s', (link, labels) => expect(Object.keys(linksOf(link)).join(' ')).toBe(labels));
 
+test('Class 125 is flat-faced, and so is the steel flange that meets it', () => {
+  expect(linksOf('/gaskets?nps=6&class=125')).toMatchObject({
+    Flange: '/flanges?nps=6&class=125&type=BL&ends=FF',
+    'Flat-face steel flange': '/flanges?nps=6&class=150&type=WN&ends=FF',
+  });
+});
+
+test.each([
+  ['/gaskets?nps=6&class=300&type=ringJoint', '/flanges?nps=6&class=300&type=WN&ends=RTJ'],
+  ['/gaskets?nps=6&class=150&type=fullFace', '/flanges?nps=6&class=150&type=WN&ends=FF'],
+])('%s goes with the facing that it seals', (link, flange) => expect(linksOf(link).Flange).toBe(flange));
+
 test('a blank and a wafer check open Bolt-up with themselves in the joint', () => {
   expect(linksOf('/blanks?nps=8&class=300&type=paddle')['Bolt-up']).toMatch(/insert=paddle$/);
   expect(linksOf('/valves?nps=8&class=150&type=check&pattern=wafer_long')['Bolt-up']).toMatch(

@@ -1,5 +1,5 @@
 import { formatReading } from '@/lib/units/reading';
-import { answerWarning, lowestClassAnswer, ratingAnswer } from './answers';
+import { answerSmallPrint, answerValues, answerWarning, lowestClassAnswer, ratingAnswer } from './answers';
 import { chartOf } from './chart';
 import { formFromLink } from './form';
 import { layOutPlot } from './plot';
@@ -24,6 +24,9 @@ test.each([
 
 test.each([
   ['temp=525&pressure=450', 'Class 300 For 450 psig at 525 °F. It is rated 596 psig.'],
+  ['temp=525', '— Type a pressure.'],
+  ['temp=-20&pressure=285', 'Class 150 For 285 psig at −20 °F. It is rated 285 psig.'],
+  ['temp=1000&pressure=20', 'Class 150 For 20 psig at 1000 °F. It is rated 20 psig.'],
   ['pressure=450', '— Needs the temperature too.'],
   ['temp=hot&pressure=450', '— Needs the temperature too.'],
   ['temp=1001&pressure=5', '— No class is rated at that temperature.'],
@@ -36,6 +39,31 @@ test.each([
   expect(said(lowestClassAnswer(opened(query).service))).toBe(words),
 );
 
+test('an answer has its label and its small print, and only a refusal is marked as one', () => {
+  const answers = (query) =>
+    [ratingAnswer, lowestClassAnswer].map((answer) => answer(opened(`class=300&${query}`).service));
+  expect(
+    answers('temp=525&pressure=450').map((answer) => `${answer.label} · ${answerSmallPrint(answer)}`),
+  ).toEqual([
+    'Class 300 is rated · Between the 500 and 600 °F rows, rounded down · Calculated',
+    'Lowest flange class · Calculated',
+  ]);
+  expect(answers('temp=500').map(answerSmallPrint)).toEqual(['ASME B16.5, group 1.1', '']);
+  expect(
+    ['temp=1001', 'temp=100&pressure=7000'].flatMap(answers).map(({ isRefusal }) => !!isRefusal),
+  ).toEqual([true, false, false, true]);
+});
+
+test('the list of sources has the answers that have a figure', () =>
+  expect(
+    ['temp=500', 'temp=500&pressure=5'].map((query) =>
+      answerValues(opened(query).service).map(({ id }) => id),
+    ),
+  ).toEqual([['rating'], ['rating', 'lowest_class']]));
+
+test('Class 150 as the lowest is no firmer than its own rating', () =>
+  expect(lowestClassAnswer(opened('temp=1000&pressure=20').service).figure.basis.status).toBe('single'));
+
 test('the lowest class is no firmer than the class below, which it rules out', () =>
   expect(lowestClassAnswer(opened('temp=100&pressure=1000').service).figure).toMatchObject({
     reading: { text: 'Class 600' },
@@ -44,6 +72,8 @@ test('the lowest class is no firmer than the class below, which it rules out', (
 
 test.each([
   ['temp=800', undefined],
+  ['temp=1001', undefined],
+  ['material=WC9', undefined],
   ['temp=800.1', 'A105 is not advised for long service above 800 °F.'],
   ['unit=mm&temp=425', undefined],
   ['unit=mm&temp=425.1', 'A105 is not advised for long service above 425 °C.'],
@@ -75,9 +105,32 @@ describe('the plot', () => {
     ['temp=100&pressure=7000', '2500', [100, 7000]],
     ['temp=100&pressure=70000', '2500', undefined],
     ['temp=1001&pressure=10', '600', undefined],
+    ['temp=1001', '600', undefined],
+    ['pressure=7000', '600', undefined],
+    ['class=900&temp=100&pressure=10', '1500', [100, 10]],
+    // Half as much again as Class 2500’s 6,170.
+    ['temp=100&pressure=9255', '2500', [100, 9255]],
   ])('for %s runs to Class %s, with its dot at %j', (query, top, dot) => {
     const shown = chart(query);
     expect([shown.curves.at(-1).class, shown.dot]).toEqual([top, dot]);
+  });
+
+  test('makes the chosen class heavy, and says in words what it shows', () => {
+    const { curves, key, spoken } = chart('class=300&temp=525');
+    const heavy = 'One line for each class; the heavy one is Class 300.';
+    expect(curves.filter(({ isChosen }) => isChosen).map((curve) => curve.class)).toEqual(['300']);
+    expect([
+      key,
+      chart('class=300').key,
+      chart('class=300&temp=1001').key,
+      chart('class=300&temp=1001&pressure=10').key,
+    ]).toEqual([
+      `${heavy} The dot is 596 psig at 525 °F.`,
+      heavy,
+      heavy,
+      `${heavy} 10 psig at 1001 °F is off the plot.`,
+    ]);
+    expect(spoken).toMatch('Class 300 falls from 740 psig at −20 °F to 85 psig at 1000 °F. Class 400');
   });
 
   test('ends a line where its data ends, and says where lines are in doubt', () => {

@@ -1,5 +1,5 @@
-import { fieldError, formFromLink, inUnit, linkParams } from './form';
-import { materialNames } from './materials';
+import { fieldError, formFromLink, inUnit, linkParams, rowsWith } from './form';
+import { findMaterial, materialKind, materialNames } from './materials';
 import { parsePressure, parseTemperature } from './typed-service';
 
 const formOf = (params) => formFromLink(params, 'in');
@@ -43,6 +43,7 @@ test.each([
   ['temp', '600 psi', /“psi” is not a unit/],
   ['temp', '9'.repeat(20), /too large/],
   ['temp', '9'.repeat(300), /Too long/],
+  ['temp', '1.000 F', /point could mean/],
   ['pressure', '300#', /“#” is not a unit/],
   ['pressure', '-5', /vacuum/],
   ['pressure', '40 bara', /absolute/],
@@ -67,6 +68,7 @@ test('a switch of unit converts what was typed, and a switch back restores it', 
   const metric = inUnit(typed, 'mm');
   expect(metric).toMatchObject({ unit: 'mm', temp: '204.4', pressure: '41.4' });
   expect(inUnit(metric, 'in', typed)).toEqual(typed);
+  expect(inUnit(typed, 'in')).toEqual(typed);
   expect(inUnit({ ...metric, temp: '200' }, 'in', typed)).toMatchObject({ temp: '392', pressure: '600' });
   expect(inUnit(formOf({ temp: 'hot' }), 'mm')).toMatchObject({ temp: 'hot', pressure: '' });
 });
@@ -89,7 +91,7 @@ test('every form comes back from its own link, whatever Settings says', () => {
     material,
     unit: 'mm',
     temp: '200',
-    pressure: '',
+    pressure: material === 'A105' ? '' : '40',
   }));
   expect(forms.map((form) => formOf(linkParams(form)))).toEqual(forms);
 });
@@ -98,3 +100,12 @@ test('a link takes the usual unit only where it names none', () => {
   expect(formFromLink({ temp: '200' }, 'mm')).toMatchObject({ class: '150', unit: 'mm', temp: '200' });
   expect(fieldError(formOf({ unit: 'cm', temp: '200' }), 'temp', false)).toMatch(/“cm” is not a unit/);
 });
+
+test('a wheel shows what a link asked for, even where it has no rating', () =>
+  expect(['300', '75'].map((asked) => rowsWith(['150', '300'], asked).map(({ label }) => label))).toEqual([
+    ['150', '300'],
+    ['75', '150', '300'],
+  ]));
+
+test('a material is named with its group and form', () =>
+  expect(materialKind(findMaterial('A216 WCB'))).toBe('Group 1.1 casting'));

@@ -208,3 +208,20 @@ test.each([
     name.includes('F11'),
   ]);
 });
+
+test.each([
+  ['A105', ['joint may leak', 'B16.47']],
+  // Its table ends at 400 °C, where the warning would start.
+  ['A182 F44', []],
+])('Class 300 in %s is warned only of what can apply', (name, topics) => {
+  const notes = ratingNotes(rated(name, '300', 'mm'));
+  expect(['joint may leak', 'B16.47'].filter((topic) => notes.some((note) => note.includes(topic)))).toEqual(
+    topics,
+  );
+});
+
+test('a test limit rests on its published table, or else on the cold rating', () => {
+  const sources = (name) => testLimit(findMaterial(name), '300', 'in').basis.sources;
+  expect(sources('A105')).toMatch('hydro');
+  expect(sources('A182 F316')).toBe(at('A182 F316', '300', 100, 'in').basis.sources);
+});
