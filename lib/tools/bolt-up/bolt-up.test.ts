@@ -484,6 +484,7 @@ describe('a saved joint', () => {
 
   test.each([
     [{}, ''],
+    [{ washers: '0' }, ''],
     [{ insert: 'paddle', washers: '2' }, ', paddle, washers'],
     [{ thickness: '1/2', torque: '150' }, ', 1/2 in insert, 150 ft-lb'],
     [{ grade: 'b8m', k: '0.16', stress: '100_MPa' }, ', B8M Class 1, K 0.16, 100 MPa'],

@@ -138,7 +138,7 @@ export function savedJointName(choice: Choice, setup: Setup): string {
     `bolt-up, ${flanges.name(choice)}`,
     insert !== 'none' && insert !== 'other' && nameIn(INSERTS, insert).toLowerCase(),
     thickness && `${typed('thickness', thickness)} insert`,
-    washers && 'washers',
+    Number(washers) > 0 && 'washers',
     grade && gradeName(gradeId(grade)),
     k && `K ${k}`,
     stress && typed('stress', stress),
