@@ -6,10 +6,12 @@ import { CATALOGS } from '@/lib/modules/registry';
 import { breaking } from '@/test/rows';
 import { readClues } from './clues';
 import { flangeFinder } from './flange-finder';
-import { formFrom, paramsOf, withPart } from './form';
+import { formFrom, isBlank, paramsOf, withPart } from './form';
 import { identify, whileTyping } from './identify';
 import { fitting, match } from './match';
+import { fieldLabel, firstMeasure, measuresOf, placeholderOf } from './measures';
 import { pipeFinder } from './pipe-finder';
+import { tapeGuide } from './tape-guide';
 import { valveFinder } from './valve-finder';
 
 const INCHES = { notation: 'fraction', sizeLabel: 'NPS' };
@@ -51,6 +53,7 @@ describe('a flange', () => {
     ['stud=7/8', ['400']],
     ['stud=3/4&face=8-1/2', ['300']],
     ['face=9-11/16', ['250']],
+    ['face=9-1/2', ['300', '400']],
   ])('%s then settles it', (more, classes) => {
     const found = results(`part=flange&bolts=12&od=12.5&${more}`);
     expect(found.map(({ link }) => splitLink(link).params.class)).toEqual(classes);
@@ -61,6 +64,42 @@ describe('a flange', () => {
       'DN 150 Class 300 flange',
       'DN 150 Class 250 iron flange',
     ]),
+  );
+
+  test.each([
+    // Midway between the two, it is taken as the usual one.
+    ['1-13/32', '1-3/8 in thick at the rim'],
+    ['1-7/16', '1-7/16 in thick with the raised face'],
+    ['1-11/16', '1-11/16 in thick with the RTJ face'],
+  ])('a thickness of %s is shown as %s', (thickness, words) =>
+    expect(results(`part=flange&od=12.5&chord=2.75&thickness=${thickness}`)[0].figures).toBe(
+      `12 studs, 3/4 in · OD 12-1/2 in · Bolt circle 10-5/8 in · Hole to hole 2-3/4 in · ${words}`,
+    ),
+  );
+
+  test('a thickness over a groove that no table confirms is marked', () =>
+    expect(results('part=flange&bolts=8&od=14.75&thickness=3-3/16')).toMatchObject([
+      { title: '5" Class 1500 flange', isUnconfirmed: true },
+    ]));
+
+  test('among equals the commoner class leads, and a closer fit leads them', () => {
+    const drilled = 'part=flange&bolts=4&circle=3.25';
+    expect(titles(`${drilled}&od=4-5/8`).slice(0, 4)).toEqual(
+      ['3/4" Class 300', '3/4" Class 600', '3/4" Class 400', '1/2" Class 900'].map(
+        (name) => `${name} flange`,
+      ),
+    );
+    expect(titles(`${drilled}&od=4-3/4`)[0]).toBe('1/2" Class 900 flange');
+  });
+
+  test.each([
+    ['bolts=8', false],
+    ['od=11&thickness=15/16', false],
+    ['od=11&thickness=15/16&stud=3/4', true],
+    ['od=99', false],
+    ['od=99&face=9', true],
+  ])('that %s shows the stud and face fields is %s', (query, isShown) =>
+    expect(ask(`part=flange&${query}`).showsDeciders).toBe(isShown),
   );
 
   test('a thickness opens the flange that it is the thickness of', () => {
@@ -80,7 +119,12 @@ describe('a flange', () => {
     ['bolts=8', 'The bolt circle narrows it down.'],
     ['bolts=8&od=11', 'The bolt circle narrows it down.'],
     ['od=11&bolts=8&circle=9.5', 'a raised face or the marking tells 150 from 125 iron'],
-    ['od=8.5&bolts=8&thickness=1.5', 'The marking tells 900 from 1500'],
+    ['circle=17', 'The bolt count narrows it down.'],
+    ['bolts=8&circle=9.5', 'OD, thickness or stud size tells 6" Class 150 from 4" Class 1500;'],
+    ['bolts=12&od=12.5&thickness=1-11/16', 'drilling. Stud size tells 300 from 400.'],
+    ['bolts=4&od=3.8&circle=2.7', 'The thickness narrows it down.'],
+    ['bolts=4&od=3.8&circle=2.7&thickness=0.5&stud=1/2', 'The marking on the rim tells them apart.'],
+    ['od=8.5&bolts=8&thickness=1.5', '. The marking tells 900 from 1500'],
   ])('%s is told what to do next', (query, advice) =>
     expect(ask(`part=flange&${query}`).notes[0].toLowerCase()).toContain(advice.toLowerCase()),
   );
@@ -106,6 +150,14 @@ describe('a pipe', () => {
     expect(ask('part=pipe&od=2-3/8').notes[0]).toMatch(/^STD, Schedule 40 and .* The wall narrows it down.$/);
     expect(ask('part=pipe&wall=1/2').notes).toEqual(['The OD narrows it down.']);
   });
+
+  test.each([
+    ['od=2.375&wall=0.125', '2" Schedule 30 pipe', ['The closest is first. Check its wall with a caliper.']],
+    ['od=12.75&wall=0.66', '12" Schedule 80 pipe', []],
+  ])('%s leads with the %s', (query, title, notes) => {
+    expect(results(`part=pipe&${query}`)[0]).toMatchObject({ title, isUnconfirmed: false });
+    expect(ask(`part=pipe&${query}`).notes).toEqual(notes);
+  });
 });
 
 describe('a valve', () => {
@@ -115,6 +167,27 @@ describe('a valve', () => {
     expect(found.map(({ title }) => title)).toContain('6" Class 300 long-pattern ball valve, RF');
     expect(found.filter(({ figures }) => !figures.includes('12 bolts'))).toEqual([]);
   });
+
+  test('among equals, everyday patterns lead, then raised faces, and iron comes last', () => {
+    const kinds = (query) =>
+      results(query).map(({ link }) => link.replace(/.*class=|type=|ends=|pattern=/g, ''));
+    expect(kinds('length=15.875').slice(0, 5)).toEqual([
+      '300&gate&RF&wedge',
+      '300&ball&RF&long',
+      '150&gate&BW&wedge',
+      '300&gate&BW&wedge',
+      '300&gate&RF&conduit',
+    ]);
+    expect(kinds('length=10.5&od=11').at(-1)).toBe('125&gate&FF&wedge');
+    expect(kinds('length=15.875&ends=BW').filter((kind) => !kind.includes('BW'))).toEqual([]);
+  });
+
+  test.each([
+    ['type=gate&ends=BW', 'wedge gate, conduit gate and short-pattern gate'],
+    ['bolts=12', 'iron straight globe, iron swing check, iron angle globe and other'],
+  ])('with %s, at most three kinds with no length are named, everyday ones first', (query, kinds) =>
+    expect(ask(`length=99&${query}`).caveats[0]).toMatch(`Some ${kinds} valves could fit`),
+  );
 
   test('one with no length in the data is not ruled out', () => {
     expect(ask('length=24-1/2&bolts=12&od=16&type=globe')).toMatchObject({
@@ -131,6 +204,8 @@ describe('a valve', () => {
   test.each([
     ['length=15.875', 'The OD narrows it down.'],
     ['length=15.875&od=12.5&ends=RF', 'Choose the type to narrow it down.'],
+    ['length=22&od=14&type=globe', 'Choose the ends to narrow it down.'],
+    ['length=11&type=globe&ends=BW', 'Read the size and class marked on the body to tell them apart.'],
     ['length=17.5&od=12.5&ends=RF&type=globe', 'Read the class marked on the body to tell them apart.'],
     ['length=15.875&od=12.5&ends=RF&type=ball', 'Look at the body’s shape to tell them apart.'],
   ])('%s is told what to do next', (query, advice) => expect(ask(query).notes[0]).toBe(advice));
@@ -241,7 +316,17 @@ test.each([
   ['bolts=12', 'Enter the valve’s length', []],
   ['part=flange&od=10&circle=12', 'The bolt circle cannot be larger than the OD', ['circle', 'od']],
   ['part=flange&chord=10&circle=9', 'larger than the bolt circle', ['chord', 'circle']],
-  ['part=flange&bolts=7', 'Bolts come in fours', ['bolts']],
+  ['part=flange&chord=10&od=9', 'Hole to hole cannot be larger than the OD', ['chord', 'od']],
+  ['part=flange&face=10&od=9', 'raised face cannot be larger than the OD', ['face', 'od']],
+  ['part=flange&od=x', 'Flange OD: ', ['od']],
+  ['part=pipe&od=x', 'Pipe OD: ', ['od']],
+  ['part=flange&stud=x', 'Stud size: ', ['stud']],
+  ['part=flange&od=+', 'Enter any one measurement', []],
+  ...['0', 'x12', '12x', '7'].map((bolts) => [
+    `part=flange&bolts=${bolts}`,
+    'Bolts come in fours',
+    ['bolts'],
+  ]),
   ['part=flange&bolts=1', 'Bolts come in fours', ['bolts']],
   ['part=pipe&od=2.375&wall=1.2', 'thicker than the pipe’s radius', ['wall', 'od']],
   ['part=pipe&wrap=7.5&wall=1.2', 'thicker than the pipe’s radius', ['wall', 'wrap']],
@@ -252,11 +337,36 @@ test.each([
   expect(ask(query)).toMatchObject({ verdict: expect.stringContaining(cause), faulty, results: [] }),
 );
 
-test('no match says how the entry was read', () =>
+test('no match says how the entry was read', () => {
   expect(ask('length=403', INCHES, 'length')).toMatchObject({
     verdict: 'No valve matches',
     notes: [expect.stringMatching(/^Read as length 403 in. Check the unit/)],
-  }));
+  });
+  expect(ask('length=99&bolts=12').notes[0]).toMatch('Read as length 99 in, bolt count 12. ');
+});
+
+test('a prompt says how to measure, and a fault stands alone', () => {
+  expect(ask('')).toMatchObject({ notes: [expect.stringMatching('gaskets left out')], caveats: [] });
+  expect(ask('length=9&bolts=7')).toMatchObject({ verdict: expect.stringMatching(/^Bolts come/), notes: [] });
+});
+
+test.each(['12 bolt', '12 stud', '12 studs', '12hole', '12 Holes'])('“%s” is a count of 12', (bolts) =>
+  expect(readClues(formOf(`bolts=${bolts}`), 'in').clues).toEqual({ bolts: 12 }),
+);
+
+test.each([
+  ['valve', 'Measured length mm valveLength, Bolts count boltHoles, Flange OD mm flangeOd'],
+  [
+    'flange',
+    'Bolts count boltHoles, Flange OD mm flangeOd, Bolt circle mm boltCircle, Hole to hole mm chord, Thickness mm thickness, Stud size in or mm stud, Raised face diameter mm raisedFace',
+  ],
+  ['pipe', 'Pipe OD mm pipeOd, Tape wrap mm wrap, Wall mm wall'],
+])('each field of a %s has its label, the unit of a bare number, and its picture', (part, fields) => {
+  const field = (measure) =>
+    `${fieldLabel(part, measure)} ${placeholderOf(measure, 'mm')} ${tapeGuide(part, measure).picture}`;
+  expect(measuresOf(part).map(field).join(', ')).toBe(fields);
+  expect([firstMeasure(part), placeholderOf('stud', 'in')]).toEqual([measuresOf(part)[0], 'in']);
+});
 
 describe('while typing', () => {
   test.each([
@@ -286,6 +396,22 @@ describe('while typing', () => {
   });
 
   test.each([
+    // 5 is the start of 5/8, and no stud is 5 or 50-something inches.
+    ['part=flange&stud=5', 'stud', 'Keep typing'],
+    ['part=flange&stud=6', 'stud', 'No flange matches'],
+    ['part=flange&stud=33', 'stud', 'No flange matches'],
+    ['length=403m', 'length', 'Keep typing'],
+    ['length=403 ft', 'length', 'No valve matches'],
+    ['length=403 1/2', 'length', 'No valve matches'],
+    ['length=403-1/3', 'length', 'No valve matches'],
+    ['length=99&od=', 'od', 'No valve matches'],
+    ['od=1', 'od', 'Enter the valve’s length'],
+    ['part=flange&od=12.5&bolts=12 bolt', 'bolts', '3 flanges fit'],
+  ])('%s, typed in %s, gets “%s”', (query, typed, verdict) =>
+    expect(ask(query, INCHES, typed).verdict).toBe(verdict),
+  );
+
+  test.each([
     ['bolts=7', 'bolts'],
     ['bolts=10', 'bolts'],
     ['od=abc', 'od'],
@@ -303,4 +429,10 @@ test('a pipe’s OD and a flange’s are both kept, through a link too', () => {
   expect(reloaded).toEqual(pipe);
   expect(withPart(reloaded, 'valve')).toMatchObject({ od: '12.5', bolts: '12' });
   expect(withPart(withPart(reloaded, 'flange'), 'pipe').od).toBe('8-5/8');
+  expect(withPart(formOf('part=flange&od=12.5'), 'valve')).toEqual(formOf('od=12.5'));
+});
+
+test('a form is blank while its own part’s fields are, and half an emoji stays out of its link', () => {
+  expect(['', 'wall=1', 'od=1'].map((query) => isBlank(formOf(query)))).toEqual([true, true, false]);
+  expect(paramsOf({ ...formOf(''), od: '\ud83d' })).toBeUndefined();
 });
