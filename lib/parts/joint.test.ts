@@ -84,6 +84,7 @@ test.each([
 test.each([
   ['nps=6&class=300', SPACER, `6 in · T${THREADS}`], // 4-3/4 + 1 + 1/8
   ['nps=6&class=300', { washers: { count: 2, thickness: chosenLength(0.5) } }, `5-3/4 in · T${THREADS}`],
+  ['nps=26&class=900', SPACER, `19-1/2 in · T${THREADS}`], // 18-1/4 + 1 + 1/8
   ['nps=26&class=900', { washers: { count: 2 } }, '— · Needs the washer'],
   ['nps=32&class=300&ends=RTJ', SPACER, '— · Needs the ring gap'],
   ['nps=6&class=300&type=LJ', SPACER, '— · The stub-end laps add to it: give their thickness in Bolt-up'],

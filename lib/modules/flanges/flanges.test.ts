@@ -182,6 +182,7 @@ test('a weight is the catalog’s where there is one, and otherwise near that of
 
 test.each([
   ['nps=1&class=150', 'Weight: 3.0 lb', 'Approximate, maker’s figure, one source'],
+  ['nps=3&class=150', 'Weight: 10 lb', 'Approximate, maker’s figure, one source'],
   ['nps=6&class=300&type=BL', 'Weight: 50 lb', 'Approximate, maker’s figure, one source'],
   ['nps=26&class=150&series=B', 'Weight: 120 lb', 'Approximate, maker’s figure, one source'],
   ['nps=6&class=300&type=LJ', 'Weight: 35.4 lb', 'Approximate, calculated'],

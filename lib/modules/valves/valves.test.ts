@@ -321,6 +321,7 @@ test.each([
   ['nps=6&class=300&type=check&pattern=wafer_short', 'Other lengths, Bolt-up', ''],
 ])('%s offers %s', (query, labels, titles) => {
   const { actions, sections } = detailAt(query);
+  expect(sections[0].actions.map(({ href }) => href)).toEqual(['/identify']);
   expect(actions.map(({ label }) => label).join(', ')).toBe(labels);
   expect(
     sections

@@ -233,8 +233,9 @@ describe('the torque', () => {
     ['stress=50&k=0.079', /from 0.08 to 0.30/],
     ['stress=50&k=0.301', /from 0.08 to 0.30/],
     ['stress=50&k=2', /from 0.08 to 0.30/],
-    ['stress=50&k=abc', /“abc” is not a nut factor/],
-    ['stress=50&k=+', /Type a nut factor/],
+    ['stress=50&k=+abc', /“abc” is not a nut factor/],
+    ['stress=50&k=0.2k', /“0.2k” is not a nut factor/],
+    ['stress=50&k=+', /(?<!\. )Type a nut factor/],
     ['stress=+', /Tap or type a stress/],
     ['stress=high', /such as 50 ksi or 345 MPa/],
     ['torque=0', /torque above 0/],
@@ -394,6 +395,7 @@ test('the pocket chart has every size of a class and facing', () => {
   expect(table('300', 'RTJ')).toContain('6 | 12 | 3/4 | 5-1/2 | 1-1/4 | R45');
   expect(table('150', 'RF')).toContain('26 A | 24 | 1-1/4 | 8-3/4 | 2');
   expect(table('125', 'FF')).toContain('6 | 8 | 3/4 | 3-1/2 | 1-1/4');
+  expect(['300', '250'].map((each) => chartOf(each, 'RF').lines[0].flange.type)).toEqual(['WN', 'BL']);
   expect([table('300', 'FF'), table('200', 'RF')]).toEqual([undefined, undefined]);
 });
 

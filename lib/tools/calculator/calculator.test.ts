@@ -164,6 +164,7 @@ test('backspace undoes any key that did something', async () => {
 test.each([
   [`5 ÷ 2 " =`, 'cannot be divided by a length'],
   [`1 ' ÷ 2 " + 1 " =`, 'cannot be added to a length'],
+  [`2 × 1 ' ÷ 2 " + 1 " =`, 'cannot be added to a length'],
 ])('%s is refused, and memory takes nothing from it', (keys, cause) => {
   expect(shown(keys).refusal).toMatch(cause);
   expect(keyed(`${keys} M+`).memoryInSixteenths).toBe(0);
@@ -182,6 +183,7 @@ test('an expression takes 400 keys, and then only its =', () => {
   const full = { ...START, lastEntry: `${'1 + '.repeat(199)}1 1` };
   expect(keyed('1 +', full)).toBe(full);
   expect(displayOf(keyed('=', full)).figure).toBe(`17' 6"`); // 199 + 11
+  expect(displayOf(keyed('⌫ ⌫ ⌫ 1 ÷ 0 =', full)).figure).toBe('Error');
 });
 
 test('every key that is kept may be read back, and nothing else', () => {

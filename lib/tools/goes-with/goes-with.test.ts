@@ -29,7 +29,6 @@ test.each([
   ['/flanges?nps=30&class=150&series=B', 'Bolt-up Gasket Pipe Ratings'],
   ['/flanges?nps=30&class=75', 'Bolt-up Gasket Pipe'],
   ['/flanges?nps=6&class=125', 'Bolt-up Flat-face steel flange Gasket Valve Pipe'],
-  ['/valves?nps=6&class=300&ends=BW', 'Pipe Ratings'],
   ['/pipe?nps=6', 'Bolt-up Flange Gasket Blank Valve Ratings'],
 ])('%s goes with %s', (link, labels) => expect(Object.keys(linksOf(link)).join(' ')).toBe(labels));
 
@@ -44,6 +43,12 @@ test.each([
   ['/gaskets?nps=6&class=300&type=ringJoint', '/flanges?nps=6&class=300&type=WN&ends=RTJ'],
   ['/gaskets?nps=6&class=150&type=fullFace', '/flanges?nps=6&class=150&type=WN&ends=FF'],
 ])('%s goes with the facing that it seals', (link, flange) => expect(linksOf(link).Flange).toBe(flange));
+
+test('a weld-end valve links to its own pipe and class', () =>
+  expect(linksOf('/valves?nps=6&class=300&ends=BW')).toEqual({
+    Pipe: '/pipe?nps=6&schedule=STD',
+    Ratings: '/ratings?class=300',
+  }));
 
 test('a blank and a wafer check open Bolt-up with themselves in the joint', () => {
   expect(linksOf('/blanks?nps=8&class=300&type=paddle')['Bolt-up']).toMatch(/insert=paddle$/);

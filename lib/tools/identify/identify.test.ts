@@ -7,6 +7,7 @@ import { breaking } from '@/test/rows';
 import { readClues } from './clues';
 import { flangeFinder } from './flange-finder';
 import { formFrom, isBlank, paramsOf, withPart } from './form';
+import { isBrokenOff } from './half-typed';
 import { identify, whileTyping } from './identify';
 import { fitting, match } from './match';
 import { fieldLabel, firstMeasure, measuresOf, placeholderOf } from './measures';
@@ -204,6 +205,8 @@ describe('a valve', () => {
   test.each([
     ['length=15.875', 'The OD narrows it down.'],
     ['length=15.875&od=12.5&ends=RF', 'Choose the type to narrow it down.'],
+    // Its weld-end twin has no flange, so bolts would not tell them apart.
+    ['length=40.25&type=gate', 'Choose the ends to narrow it down.'],
     ['length=22&od=14&type=globe', 'Choose the ends to narrow it down.'],
     ['length=11&type=globe&ends=BW', 'Read the size and class marked on the body to tell them apart.'],
     ['length=17.5&od=12.5&ends=RF&type=globe', 'Read the class marked on the body to tell them apart.'],
@@ -350,6 +353,9 @@ test('a prompt says how to measure, and a fault stands alone', () => {
   expect(ask('length=9&bolts=7')).toMatchObject({ verdict: expect.stringMatching(/^Bolts come/), notes: [] });
 });
 
+test('a link’s part is read in any case, and with spaces', () =>
+  expect(formOf('part=+Pipe').part).toBe('pipe'));
+
 test.each(['12 bolt', '12 stud', '12 studs', '12hole', '12 Holes'])('“%s” is a count of 12', (bolts) =>
   expect(readClues(formOf(`bolts=${bolts}`), 'in').clues).toEqual({ bolts: 12 }),
 );
@@ -390,6 +396,12 @@ describe('while typing', () => {
     ).toEqual([]);
   });
 
+  test('text is broken off only where more digits could finish it', () => {
+    const broken = ['.', '00', '0.00', '15 -', '15- ', '15  7', '15 15', '7/1', '15 15 / 1'];
+    const finished = ['15-x', '15x/', '15 7x', '15 157', '157/1', '7/2', '7/1x', '7x/1'];
+    expect([...broken, ...finished].filter(isBrokenOff)).toEqual(broken);
+  });
+
   test('the first digits of a figure are not "no match"', () => {
     expect(ask('part=flange&circle=1', INCHES, 'circle').verdict).toBe('Keep typing');
     expect(ask('part=flange&circle=270&od=31', METRIC, 'od').verdict).toBe('Keep typing');
@@ -400,6 +412,9 @@ describe('while typing', () => {
     ['part=flange&stud=5', 'stud', 'Keep typing'],
     ['part=flange&stud=6', 'stud', 'No flange matches'],
     ['part=flange&stud=33', 'stud', 'No flange matches'],
+    ['part=flange&od=1.', 'od', 'Keep typing'],
+    ['part=flange&od=2"', 'od', 'No flange matches'],
+    ['length=99&od=+', 'od', 'No valve matches'],
     ['length=403m', 'length', 'Keep typing'],
     ['length=403 ft', 'length', 'No valve matches'],
     ['length=403 1/2', 'length', 'No valve matches'],
