@@ -65,6 +65,8 @@ test.each([
     /^Calculated \| .*B16.5 stud formula/,
   ],
   ['nps=38&class=400&series=B', `15 in · T${THREADS}; two weld necks`, /^Catalog figure.*takes Series A/],
+  // This blind is no thicker than its weld neck.
+  ['nps=26&class=150&type=BL', `8-3/4 in · T${THREADS}; blind against a weld neck`, /^Calculated/],
   // 18-1/4 + 6-5/16 − 5-1/2
   [
     'nps=26&class=900&type=BL',

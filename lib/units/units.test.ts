@@ -19,6 +19,9 @@ test.each([
   [0.219, 3, 'fraction', '1/4 in (0.219)'],
   [0.245, 3, 'fraction', '1/4 in'],
   [0.065, 3, 'fraction', '1/16 in'],
+  // The decimal follows once rounding moves a figure by more than 2%.
+  [0.49, 3, 'fraction', '1/2 in (0.490)'],
+  [0.491, 3, 'fraction', '1/2 in'],
   [2.26, 2, 'mm', '57.2 mm'],
   [3.82, 2, 'mm', '96.8 mm'],
   [3.82, 2, 'decimal', '3.82 in'],
@@ -58,8 +61,8 @@ test('in a sum, a figure printed more than a rounding from its fraction shows th
     '4.31 in',
   ]));
 
-test('a whole inch after feet takes no leading zero', () =>
-  expect([207, 208].map(feetInchesText)).toEqual([`1' 0-15/16"`, `1' 1"`]));
+test('only a part of an inch after feet takes a leading zero', () =>
+  expect([193, 207, 208].map(feetInchesText)).toEqual([`1' 0-1/16"`, `1' 0-15/16"`, `1' 1"`]));
 
 test('a size is named by NPS or by DN', () =>
   expect(['NPS', 'DN'].flatMap((label) => [sizePhrase('6', label), sizeText(['8', '6'], label)])).toEqual([

@@ -134,6 +134,7 @@ test.each([
   ['nps=6&type=elbow_45_lr', { center_to_end: '3.75 in' }],
   ['nps=6&type=cap', { length: '3.50 in', length_heavy: '4.00 in', limiting_wall: '0.43 in' }],
   ['nps=8&nps2=6&type=reducer_eccentric', { length: '6.00 in', offset: '1.000 in' }],
+  ['nps=2&type=half_coupling&ends=TH', { length: '1.690 in' }],
   ['nps=2&type=elbow_90&ends=SW', { center_to_socket_bottom: '1.50 in' }],
 ])('%s', (query, figures) => expect(figuresAt(`/fittings?${query}`)).toMatchObject(figures));
 

@@ -1,6 +1,6 @@
 import { B16_1, B16_47, B16_5, GROOVES } from '@/lib/data/flanges';
 import { pipeSize } from '@/lib/data/pipe';
-import { citation } from '@/lib/figures/wording';
+import { citation, termsText } from '@/lib/figures/wording';
 import { findFlange } from '@/lib/parts/flange';
 import { wordsIn } from '@/lib/units/words';
 import { figuresAt, footingOf, itemAt, lineOf, linesAt, notesAt, titleAt, valuesAt } from '@/test/items';
@@ -120,6 +120,11 @@ test('what a standard does not print is not cited to it', () => {
   expect(large.od.basis.cite).toBe('ASME B16.47-2020 Series A');
   expect(valuesAt('/flanges?nps=26&class=900&type=BL').stud_rf.basis.cite).toBe('Calculated');
 });
+
+test('a ring-joint flange’s length adds the groove depth, as a true fraction', () =>
+  expect(termsText(valuesAt('/flanges?nps=6&class=300&ends=RTJ').overall_length, 'decimal')).toBe(
+    'hub length 3.8125 in + RTJ face 0.312 in',
+  ));
 
 test('a sum takes the status of its weakest term', () => {
   expect(valuesAt('/flanges?nps=5&class=1500&ends=RTJ').overall_length.basis.status).toBe('recalled');

@@ -77,9 +77,16 @@ test('only the disputed inner ring is marked, and what the data lacks is not cal
     "not in this app's data",
   );
   expect(gaskets.whyAbsent({ nps: '30', class: '150', type: 'ringJoint', series: 'A' })).toBeUndefined();
-  const needsInnerRing = (nps) =>
-    itemAt(`/gaskets?nps=${nps}&class=1500&type=spiral`).detail({}).notes[0].includes('at this size');
-  expect([needsInnerRing(10), needsInnerRing(12)]).toEqual([false, true]);
+});
+
+test.each([
+  ['900', '20', '24'],
+  ['1500', '10', '12'],
+  ['2500', '3', '4'],
+])('in Class %s, NPS %s may go without an inner ring, and NPS %s may not', (pressureClass, ...sizes) => {
+  const needsOne = (nps) =>
+    notesAt(`/gaskets?nps=${nps}&class=${pressureClass}&type=spiral`)[0].includes('at this size');
+  expect(sizes.map(needsOne)).toEqual([false, true]);
 });
 
 test.each([

@@ -78,6 +78,12 @@ describe('a flange', () => {
     ),
   );
 
+  test('in millimeters, a bare 5 is no longer an inch stud', () =>
+    expect(['4', '5'].map((stud) => readClues(formOf(`part=flange&stud=${stud}`), 'mm').clues.stud)).toEqual([
+      4,
+      expect.closeTo(5 / 25.4),
+    ]));
+
   test('a thickness over a groove that no table confirms is marked', () =>
     expect(results('part=flange&bolts=8&od=14.75&thickness=3-3/16')).toMatchObject([
       { title: '5" Class 1500 flange', isUnconfirmed: true },
@@ -150,6 +156,17 @@ describe('a pipe', () => {
     ]);
     expect(ask('part=pipe&od=2-3/8').notes[0]).toMatch(/^STD, Schedule 40 and .* The wall narrows it down.$/);
     expect(ask('part=pipe&wall=1/2').notes).toEqual(['The OD narrows it down.']);
+  });
+
+  test('a result in decimals has the table’s places, and two schedules of one wall are named', () => {
+    const figures = (query) => results(`part=pipe&${query}`, { ...INCHES, notation: 'decimal' })[0].figures;
+    expect(['od=2.375', 'wrap=7.5'].map(figures)).toEqual([
+      'OD 2.375 in · Wall 0.154 in',
+      'Wrap 7.46 in · Wall 0.154 in',
+    ]);
+    expect(ask('part=pipe&od=2.375&wall=0.109').notes[0]).toMatch(
+      /^Schedule 10 and Schedule 10S share a wall/,
+    );
   });
 
   test.each([
@@ -345,7 +362,7 @@ test('no match says how the entry was read', () => {
     verdict: 'No valve matches',
     notes: [expect.stringMatching(/^Read as length 403 in. Check the unit/)],
   });
-  expect(ask('length=99&bolts=12').notes[0]).toMatch('Read as length 99 in, bolt count 12. ');
+  expect(ask('length=99.1&bolts=12').notes[0]).toMatch('Read as length 99.100 in, bolt count 12. ');
 });
 
 test('a prompt says how to measure, and a fault stands alone', () => {

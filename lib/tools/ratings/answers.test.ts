@@ -110,6 +110,7 @@ describe('the plot', () => {
     ['class=900&temp=100&pressure=10', '1500', [100, 10]],
     // Half as much again as Class 2500’s 6,170.
     ['temp=100&pressure=9255', '2500', [100, 9255]],
+    ['temp=100&pressure=9256', '2500', undefined],
   ])('for %s runs to Class %s, with its dot at %j', (query, top, dot) => {
     const shown = chart(query);
     expect([shown.curves.at(-1).class, shown.dot]).toEqual([top, dot]);

@@ -1,5 +1,6 @@
 import { fieldError, formFromLink, inUnit, linkParams, rowsWith } from './form';
 import { findMaterial, materialKind, materialNames } from './materials';
+import { UNIT_OPTIONS } from './scales';
 import { parsePressure, parseTemperature } from './typed-service';
 
 const formOf = (params) => formFromLink(params, 'in');
@@ -109,3 +110,9 @@ test('a wheel shows what a link asked for, even where it has no rating', () =>
 
 test('a material is named with its group and form', () =>
   expect(materialKind(findMaterial('A216 WCB'))).toBe('Group 1.1 casting'));
+
+test('each unit is offered by its own scales', () =>
+  expect(UNIT_OPTIONS).toEqual([
+    { id: 'in', label: '°F, psig' },
+    { id: 'mm', label: '°C, bar' },
+  ]));

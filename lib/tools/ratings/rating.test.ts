@@ -167,6 +167,7 @@ describe('the table', () => {
         '850 °F: 320 psig. Not advised for long service · ASME B16.5, group 1.1, one source',
       ]),
     );
+    expect(lines('A105', '300', 'mm')[0]).toBe('−29 to 38 °C: 51.1 bar. ASME B16.5, group 1.1');
     expect(lines('A182 F91', '300', 'in')[0]).toBe(
       '−20 to 100 °F: 749 psig. Converted from bar · Calculated, one source',
     );
@@ -219,6 +220,11 @@ test.each([
     topics,
   );
 });
+
+test('a metric test limit gives its own rule', () =>
+  expect(testLimit(findMaterial('A105'), '300', 'mm').method).toBe(
+    '1.5 × the 38 °C rating, rounded up in steps of 1 bar',
+  ));
 
 test('a test limit rests on its published table, or else on the cold rating', () => {
   const sources = (name) => testLimit(findMaterial(name), '300', 'in').basis.sources;
