@@ -13,7 +13,7 @@ import { useStableHandler } from './use-stable-handler';
 import { useAppDispatch, useAppStore } from './use-store';
 
 /** Lets the table go first. */
-const LINK_DELAY_MS = 50;
+const LINK_DELAY_MS = 200;
 
 /** The item that the route names; with no parameters, the one that the wheels were left on. */
 export function useLinkedItem(catalog: Catalog) {
@@ -75,12 +75,9 @@ export function useSelection(
 export const useLiveItem = (selection: Selection) =>
   useSyncExternalStore(selection.subscribe, selection.live);
 
-export const useRestedItem = (selection: Selection) =>
-  useSyncExternalStore(selection.subscribe, selection.rested);
-
 /** The rested item, rendered at leisure. Null in the screen's first frame. */
 export const useLaterItem = (selection: Selection) =>
-  useDeferredValue<Item | null>(useRestedItem(selection), null);
+  useDeferredValue<Item | null>(useSyncExternalStore(selection.subscribe, selection.rested), null);
 
 /** True while the wheels are on another item than the one that a view shows. */
 export const useIsStale = (selection: Selection, shown: Item | undefined) =>

@@ -4,17 +4,23 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, themedStyles } from '@/components/ui/theme';
 import type { LinkAction } from '@/lib/catalog/types';
 
-export function LinkButtons({ actions }: { actions: LinkAction[] }) {
+function LinkButton({ label, href }: LinkAction) {
   const styles = useStyles();
+  return (
+    <LinkTap href={href} look={styles.link}>
+      <Text variant="strong" style={styles.label}>
+        {label}
+      </Text>
+    </LinkTap>
+  );
+}
+
+export function LinkButtons({ actions }: { actions: LinkAction[] }) {
   if (actions.length === 0) return null;
   return (
     <ButtonRow>
-      {actions.map(({ label, href }) => (
-        <LinkTap key={label} href={href} look={styles.link}>
-          <Text variant="strong" style={styles.label}>
-            {label}
-          </Text>
-        </LinkTap>
+      {actions.map((action) => (
+        <LinkButton key={action.label} {...action} />
       ))}
     </ButtonRow>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Group } from '@/components/ui/group';
 import { Notes } from '@/components/ui/notes';
 import { LabeledSegments } from '@/components/ui/segments';
@@ -14,7 +15,12 @@ import { ValueRows, ValueTiles } from './value-row';
 
 const DRAWING_HEIGHT = 260;
 
-function AssumptionControl({ id, label, options, value }: NonNullable<Section['assumption']>) {
+const AssumptionControl = memo(function AssumptionControl({
+  id,
+  label,
+  options,
+  value,
+}: NonNullable<Section['assumption']>) {
   const assume = useAssume();
   const notation = useNotation();
   const segments = options.map((inches) => ({
@@ -24,7 +30,7 @@ function AssumptionControl({ id, label, options, value }: NonNullable<Section['a
   return (
     <LabeledSegments label={label} options={segments} value={value} onChange={(next) => assume(id, next)} />
   );
-}
+});
 
 type Props = {
   section: Section;

@@ -4,13 +4,19 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { OVER_THE_LAST_SCREEN } from '@/components/ui/sheet';
 import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/toast';
 import { useStartUp } from '@/hooks/use-start-up';
 import { deviceStorage } from '@/lib/device/storage';
 import { createStore } from '@/lib/store/store';
 import { DARK } from '@/lib/theme/palette';
+
+/** Set here, since a phone cannot change how a screen is presented once it shows. */
+const OVER_THE_LAST_SCREEN = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 function Screens() {
   const { colors } = useTheme();

@@ -54,17 +54,10 @@ export function Sheet(props: Props) {
   );
 }
 
-/** For the stack's own list of screens, since a phone cannot change how a screen is presented once it shows. */
-export const OVER_THE_LAST_SCREEN = {
-  presentation: 'transparentModal',
-  animation: 'none',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const;
-
 // A browser needs the Modal for Escape and focus. On Android it is a second window, which opens with no keyboard.
 const RoutePanel = Platform.OS === 'web' ? Sheet : Panel;
 
-/** A route shown as a sheet. */
+/** A route shown as a sheet. The root's stack must present it over the last screen. */
 export function SheetScreen(props: Omit<Props, 'onClose'>) {
   const { back } = useNavigate();
   return useIsFocused() && <RoutePanel {...props} onClose={back} />;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useRoom } from '@/hooks/use-room';
 import { Text } from './text';
@@ -14,27 +14,39 @@ type Props = {
 const LABEL_WIDTH = 78;
 const CELL_WIDTH = 60;
 
+type CellProps = { isHead: boolean; isName?: boolean; children: ReactNode };
+
+// The compiler does not skip a list's unchanged members, and a table's headings seldom change.
+const Cell = memo(function Cell({ isHead, isName, children }: CellProps) {
+  const styles = useStyles();
+  const role = isName ? 'rowheader' : 'cell';
+  return (
+    <View role={isHead ? 'columnheader' : role} style={isName ? styles.name : styles.cell}>
+      {typeof children === 'string' ? (
+        <Text
+          variant={isHead || isName ? 'label' : 'strong'}
+          tone={isHead ? 'muted' : 'ink'}
+          style={!isName && styles.text}
+        >
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
+    </View>
+  );
+});
+
 /** Rows and columns of figures. At large text sizes it scrolls sideways. */
 export function Table({ label, corner, heads, rows }: Props) {
   const styles = useStyles();
   const minWidth = (LABEL_WIDTH + CELL_WIDTH * heads.length) * useTheme().textScale;
   const row = (name: string, cells: ReactNode[], isHead: boolean) => (
     <View key={name} role="row" style={styles.row}>
-      <View role={isHead ? 'columnheader' : 'rowheader'} style={styles.name}>
-        <Text variant="label" tone={isHead ? 'muted' : 'ink'}>
-          {name}
-        </Text>
-      </View>
-      {cells.map((cell, index) => (
-        <View key={index} role={isHead ? 'columnheader' : 'cell'} style={styles.cell}>
-          {typeof cell === 'string' ? (
-            <Text variant={isHead ? 'label' : 'strong'} tone={isHead ? 'muted' : 'ink'} style={styles.text}>
-              {cell}
-            </Text>
-          ) : (
-            cell
-          )}
-        </View>
+      {[name, ...cells].map((cell, index) => (
+        <Cell key={index} isHead={isHead} isName={index === 0}>
+          {cell}
+        </Cell>
       ))}
     </View>
   );
