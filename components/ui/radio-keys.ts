@@ -13,10 +13,16 @@ const STEPS: Record<string, number> = {
   End: Infinity,
 };
 
-/** Arrow keys for a radio group in a browser. On a phone the system moves focus between the rows. */
+/** Focus and arrow keys for a radio group in a browser. On a phone the system moves focus between the rows. */
 export function radioKeys(index: number, count: number, onIndex: (index: number) => void): object {
   if (Platform.OS !== 'web') return {};
   return {
+    // The group takes a tap's focus. Moving it from row to row would restyle the page twice more on each step.
+    onMouseDown(event: Omit<KeyEvent, 'key'>) {
+      event.preventDefault();
+      event.currentTarget.focus({ preventScroll: true });
+    },
+    tabIndex: -1,
     onKeyDown(event: KeyEvent) {
       const step = STEPS[event.key];
       if (step === undefined) return;

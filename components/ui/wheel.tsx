@@ -64,7 +64,6 @@ function accessProps(
     return {
       role: 'radiogroup',
       'aria-label': label,
-      tabIndex: -1,
       ...radioKeys(index, options.length, onIndex),
     };
   return {
