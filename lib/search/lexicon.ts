@@ -61,7 +61,7 @@ export const HARMLESS = [
   ...`and as at by i non of on or per the dia diameter nominal material pattern end ends face faced bore
   steel stl carbon stainless cast iron cs ss ms ltcs duplex gal galv galvanized galvanised hdg black bare
   wpb wcb wcc lcb lcc sus aisi nace mss ibr seamless smls erw efw saw lsaw dsaw welded wld
-  be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish
+  be pe te bbe pbe tbe toe plain bevel beveled bevelled srl drl random bb flex serrated smooth finish seating report
   boltedcap bolthole boltcircle gasketface gasketsurface wrenchoperated wrenchop gearoperated dualcertified
   dualcert dualgrade redrubber redoxide nonmetallic heavyduty firesafe cavityrelief spiralwelded spiralweld
   insidescrew squarecut squareend mfrstd mfgstd crosssection handwheeloperated
@@ -85,6 +85,10 @@ export type Meaning = {
 
 /** Lists run two terms together: ECCRED, BALLVALVE. Of two-letter terms only these do: WNRF, RFSO, LRELL. */
 const JOINERS = new Set(['rf', 'rtj', 'rj', 'ff', 'bw', 'sw', 'lr', 'sr', 'flg']);
+
+/** Shorter words are too often one slip from another. */
+const SHORTEST_SLIP = 6;
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 export type Lexicon = ReturnType<typeof createLexicon>;
 
@@ -132,6 +136,20 @@ export function createLexicon() {
     }
   }
 
+  /** The term that a long word is one slip of the finger from: two letters swapped, or one doubled or left out. */
+  function misspelled(word: string): Meaning | undefined {
+    if (word.length < SHORTEST_SLIP) return undefined;
+    for (let at = 1; at < word.length && stems.has(word.slice(0, at)); at++) {
+      const [head, tail] = [word.slice(0, at), word.slice(at)];
+      const swapped = tail.charAt(1) + tail.charAt(0) + tail.slice(2);
+      const single = tail.charAt(0) === head.at(-1) ? tail.slice(1) : tail;
+      for (const ending of [swapped, single, ...LETTERS.map((letter) => letter + tail)]) {
+        const meaning = meanings.get(head + ending);
+        if (meaning?.terms && at + ending.length >= SHORTEST_SLIP) return meaning;
+      }
+    }
+  }
+
   /** One term that stands for every term that a stem could become. */
   const stemMeaning = memoize((stem: string): Meaning => {
     const terms = stems.get(stem) ?? [];
@@ -144,5 +162,5 @@ export function createLexicon() {
     };
   });
 
-  return { meanings, stems, learn, meaningOf, splitRunTogether, stemMeaning };
+  return { meanings, stems, learn, meaningOf, splitRunTogether, misspelled, stemMeaning };
 }

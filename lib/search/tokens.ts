@@ -162,7 +162,7 @@ export function tokenize(
       // Stock systems cut long nouns short: "CONCENTR", "SPECTAC".
       const isCutShort = token.text.length >= SHORTEST_CUT && guess?.terms?.[0]?.role === 'noun';
       if (index === typedAt || isCutShort) token.meaning = guess;
-    }
+    } else token.meaning = lexicon.misspelled(token.text);
   }
   return tokens;
 }

@@ -16,7 +16,7 @@ async function wander({ seed, steps }) {
       element.checkVisibility(),
     );
   const PATHS =
-    'pipe flanges valves fittings olets blanks gaskets bolt-up ratings compare sequence identify search calculator favorites recents settings nowhere'.split(
+    'pipe flanges valves fittings olets blanks gaskets bolt-up bolt-chart tighten pipe-length ratings compare sequence identify search calculator favorites recents settings nowhere'.split(
       ' ',
     );
   const PARAMS = {
