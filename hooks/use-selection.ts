@@ -75,9 +75,12 @@ export function useSelection(
 export const useLiveItem = (selection: Selection) =>
   useSyncExternalStore(selection.subscribe, selection.live);
 
+export const useRestedItem = (selection: Selection) =>
+  useSyncExternalStore(selection.subscribe, selection.rested);
+
 /** The rested item, rendered at leisure. Null in the screen's first frame. */
 export const useLaterItem = (selection: Selection) =>
-  useDeferredValue<Item | null>(useSyncExternalStore(selection.subscribe, selection.rested), null);
+  useDeferredValue<Item | null>(useRestedItem(selection), null);
 
 /** True while the wheels are on another item than the one that a view shows. */
 export const useIsStale = (selection: Selection, shown: Item | undefined) =>

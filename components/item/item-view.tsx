@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { DrawingView } from '@/components/figures/drawing-view';
 import { useAssumptions } from '@/hooks/use-display';
 import { useRecentAfterDwell } from '@/hooks/use-lists';
-import { useDetail, useLaterItem, useLiveItem } from '@/hooks/use-selection';
+import { useDetail, useLaterItem, useLiveItem, useRestedItem } from '@/hooks/use-selection';
 import { allValues, detailOf } from '@/lib/catalog/detail';
 import { findItem, itemLink } from '@/lib/catalog/links';
 import type { Selection } from '@/lib/catalog/selection';
@@ -46,21 +46,36 @@ function Below({ selection, width, item }: Props & { item: Item }) {
   useRecentAfterDwell(itemLink(selection.catalog, item.choice));
   const onChoose = (choice: Choice) => selection.show(required(findItem(selection.catalog, choice)));
   return (
-    <>
-      {/* Links show no figure, so they stay in sight while a wheel turns. They take no tap until it rests. */}
-      <UntilStale selection={selection} item={item} keepsLook>
-        {detail.place && <GoesWith place={detail.place} shown={detail.actions} />}
-      </UntilStale>
-      <UntilStale selection={selection} item={item}>
-        <ItemTable detail={detail} width={width} onChoose={onChoose} />
-      </UntilStale>
-    </>
+    <UntilStale selection={selection} item={item}>
+      <ItemTable detail={detail} width={width} onChoose={onChoose} />
+    </UntilStale>
+  );
+}
+
+/**
+ * Links show no figure, so they stay in sight while a wheel turns, and take no tap. They catch up the moment it
+ * rests, since a key can press one as soon as it has the focus.
+ */
+function RestedLinks({ selection }: { selection: Selection }) {
+  const item = useRestedItem(selection);
+  const { place, actions } = useDetail(item);
+  return (
+    <UntilStale selection={selection} item={item} keepsLook>
+      {place && <GoesWith place={place} shown={actions} />}
+    </UntilStale>
   );
 }
 
 function RestedTable(props: Props) {
   const item = useLaterItem(props.selection);
-  return item && <Below {...props} item={item} />;
+  return (
+    item && (
+      <>
+        <RestedLinks selection={props.selection} />
+        <Below {...props} item={item} />
+      </>
+    )
+  );
 }
 
 /** Any module's item. The drawing and the answer follow the finger; the table catches up when the wheels rest. */

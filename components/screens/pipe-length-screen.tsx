@@ -1,5 +1,6 @@
 import { ValueRows } from '@/components/figures/value-row';
 import { Field, TAPE_KEYBOARD } from '@/components/ui/field';
+import { Screen } from '@/components/ui/screen';
 import { LabeledSegments } from '@/components/ui/segments';
 import { SheetScreen } from '@/components/ui/sheet';
 import { useSizeLabel } from '@/hooks/use-display';
@@ -44,5 +45,5 @@ function LengthSheet({ part }: { part: Pipe }) {
 export function PipeLengthScreen() {
   const { part, isAlone } = useLinkedPipe();
   if (!part) return <NoSuchItem catalog={pipe} />;
-  return isAlone ? null : <LengthSheet part={part} />;
+  return isAlone ? <Screen title={pipe.title}>{null}</Screen> : <LengthSheet part={part} />;
 }
