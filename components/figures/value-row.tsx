@@ -65,15 +65,18 @@ export function ValueRows({ values }: { values: readonly Value[] }) {
   ));
 }
 
+const LONGEST_NARROW_LABEL = 12;
+
 /** Values of one kind side by side, over the small print that they share. */
 export function ValueTiles({ values }: { values: readonly Value[] }) {
   const styles = useStyles();
   const notation = useNotation();
   const [first] = values;
+  const hasLongLabels = values.some(({ label }) => label.length > LONGEST_NARROW_LABEL);
   return (
     <View style={styles.tiles}>
       {values.map(({ id, label, reading }, place) => (
-        <View key={place} style={styles.tile}>
+        <View key={place} style={[styles.tile, hasLongLabels && styles.wideTile]}>
           <Text variant="small" tone="muted">
             {label}
           </Text>
@@ -102,4 +105,5 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
     borderColor: colors.rule,
   },
   tile: { minWidth: textScale > 1.2 ? '50%' : '33%', paddingRight: 6 },
+  wideTile: { width: '50%' },
 }));

@@ -11,13 +11,15 @@ import { wordsIn, type Words } from '@/lib/units/words';
 
 const CHEVRON = 16;
 const LONGEST_LINE = 44;
+const TWO_RAGGED_LINES = 1.7;
 
 /** A joint's bolting in one line, which opens its Bolt-up. */
 export function KeyFigures({ words, href, width }: { words: Words; href: Link; width: number }) {
   const styles = useStyles();
   const text = wordsIn(words, useNotation());
   // A line too long to fit, as in millimeters, takes two within the same height.
-  const [size] = useFitted(width - 2 * GUTTER - CHEVRON, ['notice', text.length > LONGEST_LINE ? '' : text]);
+  const lines = text.length > LONGEST_LINE ? TWO_RAGGED_LINES : 1;
+  const [size] = useFitted(lines * (width - 2 * GUTTER - CHEVRON), ['notice', text]);
   return (
     <LinkTap href={href} accessibilityHint="Opens Bolt-up" look={styles.figures}>
       <Text testID="key-figures" variant="notice" style={[styles.words, size]}>

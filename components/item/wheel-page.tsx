@@ -46,6 +46,7 @@ function usePanes(hasShortcuts: boolean) {
     drawing: { width: drawingWidth, height: drawingHeight },
     width: isLandscape ? Math.min(width - drawingWidth, column) : column,
     neighborHeight: left < -SIGN_OF_MORE / 2 ? SHORT_NEIGHBOR : undefined,
+    showsRest: left > TOUCH,
     isTall: left > 200,
   };
 }
@@ -70,7 +71,8 @@ export function WheelPage({ selection, hasShortcuts, drawing, answer, rest }: Pr
   const [place, setPlace] = useState<'start' | 'top' | 'table'>('start');
   const [wanted, setWanted] = useState<string>();
   const showsTable = panes.isTall || place !== 'start';
-  useEffect(() => selection.setWatched(showsTable), [selection, showsTable]);
+  const isWatched = showsTable || panes.showsRest;
+  useEffect(() => selection.setWatched(isWatched), [selection, isWatched]);
   useToastArea(isLandscape || place !== 'table', isLandscape ? panes.drawing.width : undefined);
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

@@ -90,5 +90,5 @@ const useStyles = themedStyles(({ colors, textScale }) => ({
     backgroundColor: colors.sheet,
   },
   art: { width: ART_SIZE, height: ART_SIZE, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  words: { flex: 1, paddingRight: 4 },
 }));

@@ -12,6 +12,7 @@ const typeStyle = (size: number, fontFamily: string): TextStyle => ({
 const widthOf = (text: string) => measureText(text) * 1.06;
 /** Past this a text wraps instead. */
 const SMALLEST_FIT = 0.6;
+const SMALLEST_TEXT = 13;
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -61,9 +62,20 @@ export const useFits = (width: number, variant: Variant, text: string) =>
 export function useFitted(width: number, ...texts: [Variant, string][]): TextStyle[] {
   const variants = useVariants();
   const sizeOf = (variant: Variant) => variants[variant].fontSize ?? 0;
-  const natural = texts.reduce((total, [variant, text]) => total + sizeOf(variant) * widthOf(text), 0);
-  const scale = Math.max(SMALLEST_FIT, Math.min(1, width / natural));
-  return texts.map(([variant]) => ({ fontSize: Math.floor(sizeOf(variant) * scale) }));
+  const natural = texts.map(([variant, text]) => sizeOf(variant) * widthOf(text));
+  const sizes: TextStyle[] = [];
+  let room = width;
+  // In turn, so that what a small text may not give up is taken from those after it.
+  for (const [index, [variant, text]] of texts.entries()) {
+    const wanted = natural.slice(index).reduce((total, each) => total + each);
+    const least = Math.max(SMALLEST_FIT * sizeOf(variant), SMALLEST_TEXT);
+    const fontSize = Math.floor(
+      Math.min(sizeOf(variant), Math.max(least, (sizeOf(variant) * room) / wanted)),
+    );
+    room -= fontSize * widthOf(text);
+    sizes.push({ fontSize });
+  }
+  return sizes;
 }
 
 export function Heading({ level, ...props }: Props & { level: 1 | 2 }) {

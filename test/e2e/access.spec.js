@@ -84,7 +84,7 @@ for (const [name, { rootFontSize = 16, ...options }] of Object.entries(SETUPS))
           await expect(title(page)).toHaveCSS('font-size', rootFontSize === 16 ? '18px' : '27px');
         if (button) await page.getByRole('button', { name: button }).click();
         await page.waitForTimeout(200);
-        const { violations } = await page.evaluate(() => window.axe.run());
+        const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
         const found = [
           ...violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 120)}`),
           ...(await page.evaluate(layoutFaults)),

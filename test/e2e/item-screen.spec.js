@@ -88,6 +88,7 @@ test.describe('a small phone, in millimeters', () => {
     for (const [link, label] of [
       ['/flanges?nps=2&class=300', 'Type'],
       ['/valves?nps=1-1%2F4&class=1500&type=check&ends=RTJ', 'Pattern'],
+      ['/flanges?nps=48&class=300', 'Class'],
       ['/fittings?nps=2', 'Type'],
       ['/olets?nps=8&nps2=1', 'Type'],
       ['/gaskets?nps=6&class=150', 'Type'],

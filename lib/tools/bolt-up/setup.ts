@@ -2,7 +2,7 @@ import { linkParams, type LinkParams } from '@/lib/catalog/links';
 import { linkTo } from '@/lib/catalog/routes';
 import type { Choice } from '@/lib/catalog/types';
 import { flanges } from '@/lib/modules/flanges/catalog';
-import type { Unit } from '@/lib/units/reading';
+import { QUANTITIES, type Unit } from '@/lib/units/reading';
 
 const NAMES = ['insert', 'thickness', 'laps', 'washers', 'washer', 'grade', 'k', 'stress', 'torque'] as const;
 
@@ -42,6 +42,9 @@ export const toParam = (measure: Measure, typed: string, unit: Unit) =>
 export function toField(measure: Measure, param: string, unit: Unit): string {
   const [number = '', mark] = param.split('_');
   if (unit === 'in') return asTyped(param);
+  // A stress that was tapped is held in ksi, and reads as it does on its button.
+  if (measure === 'stress' && Number(param) > 0)
+    return String(Math.round(Number(param) * QUANTITIES.stress.factor));
   return mark === UNITS[measure].mm ? number : isBare(param) ? `${param} ${UNITS[measure].in}` : param;
 }
 
