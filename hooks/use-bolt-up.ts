@@ -15,7 +15,7 @@ import { useSelection } from './use-selection';
 import { useStableHandler } from './use-stable-handler';
 import { useAppDispatch, useAppSelector, useAppStore } from './use-store';
 
-export const STORED_AS = 'bolt-up';
+const STORED_AS = 'bolt-up';
 
 // Linked state is compared by identity, so the setup is held as text.
 const packed = (params: LinkParams) => JSON.stringify(setupFrom(params));

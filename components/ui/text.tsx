@@ -40,7 +40,7 @@ const useTones = themedStyles(({ colors }) => ({
   onBarMuted: { color: colors.onBarMuted },
 }));
 
-export type Tone = keyof ReturnType<typeof useTones>;
+type Tone = keyof ReturnType<typeof useTones>;
 type Props = TextProps & { variant?: keyof ReturnType<typeof useVariants>; tone?: Tone };
 
 export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props) {

@@ -7,7 +7,7 @@ export const optionsOf = (labels: Record<string, string>): Option[] =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
 
 // The everyday steel classes stand together, so that 150 to 300 is one step and passes no iron class.
-export const FLANGE_CLASSES = '150 300 400 600 900 1500 2500 75 125 250'.split(' ');
+const FLANGE_CLASSES = '150 300 400 600 900 1500 2500 75 125 250'.split(' ');
 export const CLASSES = [...FLANGE_CLASSES, '2000', '3000', '6000', '9000'];
 export const isFlangeClass = (id: string | undefined): id is string => FLANGE_CLASSES.includes(id ?? '');
 

@@ -6,7 +6,7 @@ import { closestItem, itemsLike, namesOf } from './select';
 import type { Axis, Catalog, Choice, Item } from './types';
 
 /** An axis that gave way. No item has its `wanted` value together with the shown values of `causes`. */
-export type Fallback = { axis: Axis; wanted: string; causes: Axis[] };
+type Fallback = { axis: Axis; wanted: string; causes: Axis[] };
 export type Turn = { item: Item; fallbacks: Fallback[] };
 
 /** The fewest of the axes that were kept, beside the one that moved, that rule a value out. */

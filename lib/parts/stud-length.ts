@@ -57,7 +57,7 @@ export function studLength({ row: flange, type, facing }: Flange): Value {
   );
 }
 
-export const machineBoltLength = (flange: IronFlangeRow) =>
+const machineBoltLength = (flange: IronFlangeRow) =>
   value(
     'machine_bolt_length',
     'Machine bolt length',

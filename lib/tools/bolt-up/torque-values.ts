@@ -14,7 +14,7 @@ const FORMULA = {
   mm: 'K × D × F, with D in meters and F = stress × root area, in newtons',
 };
 const OWN_TARGET = 'Use your site’s or the gasket maker’s target';
-export const OVER_LIMIT = 'Over the stud’s limit';
+const OVER_LIMIT = 'Over the stud’s limit';
 export const TORQUE_NOTES: Words[] = [
   `${OWN_TARGET}: they come first. The limit of 70% of yield protects the stud alone.`,
   {
@@ -30,7 +30,7 @@ export const torqueReading = (footPounds: number | undefined) =>
 export const nutFactorText = (k: number) => (isMultipleOf(0.01, k) ? k.toFixed(2) : String(k));
 
 /** "B7, K 0.20, root area" */
-export const methodText = ({ grade, method }: Tightening) =>
+const methodText = ({ grade, method }: Tightening) =>
   method && `${gradeName(grade)}, K ${nutFactorText(method.nutFactor)}, root area`;
 
 export const nutFactorHints = once(() =>

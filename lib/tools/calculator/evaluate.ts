@@ -3,7 +3,7 @@ import { SIXTEENTHS_PER_FOOT } from '@/lib/units/numbers';
 export const MOST_SIXTEENTHS = 99_999 * SIXTEENTHS_PER_FOOT;
 
 export const MOST_DECIMALS = 5;
-export const OVER_LIMIT = 'Over the limit of 99,999 ft.';
+const OVER_LIMIT = 'Over the limit of 99,999 ft.';
 
 export type Operator = '+' | '−' | '×' | '÷';
 

@@ -48,7 +48,7 @@ export function match<Part extends Candidate>(parts: readonly Part[], clues: Clu
     .sort((a, b) => a.off - b.off || a.part.rank - b.part.rank);
 }
 
-export const figureOf = ({ windows }: Candidate, measure: Measure) => windows[measure]?.[0]?.figure;
+const figureOf = ({ windows }: Candidate, measure: Measure) => windows[measure]?.[0]?.figure;
 
 /** Whether each of two parts, measured in the usual way, rules the other out. */
 export function tellsApart(measure: Measure, a: Candidate, b: Candidate): boolean {

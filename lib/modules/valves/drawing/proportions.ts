@@ -5,7 +5,7 @@ import { faceProfile } from '@/lib/parts/face-profile';
 import { isAngle, isWafer, type SourcedValve } from '@/lib/parts/valve';
 
 /** Where a joint is, and the turn that takes "up" to "into the valve". The first port is the inlet. */
-export type Port = { at: Point; turn: number };
+type Port = { at: Point; turn: number };
 
 /** The part of a drawing that is particular to a pattern. Its metal and its passages merge with the ends'. */
 export type Body = {
