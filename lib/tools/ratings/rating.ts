@@ -12,14 +12,14 @@ import { BAR_RATINGS, PSIG_RATINGS, TEST_LIMITS } from './tables';
 /** `method` says how a figure that no table prints was worked out. */
 export type Rating = { reading: Pressure; basis: Basis; method?: string };
 
-type Row = { class: string; degrees: number; most: number; basis: Basis };
+type Tabulated = { class: string; degrees: number; most: number; basis: Basis };
 
 const basisOf = (row: Parameters<typeof cited>[1] & { group: string }): Basis => ({
   ...cited('ratings', row),
   cite: `${STANDARDS.ratings.cite}, group ${row.group}`,
 });
 
-const byClass = (rows: Row[]) => groupBy(rows, (row) => row.class);
+const byClass = (rows: Tabulated[]) => groupBy(rows, (row) => row.class);
 
 /** A group's rows for each class, coldest first. The two tables have different steps, so neither comes from the other. */
 const PRINTED = {
@@ -69,7 +69,7 @@ export function tableSteps(material: Material, unit: Unit): number[] {
 }
 
 /** On a straight line between the two rows around `degrees`, unrounded. The first row holds for all below it. */
-function interpolate(rows: readonly Row[], degrees: number) {
+function interpolate(rows: readonly Tabulated[], degrees: number) {
   const index = rows.findIndex((row) => row.degrees >= degrees);
   const [below, above] = [rows[index - 1], rows[index]];
   if (!above) return undefined;
