@@ -2,13 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { CATALOGS } from '@/lib/modules/registry';
 import { once } from '@/lib/memoize';
-import { createSearch, LONGEST_QUERY } from '@/lib/search/search';
+import { createSearch, LONGEST_QUERY, WARM_UPS } from '@/lib/search/search';
 import { useSizeLabel } from './use-display';
 import { useLinkedState } from './use-linked-state';
 
 const searchIndex = once(() => createSearch(CATALOGS));
-/** A first search loads tables and compiles patterns, which no keystroke should wait for. */
-const WARM_UPS = ['6', '6" 300# ga', 'DN80 sch40', '8x6 red'];
 
 // Half an emoji, which a paste or a backspace can leave, cannot be written in a link.
 const paramsOf = (q: string) => (q.length > LONGEST_QUERY || /[\ud800-\udfff]/.test(q) ? undefined : { q });

@@ -139,13 +139,20 @@ export function createLexicon() {
   /** The term that a long word is one slip of the finger from: two letters swapped, or one doubled or left out. */
   function misspelled(word: string): Meaning | undefined {
     if (word.length < SHORTEST_SLIP) return undefined;
-    for (let at = 1; at < word.length && stems.has(word.slice(0, at)); at++) {
+    let known = 0;
+    while (stems.has(word.slice(0, known + 1)) && known < word.length - 1) known++;
+    // The slip is where the word stops being the start of any term, or one letter sooner.
+    for (let at = Math.max(1, known - 1); at <= known; at++) {
       const [head, tail] = [word.slice(0, at), word.slice(at)];
       const swapped = tail.charAt(1) + tail.charAt(0) + tail.slice(2);
       const single = tail.charAt(0) === head.at(-1) ? tail.slice(1) : tail;
-      for (const ending of [swapped, single, ...LETTERS.map((letter) => letter + tail)]) {
-        const meaning = meanings.get(head + ending);
-        if (meaning?.terms && at + ending.length >= SHORTEST_SLIP) return meaning;
+      const fitting = (ending: string) =>
+        at + ending.length >= SHORTEST_SLIP && meanings.get(head + ending)?.terms;
+      const found = [swapped, single].find(fitting);
+      if (found) return meanings.get(head + found);
+      for (const letter of LETTERS) {
+        const meaning = meanings.get(head + letter + tail);
+        if (meaning?.terms) return meaning;
       }
     }
   }

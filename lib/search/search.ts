@@ -7,6 +7,8 @@ import { tokenize } from './tokens';
 import { toolAnswer } from './tools';
 
 export const LONGEST_QUERY = 200;
+/** A first search loads tables and compiles patterns, which no keystroke should wait for. */
+export const WARM_UPS = ['6', '6" 300# ga', 'DN80 sch40', '8x6 red'];
 /** DN 6, 8 and 10 are tiny, and with sizes shown as DN people still type the inch sizes of those names. */
 const LARGEST_TINY_DN = 3 / 8;
 
