@@ -29,6 +29,7 @@ import { MeasureField } from './measure-field';
 function StressSteps({ tightening, onChange }: { tightening: Tightening; onChange(changed: Setup): void }) {
   const styles = useStyles();
   const notation = useNotation();
+  const noTorque = tightening.method ? 'Over the limit' : '—';
   return (
     <View role="radiogroup" aria-label="Stress" style={styles.steps}>
       {tightening.steps.map(({ stressKsi, footPounds }) => {
@@ -44,7 +45,7 @@ function StressSteps({ tightening, onChange }: { tightening: Tightening; onChang
           >
             <Text variant="label">{formatReading(stressReading(stressKsi), notation)}</Text>
             <Text testID={`torque-${stressKsi}`} variant="small" style={styles.centered}>
-              {unit ? `${figure} ${unit}` : 'Over the limit'}
+              {unit ? `${figure} ${unit}` : noTorque}
             </Text>
           </Tap>
         );

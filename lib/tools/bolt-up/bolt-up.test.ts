@@ -515,3 +515,8 @@ describe('a saved joint', () => {
     ),
   );
 });
+
+test('a half-typed nut factor keeps the row of stresses, with no torque in it', () =>
+  expect(tighteningOf(bolt(0.75), { k: '0.' }).steps).toEqual(
+    [20, 30, 40, 50, 60].map((stressKsi) => ({ stressKsi })),
+  ));

@@ -58,7 +58,7 @@ export type Tightening = {
   errors: Partial<Record<'grade' | 'k' | 'stress' | 'torque', string>>;
   /** Absent while the grade or the nut factor is at fault. */
   method?: { nutFactor: number; limitKsi: number; nutGrades: string[]; yieldBasis: Basis };
-  /** The usual stresses. One over the stud's limit has no torque. */
+  /** The usual stresses. One over the stud's limit has no torque, and none has without a method. */
   steps: { stressKsi: number; footPounds?: number }[];
   /** What the user asked for. Over the stud's limit it has no torque. */
   target?: { stressKsi: number; footPounds?: number };
@@ -75,7 +75,8 @@ export function tighteningOf(bolt: BoltRow, setup: Setup): Tightening {
     ...('error' in k && { k: k.error }),
     ...(load && 'error' in load && { [name]: load.error }),
   };
-  if (typeof row === 'string' || 'error' in k) return { grade, errors, steps: [] };
+  if (typeof row === 'string' || 'error' in k)
+    return { grade, errors, steps: STRESSES_KSI.map((stressKsi) => ({ stressKsi })) };
 
   const limitKsi = MOST_OF_YIELD * row.min_yield_ksi;
   const perKsi = torque(bolt.bolt_dia, bolt.root_area_in2, 1, k.amount);
