@@ -27,7 +27,9 @@ const MANIFEST = {
 function completePage(folder) {
   const address = (file) => `${BASE_PATH}/${file.replaceAll(path.sep, '/')}`;
   const link = (file, attributes) => `<link ${attributes} href="${address(file)}">`;
-  const tables = path.relative(folder, splitBundle(fs.globSync(`${folder}/_expo/**/*.js`)[0]));
+  const scripts = splitBundle(fs.globSync(`${folder}/_expo/**/*.js`)[0]).map(
+    (script) => `<script src="${address(path.relative(folder, script))}" defer></script>`,
+  );
   const links = [
     link('manifest.json', 'rel="manifest"'),
     link('icon-192.png', 'rel="apple-touch-icon"'),
@@ -38,7 +40,7 @@ function completePage(folder) {
   const page = fs
     .readFileSync(`${folder}/index.html`, 'utf8')
     .replace('</head>', `${links.join('')}</head>`)
-    .replace('</body>', `<script src="${address(tables)}" defer></script></body>`);
+    .replace('</body>', `${scripts.join('')}</body>`);
   // Static hosts answer an unknown path with 404.html, so a deep link works on a first visit too.
   for (const name of ['index.html', '404.html']) fs.writeFileSync(`${folder}/${name}`, page);
   fs.writeFileSync(`${folder}/manifest.json`, JSON.stringify(MANIFEST));

@@ -58,7 +58,9 @@ test.describe('installed', () => {
   test('a new build replaces the old one whole, and keeps favorites', async ({ page, site }) => {
     await install(page, VALVE);
     await press(page, 'Add to favorites');
-    const [script] = fs.globSync('_expo/**/index-*.js', { cwd: site.folder });
+    const script = fs
+      .globSync('_expo/**/*.js', { cwd: site.folder })
+      .find((file) => fs.readFileSync(`${site.folder}/${file}`, 'utf8').includes('Search: 6 150 wn'));
     const next = script.replace(/[0-9a-f]{32}/, 'f'.repeat(32));
     const rewrite = (from, to, old, fresh) => {
       const text = fs.readFileSync(`${site.folder}/${from}`, 'utf8');

@@ -186,7 +186,7 @@ test('corrupt stored files give the defaults', async ({ page }) => {
 test.describe('a render fault', () => {
   test.use({ expectedErrors: /not a function/ });
   test('shows a way back to Home', async ({ page }) => {
-    await patchScript(page, 'index', /\.sort\((?=[^;]{0,200}pipe OD)/, '.broken(');
+    await patchScript(page, /\.sort\((?=[^;]{0,200}pipe OD)/, '.broken(');
     await page.goto('/');
     await follow(page, /^Flanges/);
     await expect(page.getByText('This screen could not be shown')).toBeVisible();
@@ -199,7 +199,7 @@ test.describe('a render fault', () => {
 test.describe('a damaged table', () => {
   test.use({ expectedErrors: /shape check/ });
   test('empties its own module and no other', async ({ page }) => {
-    await patchScript(page, 'tables', /(?<=lj_thickness\\":)0\.44/, 'null');
+    await patchScript(page, /(?<=lj_thickness\\":)0\.44/, 'null');
     await page.goto('/flanges?nps=1%2F2&class=150');
     await expect(page.getByText('These tables could not be read')).toBeVisible();
     await press(page, 'Go to Home');
