@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useState } from 'react';
+import { linkable } from '@/lib/catalog/routes';
 import type { Choice } from '@/lib/catalog/types';
 
 /** Longer than a slow typist takes over a key, since a new link renders the whole router again. */
@@ -22,7 +23,7 @@ export function useLinkedState<T>(linked: T, paramsOf: (value: T) => Partial<Cho
 
   // Only while in view: a browser's Back would undo a change made to a covered screen's link.
   useFocusEffect(() => {
-    const params = value === linked ? undefined : paramsOf(value);
+    const params = value === linked ? undefined : linkable(paramsOf(value));
     if (!params) return;
     const timer = setTimeout(() => {
       setState((now) => ({ ...now, published: { value } }));

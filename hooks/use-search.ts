@@ -8,8 +8,7 @@ import { useLinkedState } from './use-linked-state';
 
 const searchIndex = once(() => createSearch(CATALOGS));
 
-// Half an emoji, which a paste or a backspace can leave, cannot be written in a link.
-const paramsOf = (q: string) => (q.length > LONGEST_QUERY || /[\ud800-\udfff]/.test(q) ? undefined : { q });
+const paramsOf = (q: string) => (q.length > LONGEST_QUERY ? undefined : { q });
 
 export function useSearch() {
   const sizeLabel = useSizeLabel();

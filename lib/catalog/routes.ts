@@ -24,10 +24,17 @@ type Page = '' | 'search' | 'favorites' | 'recents' | 'calculator' | 'settings';
 /** A bare path of the app, or what `href` or `itemLink` made. */
 export type Link = `/${keyof Routes | Page}` | (string & { readonly isLink: true });
 
+/** A paste or a backspace can leave one, and encoding it throws. */
+const HALF_AN_EMOJI = /[\ud800-\udfff]/gu;
+
+/** Typed parameters, unless the router could fail to write one in a link. */
+export const linkable = <Params extends object>(params: Params | undefined) =>
+  params && !/[\ud800-\udfff]/.test(Object.values(params).join()) ? params : undefined;
+
 /** For a path or parameters that are data: a catalog's id and one of its choices. */
 export function linkTo(path: string, params: Readonly<Record<string, string | undefined>> = {}): Link {
   const query = Object.entries(params).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+    value === undefined ? [] : `${name}=${encodeURIComponent(value.replace(HALF_AN_EMOJI, '\ufffd'))}`,
   );
   return (query.length > 0 ? `/${path}?${query.join('&')}` : `/${path}`) as Link;
 }

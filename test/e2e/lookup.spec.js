@@ -207,3 +207,17 @@ test.describe('a damaged table', () => {
     await expect(figure(page, 'wall')).toHaveText('0.154 in');
   });
 });
+
+for (const link of ['/search', '/identify', '/ratings', '/bolt-up?nps=6&class=300'])
+  test(`half an emoji in a field of ${link} leaves the screen standing`, async ({ page }) => {
+    await page.goto(link);
+    const field = page.locator('input').first();
+    await field.evaluate((input) => {
+      Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set.call(input, '5\ud83d');
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+    });
+    // Past the moment at which the link would follow.
+    await page.waitForTimeout(900);
+    await field.fill('50');
+    await expect(page).toHaveURL(/=50\b/);
+  });

@@ -31,11 +31,8 @@ export function formFrom(params: LinkParams): Form {
   };
 }
 
-// Half an emoji, which a paste or a backspace can leave, cannot be written in a link.
 export const paramsOf = (form: Form) =>
-  Object.values(form).some((text) => /[\ud800-\udfff]/.test(text))
-    ? undefined
-    : Object.fromEntries(Object.entries(form).map(([name, text]) => [name, text || undefined]));
+  Object.fromEntries(Object.entries(form).map(([name, text]) => [name, text || undefined]));
 
 export const withPart = (form: Form, part: PartName): Form =>
   (part === 'pipe') === (form.part === 'pipe')

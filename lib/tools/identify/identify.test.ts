@@ -1,3 +1,4 @@
+import { linkable } from '@/lib/catalog/routes';
 import { findItem, splitLink } from '@/lib/catalog/links';
 import { B16_1, B16_47, B16_5 } from '@/lib/data/flanges';
 import { PIPE_WALLS, pipeSize } from '@/lib/data/pipe';
@@ -466,5 +467,5 @@ test('a pipe’s OD and a flange’s are both kept, through a link too', () => {
 
 test('a form is blank while its own part’s fields are, and half an emoji stays out of its link', () => {
   expect(['', 'wall=1', 'od=1'].map((query) => isBlank(formOf(query)))).toEqual([true, true, false]);
-  expect(paramsOf({ ...formOf(''), od: '\ud83d' })).toBeUndefined();
+  expect(linkable(paramsOf({ ...formOf(''), od: '\ud83d' }))).toBeUndefined();
 });
