@@ -10,16 +10,12 @@ import type { Sequence } from '@/lib/tools/bolt-up/sequence';
 import { jointLink, setupFrom, type Setup } from '@/lib/tools/bolt-up/setup';
 import { readNutFactor } from '@/lib/tools/bolt-up/torque';
 import { nutFactorText } from '@/lib/tools/bolt-up/torque-values';
-import { useLinkedState } from './use-linked-state';
+import { useLinkedForm } from './use-linked-state';
 import { useSelection } from './use-selection';
 import { useStableHandler } from './use-stable-handler';
 import { useAppDispatch, useAppSelector, useAppStore } from './use-store';
 
 const STORED_AS = 'bolt-up';
-
-// Linked state is compared by identity, so the setup is held as text.
-const packed = (params: LinkParams) => JSON.stringify(setupFrom(params));
-const unpacked = (text: string) => setupFrom(JSON.parse(text));
 
 /** What a link leaves out is the grade and the nut factor last chosen. */
 export function useWithRemembered(setup: Setup): Setup {
@@ -47,13 +43,12 @@ export function useNamesAJoint() {
 
 export function useBoltUp(linked: Item) {
   const dispatch = useAppDispatch();
-  const [text, setText] = useLinkedState(packed(useLocalSearchParams()), unpacked);
-  const own = unpacked(text);
+  const [own, setOwn] = useLinkedForm(setupFrom(useLocalSearchParams()), setupFrom);
   const setup = useWithRemembered(own);
   const selection = useSelection(flanges, STORED_AS, linked, (choice) => jointLink('bolt-up', choice, setup));
 
   const change = useStableHandler((changed: Setup) => {
-    setText(packed({ ...own, ...changed }));
+    setOwn(setupFrom({ ...own, ...changed }));
     const nutFactor = changed.k === undefined ? undefined : readNutFactor(changed.k);
     if (nutFactor && 'amount' in nutFactor) dispatch(boltingChanged({ nutFactor: nutFactor.amount }));
     if (changed.grade) dispatch(boltingChanged({ grade: changed.grade }));

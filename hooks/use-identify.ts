@@ -1,17 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { unlessDamaged } from '@/lib/data/table';
 import { formFrom, isBlank, paramsOf, withPart, type Form } from '@/lib/tools/identify/form';
 import { identify, prepare, whileTyping } from '@/lib/tools/identify/identify';
 import { FIELDS, firstMeasure, type Measure, type PartName } from '@/lib/tools/identify/measures';
 import { tapeGuide } from '@/lib/tools/identify/tape-guide';
 import { useNotation, useSizeLabel } from './use-display';
-import { useLinkedState } from './use-linked-state';
-
-// Linked state is compared by identity, so the form is held as text.
-const packed = (form: Form) => JSON.stringify(form);
-const unpacked = (text: string) => JSON.parse(text) as Form;
-const paramsOfPacked = (text: string) => paramsOf(unpacked(text));
+import { useLinkedForm } from './use-linked-state';
+import { useStableHandler } from './use-stable-handler';
 
 /** A hook of its own, so that the compiler keeps the answer while only the focus moves. */
 function useAnswer(form: Form) {
@@ -22,8 +18,7 @@ function useAnswer(form: Form) {
 }
 
 export function useIdentify() {
-  const [text, setText] = useLinkedState(packed(formFrom(useLocalSearchParams())), paramsOfPacked);
-  const form = unpacked(text);
+  const [form, setForm] = useLinkedForm(formFrom(useLocalSearchParams()), paramsOf);
   const { part } = form;
   const { display, answer } = useAnswer(form);
   const [opensKeyboard, setOpensKeyboard] = useState(() => isBlank(form));
@@ -36,27 +31,24 @@ export function useIdentify() {
     return () => clearTimeout(timer);
   }, [part]);
 
-  // Handlers read the form through a ref, so that a keystroke renders no field but its own.
-  const latest = useRef(form);
-  useLayoutEffect(() => {
-    latest.current = form;
-  });
+  // Stable, so that a keystroke renders no field but its own.
+  const change = useStableHandler((edit: (now: Form) => Form) => setForm(edit(form)));
   const actions = {
     focus: setInUse,
     finish: () => setTyped(undefined),
     type: (measure: Measure, entry: string) => {
       setTyped(measure);
-      setText(packed({ ...latest.current, [measure]: entry }));
+      change((now) => ({ ...now, [measure]: entry }));
     },
     choose: (name: 'type' | 'ends', id: string) => {
       setTyped(undefined);
-      setText(packed({ ...latest.current, [name]: id }));
+      change((now) => ({ ...now, [name]: id }));
     },
     setPart: (next: PartName) => {
       setOpensKeyboard(false);
       setInUse(undefined);
       setTyped(undefined);
-      setText(packed(withPart(latest.current, next)));
+      change((now) => withPart(now, next));
     },
   };
 

@@ -34,3 +34,9 @@ export function useLinkedState<T>(linked: T, paramsOf: (value: T) => Partial<Cho
 
   return [value, (next: T) => setState((now) => ({ ...now, value: next }))] as const;
 }
+
+/** Linked state for several fields. It is compared by identity, so they are held as text. */
+export function useLinkedForm<Form>(linked: Form, paramsOf: (form: Form) => Partial<Choice>) {
+  const [text, setText] = useLinkedState(JSON.stringify(linked), (held) => paramsOf(JSON.parse(held)));
+  return [JSON.parse(text) as Form, (form: Form) => setText(JSON.stringify(form))] as const;
+}

@@ -36,13 +36,12 @@ type ShortcutProps = { label: string; href?: Link; section?: string; onSection: 
 // Its props are plain text, so a step renders only a shortcut whose link has changed.
 const Shortcut = memo(function Shortcut({ label, href, section = label, onSection }: ShortcutProps) {
   const styles = useStyles();
-  const isLink = href !== undefined;
   const face = (
     <>
       <Text variant="notice" tone="accent">
         {label}
       </Text>
-      <Icon name={isLink ? 'chevron-forward' : 'chevron-down'} color="accent" size={CHEVRON} />
+      <Icon name={href ? 'chevron-forward' : 'chevron-down'} color="accent" size={CHEVRON} />
     </>
   );
   return href ? (

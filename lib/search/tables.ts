@@ -18,13 +18,6 @@ export const pipeSizes = once(() => {
 const wallsBySize = once(() => groupBy(PIPE_WALLS.rows(), (row): string | undefined => row.nps));
 export const wallsOf = (nps: string | undefined) => wallsBySize().get(nps) ?? [];
 
-/** Every table that pairs a ring number with a size and a class. */
-const RING_TABLES: { rows(): readonly { ring_number: string; nps: string; class: string }[] }[] = [GROOVES];
-const flangesByRing = once(() =>
-  groupBy(
-    RING_TABLES.flatMap((table) => table.rows()),
-    (row) => row.ring_number,
-  ),
-);
+const flangesByRing = once(() => groupBy(GROOVES.rows(), (row) => row.ring_number));
 /** The sizes and classes that take a ring such as R45. */
 export const flangesTaking = (ring: string) => flangesByRing().get(ring) ?? [];

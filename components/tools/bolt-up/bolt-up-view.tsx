@@ -22,7 +22,7 @@ import { convertedNote } from '@/lib/figures/wording';
 import { boltUpOf, IN_THE_JOINT, TORQUE } from '@/lib/tools/bolt-up/bolt-up';
 import { jointDrawing } from '@/lib/tools/bolt-up/joint-drawing';
 import { jointLink, type Setup } from '@/lib/tools/bolt-up/setup';
-import { limitValue, targetValue } from '@/lib/tools/bolt-up/torque-values';
+import { torqueValues } from '@/lib/tools/bolt-up/torque-values';
 import { BoltRing } from './bolt-ring';
 import { JointContents } from './joint-contents';
 import { Passes } from './passes';
@@ -64,10 +64,7 @@ function Sections({ selection, item, width, setup, onChange }: Placed & { item: 
   const boltUp = boltUpOf(item, setup);
   const { flange, joint, take, tightening, sequence } = boltUp;
   const { showsTable } = use(PageScroll);
-  const values = [
-    ...take.values,
-    ...(tightening ? [targetValue(joint.bolt, tightening), ...limitValue(tightening)] : []),
-  ];
+  const values = [...take.values, ...torqueValues(joint.bolt, tightening)];
   const tools = [
     { label: 'Pocket chart', href: href('bolt-chart', { class: flange.row.class, ends: flange.facing }) },
     { label: 'Other bolt counts', href: href('sequence', { bolts: String(joint.fasteners) }) },

@@ -25,9 +25,9 @@ import { gradeId, gradeName } from './grades';
 import { jointDrawing } from './joint-drawing';
 import { PASSES, passTorque } from './passes';
 import { chalkNote, sequenceSource, tighteningSequence } from './sequence';
-import { asTyped, unitOf, type Measure, type Setup } from './setup';
+import { asTyped, isBare, unitOf, type Measure, type Setup } from './setup';
 import { tighteningOf } from './torque';
-import { limitValue, targetValue, TORQUE_NOTES } from './torque-values';
+import { TORQUE_NOTES, torqueValues } from './torque-values';
 
 export const IN_THE_JOINT = 'In the joint';
 export const TORQUE = 'Torque';
@@ -109,7 +109,7 @@ export function boltUpDetail(
   notation: Notation,
 ): Detail {
   const footPounds = tightening?.target?.footPounds;
-  const torques = tightening ? [targetValue(joint.bolt, tightening), ...limitValue(tightening)] : [];
+  const torques = torqueValues(joint.bolt, tightening);
   const passes = PASSES.map(
     (pass) =>
       `${[pass.name, passTorque(pass, footPounds, notation)].filter(Boolean).join(', ')}: ${pass.instruction}`,
@@ -133,7 +133,7 @@ export function savedJointName(choice: Choice, setup: Setup): string {
   const { thickness, washers, grade, k, stress, torque } = setup;
   const insert = insertOf(setup);
   const typed = (measure: Measure, param: string) =>
-    asTyped(/[a-z'"]/i.test(param) ? param : `${param} ${unitOf(measure, 'in')}`);
+    asTyped(isBare(param) ? `${param} ${unitOf(measure, 'in')}` : param);
   return [
     `bolt-up, ${flanges.name(choice)}`,
     insert !== 'none' && insert !== 'other' && nameIn(INSERTS, insert).toLowerCase(),

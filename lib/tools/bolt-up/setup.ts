@@ -33,7 +33,7 @@ const UNITS = {
 export type Measure = keyof typeof UNITS;
 export const unitOf = (measure: Measure, unit: Unit) => UNITS[measure][unit];
 
-const isBare = (text: string) => /^[^a-z'"]+$/i.test(text);
+export const isBare = (text: string) => /^[^a-z'"]+$/i.test(text);
 
 /** A number typed in a metric field takes its unit into the link, which then means the same under any setting. */
 export const toParam = (measure: Measure, typed: string, unit: Unit) =>

@@ -81,3 +81,7 @@ export function limitValue({ grade, method }: Tightening): Value[] {
     ),
   ];
 }
+
+/** The target and its limit. Iron has neither. */
+export const torqueValues = (bolt: BoltRow, tightening: Tightening | undefined) =>
+  tightening ? [targetValue(bolt, tightening), ...limitValue(tightening)] : [];

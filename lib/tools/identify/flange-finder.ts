@@ -109,11 +109,7 @@ function candidateOf(row: FlangeRow): FlangeCandidate {
 }
 
 const allFlanges = once(() =>
-  [
-    ...B16_5.rows().map(B16_5.checked),
-    ...B16_47.rows().map(B16_47.checked),
-    ...B16_1.rows().map(B16_1.checked),
-  ].map(candidateOf),
+  [...B16_5.filter({}), ...B16_47.filter({}), ...B16_1.filter({})].map(candidateOf),
 );
 
 const seriesOf = (row: FlangeRow) => (isLarge(row) ? ` Series ${row.series}` : '');

@@ -36,7 +36,7 @@ function candidateOf(row: PipeWallRow): PipeCandidate {
   };
 }
 
-const allPipes = once(() => PIPE_WALLS.rows().map(PIPE_WALLS.checked).map(candidateOf));
+const allPipes = once(() => PIPE_WALLS.filter({}).map(candidateOf));
 
 export const pipeFinder: Finder<PipeCandidate> = {
   one: 'pipe',
